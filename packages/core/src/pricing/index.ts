@@ -1,0 +1,3 @@
+export * from './priceDocument';
+export * from './totals';
+export * from './unitPrice';

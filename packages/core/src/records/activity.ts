@@ -1,0 +1,15 @@
+import type { z } from 'zod';
+
+import { documentSchema } from './document';
+import type { MasterKind } from './master';
+import { paymentSchema } from './payment';
+import { routeDaySchema } from './routeDay';
+
+/** What a driver does, as opposed to master data. Keyed by table name, in the order that they upload. */
+export const ACTIVITY_SCHEMAS = { routeDays: routeDaySchema, documents: documentSchema, payments: paymentSchema };
+
+export type ActivityKind = keyof typeof ACTIVITY_SCHEMAS;
+export type ActivityRecords = { [Kind in ActivityKind]: z.infer<(typeof ACTIVITY_SCHEMAS)[Kind]> };
+export const ACTIVITY_KINDS = Object.keys(ACTIVITY_SCHEMAS) as ActivityKind[];
+
+export type RecordKind = MasterKind | ActivityKind;

@@ -1,0 +1,16 @@
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', '’': "'" };
+
+/** Lower case without accents, for searching and sorting. */
+export function foldText(text: string): string {
+  const lower = text.toLowerCase();
+  if (/^[ -~]*$/.test(lower)) return lower;
+  return lower
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđı’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+}
+
+/** Two codes or names are the same record's when these are equal. Accents count; case and spacing do not. */
+export function matchKey(text: string): string {
+  return text.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
+}

@@ -1,0 +1,82 @@
+import { type Kysely, type RawBuilder, type SqlBool, SqliteAdapter, sql } from 'kysely';
+
+const ROWS_PER_STATEMENT = 2_000;
+
+export function isSqlite<Tables>(db: Kysely<Tables>): boolean {
+  return db.getExecutor().adapter instanceof SqliteAdapter;
+}
+
+export function chunksOf<T>(values: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(values.length / size) }, (_, n) => values.slice(n * size, (n + 1) * size));
+}
+
+/** `column in (…)` for any number of strings, none included, as one parameter. */
+export function isAmong<Tables>(db: Kysely<Tables>, column: string, values: readonly string[]): RawBuilder<SqlBool> {
+  const list = JSON.stringify(values);
+  return isSqlite(db)
+    ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${list}))`
+    : sql<SqlBool>`${sql.ref(column)} = any(array(select json_array_elements_text(${list}::json)))`;
+}
+
+function sqliteRows(rows: readonly Record<string, unknown>[], columns: readonly string[]): RawBuilder<unknown> {
+  const tuples = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  const values = sql.raw(columns.map((_, position) => `value ->> ${position}`).join(', '));
+  // Without a where clause, SQLite takes the "on" that follows for a join's.
+  return sql`select ${values} from json_each(${tuples}) where true`;
+}
+
+function postgresRows(table: string, rows: readonly object[], columns: readonly string[]): RawBuilder<unknown> {
+  const withFlags = rows.map((row) => {
+    const stored: Record<string, unknown> = { ...row };
+    for (const column of columns) if (typeof stored[column] === 'boolean') stored[column] = Number(stored[column]);
+    return stored;
+  });
+  const names = sql.join(columns.map((column) => sql.id(column)));
+  return sql`select ${names} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(withFlags)})`;
+}
+
+/**
+ * Inserts or updates many rows, sent as one JSON parameter: several times faster than binding each value.
+ * The first row decides which columns are written, and no two rows may share a key.
+ */
+export async function upsertRows<Tables>(
+  db: Kysely<Tables>,
+  table: keyof Tables & string,
+  keyColumns: readonly string[],
+  rows: readonly object[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {});
+  const list = (names: readonly string[]): RawBuilder<unknown> => sql.join(names.map((name) => sql.id(name)));
+  const updates = columns
+    .filter((column) => !keyColumns.includes(column))
+    .map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
+  const onConflict = updates.length > 0 ? sql`update set ${sql.join(updates)}` : sql`nothing`;
+  for (const chunk of chunksOf(rows as readonly Record<string, unknown>[], ROWS_PER_STATEMENT)) {
+    const source = isSqlite(db) ? sqliteRows(chunk, columns) : postgresRows(table, chunk, columns);
+    await sql`insert into ${sql.id(table)} (${list(columns)}) ${source}
+      on conflict (${list(keyColumns)}) do ${onConflict}`.execute(db);
+  }
+}
+
+/** Deletes the rows whose key columns, joined by colons, are among `keys`. */
+export async function deleteRows<Tables>(
+  db: Kysely<Tables>,
+  table: keyof Tables & string,
+  keyColumns: readonly string[],
+  keys: readonly string[],
+): Promise<void> {
+  if (keys.length > 0) await sql`delete from ${sql.id(table)} where ${hasKey(db, keyColumns, keys)}`.execute(db);
+}
+
+/** Matches the rows whose key columns, joined by colons, are among `keys`. */
+export function hasKey<Tables>(
+  db: Kysely<Tables>,
+  keyColumns: readonly string[],
+  keys: readonly string[],
+): RawBuilder<SqlBool> {
+  const columns = sql.join(keyColumns.map((column) => sql.ref(column)));
+  const parts = sql.raw(keyColumns.map((_, position) => `value ->> ${position}`).join(', '));
+  const tuples = JSON.stringify(keys.map((key) => key.split(':')));
+  const source = isSqlite(db) ? sql`json_each(${tuples})` : sql`json_array_elements(${tuples}::json)`;
+  return sql<SqlBool>`(${columns}) in (select ${parts} from ${source})`;
+}
