@@ -1,0 +1,24 @@
+import { createHash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+const deriveKey = promisify<string, string, number, Buffer>(scrypt);
+const KEY_BYTES = 32;
+
+export function randomSecret(bytes = 32): string {
+  return randomBytes(bytes).toString('base64url');
+}
+
+/** For random tokens, which need no salt or stretching. */
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+export async function hashPassword(password: string): Promise<string> {
+  const salt = randomSecret(16);
+  return `scrypt:${salt}:${(await deriveKey(password, salt, KEY_BYTES)).toString('base64url')}`;
+}
+
+export async function passwordMatches(password: string, hash: string): Promise<boolean> {
+  const [, salt = '', key = ''] = hash.split(':');
+  return timingSafeEqual(await deriveKey(password, salt, KEY_BYTES), Buffer.from(key, 'base64url'));
+}

@@ -1,0 +1,70 @@
+import { RECORD_COLUMNS, decodeColumnsPlugin, isSqlite, migrate, sqliteDialect } from '@route-sales/sql';
+import { openSqliteFile } from '@route-sales/sql/node';
+import { Mutex } from 'async-mutex';
+import { Kysely } from 'kysely';
+
+import { firstRelease } from './migrations/001-first-release';
+import { EncodingPostgresDialect } from './postgresDialect';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+/** One write transaction. It holds the clock row, so writers take turns and stamps commit in order. */
+export interface Change {
+  db: Db;
+  now: Date;
+  /** A timestamp in microseconds, later than any given before. */
+  nextStamp(): number;
+  nextSerial(): number;
+}
+
+export interface Store {
+  /** For single statements. Never use it inside `read` or `write`. */
+  db: Db;
+  now(): Date;
+  /** Several statements on one snapshot. */
+  read<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  write<T>(work: (change: Change) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+export type StoreLocation = { sqlitePath: string } | { postgresUrl: string };
+
+const MIGRATIONS = { '001-first-release': firstRelease };
+
+async function withClock<T>(db: Db, now: Date, work: (change: Change) => Promise<T>): Promise<T> {
+  const clockRow = db.selectFrom('host').select(['stamp', 'serial']);
+  const before = await (isSqlite(db) ? clockRow : clockRow.forUpdate()).executeTakeFirstOrThrow();
+  let { stamp, serial } = before;
+  const result = await work({
+    db,
+    now,
+    nextStamp: () => (stamp = Math.max(stamp + 1, now.getTime() * 1_000)),
+    nextSerial: () => ++serial,
+  });
+  if (stamp !== before.stamp) await db.updateTable('host').set({ stamp, serial }).execute();
+  return result;
+}
+
+export async function openStore(location: StoreLocation, now: () => Date = () => new Date()): Promise<Store> {
+  const dialect =
+    'postgresUrl' in location
+      ? new EncodingPostgresDialect(location.postgresUrl)
+      : sqliteDialect(openSqliteFile(location.sqlitePath));
+  const db: Db = new Kysely({ dialect, plugins: [decodeColumnsPlugin(RECORD_COLUMNS)] });
+  try {
+    await migrate(db, MIGRATIONS);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  // Writers wait here rather than on the clock row, where each would hold a connection that readers need.
+  const writers = new Mutex();
+  return {
+    db,
+    now,
+    read: (work) => db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work),
+    write: (work) => writers.runExclusive(() => db.transaction().execute((tx) => withClock(tx, now(), work))),
+    close: () => db.destroy(),
+  };
+}
