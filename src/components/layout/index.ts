@@ -1,0 +1,5 @@
+export * from './BrandPage';
+export * from './CardList';
+export * from './Page';
+export * from './Row';
+export * from './Section';

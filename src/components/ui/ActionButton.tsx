@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { type PaletteColor, TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
+
+import { Glyph, type GlyphName } from './Glyph';
+import { Typography } from './Typography';
+
+const VARIANTS = {
+  primary: { fill: 'action', edge: 'action', ink: 'onDark' },
+  secondary: { fill: 'card', edge: 'action', ink: 'action' },
+  tinted: { fill: 'actionTint', edge: 'actionTint', ink: 'action' },
+  plain: { fill: 'clear', edge: 'clear', ink: 'action' },
+  danger: { fill: 'dangerTint', edge: 'dangerTint', ink: 'danger' },
+} as const satisfies Record<string, Record<string, PaletteColor>>;
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  size?: 'regular' | 'compact';
+  icon?: GlyphName;
+  /** Shows only the icon; the label stays its accessible name. */
+  iconOnly?: boolean;
+  /** A fuller name for screen readers, where the label alone is ambiguous. */
+  accessibleName?: string;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shares a row equally with its neighbours. */
+  grow?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton(props: ActionButtonProps): ReactElement {
+  const { label, onPress, variant = 'primary', size = 'regular', icon, iconOnly, busy, disabled, grow, style } = props;
+  const { fill, edge, ink } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={props.accessibleName ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        iconOnly ? styles.square : styles[size],
+        { backgroundColor: palette[fill], borderColor: palette[edge] },
+        grow && styles.grow,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
+      {!busy && icon && <Glyph name={icon} size={iconOnly ? 24 : 20} color={palette[ink]} />}
+      {!iconOnly && (
+        <Typography variant={size === 'compact' ? 'label' : 'heading'} color={ink} centered style={styles.label}>
+          {label}
+        </Typography>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    borderRadius: corner.control,
+    borderWidth: 1.5,
+  },
+  regular: { minHeight: 52, paddingHorizontal: space.gap, paddingVertical: space.xs },
+  compact: { paddingHorizontal: space.gap, paddingVertical: space.xs },
+  square: { width: TOUCH_TARGET },
+  grow: { flex: 1 },
+  label: { flexShrink: 1 },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

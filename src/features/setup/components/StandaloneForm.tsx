@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton, FormEntry, FormFailure } from '@/components/ui';
+
+import { useStandaloneForm } from '../hooks/useStandaloneForm';
+
+export function StandaloneForm(): ReactElement {
+  const { control, submit, submitting } = useStandaloneForm();
+  return (
+    <>
+      <FormEntry control={control} name="name" label="Company name" hint="Printed on every invoice." />
+      <FormEntry control={control} name="taxRate" label="Sales tax rate (%)" keypad="decimal" />
+      <FormEntry
+        control={control}
+        name="prefix"
+        label="Number prefix"
+        keypad="code"
+        autoCapitalize="characters"
+        hint="Invoices count from R01-1. Give each device its own."
+      />
+      <FormFailure control={control} />
+      <ActionButton label="Start selling" onPress={submit} busy={submitting} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { prefixField, taxRateEntry, textField } from '@route-sales/core';
+import { z } from 'zod';
+
+import { useDataContext } from '@/hooks/useDataContext';
+import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
+
+import { type StandaloneSetup, setUpStandalone } from '../data/standalone';
+
+const schema = z.object({
+  name: textField('name').trim().min(1, 'Company name is required'),
+  taxRate: taxRateEntry,
+  prefix: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine((prefix) => prefixField.safeParse(prefix).success, 'Use three letters or digits, such as R01'),
+});
+
+export function useStandaloneForm(): EntryForm<z.input<typeof schema>, StandaloneSetup> {
+  const context = useDataContext();
+  return useEntryForm(schema, { name: '', taxRate: '0', prefix: 'R01' }, (setup) => setUpStandalone(context, setup));
+}

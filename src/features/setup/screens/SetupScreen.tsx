@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+
+import { BrandPage } from '@/components/layout';
+import { ActionButton, Emblem, EntryRow, Typography } from '@/components/ui';
+
+import { StandaloneForm } from '../components/StandaloneForm';
+
+export function SetupScreen(): ReactElement {
+  const [choice, setChoice] = useState<'standalone' | null>(null);
+  return (
+    <BrandPage tagline="Sell, invoice and settle, with or without a signal.">
+      {choice === null ? (
+        <>
+          <Typography variant="title">How will you work?</Typography>
+          <EntryRow
+            title="Standalone"
+            subtitle="Everything stays on this device."
+            leading={<Emblem icon="phone-portrait-outline" />}
+            onPress={() => setChoice('standalone')}
+          />
+        </>
+      ) : (
+        <>
+          <StandaloneForm />
+          <ActionButton label="Back" variant="plain" onPress={() => setChoice(null)} />
+        </>
+      )}
+    </BrandPage>
+  );
+}

@@ -1,0 +1,67 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useState } from 'react';
+
+import type { Db } from '@/services/database/database';
+
+import { useDataContext } from './useDataContext';
+
+export interface Loadable<T> {
+  /** Undefined until the first result. While new arguments load, the last result stays. */
+  data: T | undefined;
+  error: unknown;
+  reload: () => void;
+}
+
+/**
+ * Runs a query, and runs it again whenever a commit changes a table that it read. A screen that is out of view
+ * catches up when it comes back. `query` must be a module-level function and `args` plain JSON.
+ */
+export function useStored<Args extends unknown[], T>(
+  query: (db: Db, ...args: Args) => Promise<T>,
+  ...args: Args
+): Loadable<T> {
+  const { database } = useDataContext();
+  const screen = use(NavigationContext);
+  const [result, setResult] = useState<Omit<Loadable<T>, 'reload'>>({ data: undefined, error: null });
+  const [attempt, setAttempt] = useState(0);
+  const argsKey = JSON.stringify(args);
+
+  useEffect(() => {
+    const tablesRead = new Set<string>();
+    let [mounted, stale, queued] = [true, false, false];
+
+    async function refresh(): Promise<void> {
+      [stale, queued] = [false, true];
+      try {
+        const data = await database.read(
+          async (db) => {
+            queued = false;
+            // Fast typing queues many searches, and only the last is worth running.
+            return mounted ? query(db, ...args) : undefined;
+          },
+          (table) => tablesRead.add(table),
+        );
+        if (mounted) setResult({ data, error: null });
+      } catch (error) {
+        if (mounted) setResult({ data: undefined, error });
+      }
+    }
+
+    const stopWatching = database.subscribe((changed) => {
+      if (queued || ![...changed].some((table) => tablesRead.has(table))) return;
+      if (screen?.isFocused() === false) stale = true;
+      else void refresh();
+    });
+    const stopWaiting = screen?.addListener('focus', () => stale && void refresh());
+    void refresh();
+    return () => {
+      mounted = false;
+      stopWatching();
+      stopWaiting?.();
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- argsKey stands for args
+  }, [database, screen, query, argsKey, attempt]);
+
+  const reload = useCallback(() => setAttempt((count) => count + 1), []);
+  return { ...result, reload };
+}

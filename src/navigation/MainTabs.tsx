@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Glyph } from '@/components/ui';
+import { palette, typeface } from '@/config/tokens';
+import { CustomerListScreen } from '@/features/customers/screens/CustomerListScreen';
+import { ItemListScreen } from '@/features/items/screens/ItemListScreen';
+import { ReportsScreen } from '@/features/reports/screens/ReportsScreen';
+import { RouteScreen } from '@/features/route/screens/RouteScreen';
+import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+
+import { HEADER_LOOK } from './chrome';
+import type { TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const TABS = [
+  { name: 'Route', icon: 'navigate', screen: RouteScreen },
+  { name: 'Customers', icon: 'storefront', screen: CustomerListScreen },
+  { name: 'Items', icon: 'cube', screen: ItemListScreen },
+  { name: 'Reports', icon: 'bar-chart', screen: ReportsScreen },
+  { name: 'Settings', icon: 'settings', screen: SettingsScreen },
+] as const satisfies { name: keyof TabParams; icon: string; screen: ComponentType }[];
+
+export function MainTabs(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        ...HEADER_LOOK,
+        headerTitleAlign: 'left',
+        tabBarInactiveTintColor: palette.textSoft,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: 58 + bottom },
+        tabBarHideOnKeyboard: true,
+      }}
+    >
+      {TABS.map(({ name, icon, screen }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{
+            tabBarAccessibilityLabel: name,
+            // Five equal tabs would cut "Customers" short on a 320-point screen.
+            tabBarItemStyle: { flex: name.length + 4 },
+            tabBarIcon: ({ focused, color }) => (
+              <Glyph name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: typeface.semibold, fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: 120 },
+});

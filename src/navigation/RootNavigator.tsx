@@ -1,0 +1,44 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SetupScreen } from '@/features/setup/screens/SetupScreen';
+import { useDevice } from '@/hooks/useDevice';
+
+import { HEADER_LOOK, NAVIGATION_THEME } from './chrome';
+import { accountingScreens } from './groups/accounting';
+import { dayScreens } from './groups/day';
+import { documentsScreens } from './groups/documents';
+import { filesScreens } from './groups/files';
+import { paymentsScreens } from './groups/payments';
+import { printingScreens } from './groups/printing';
+import { syncScreens } from './groups/sync';
+import { tablesScreens } from './groups/tables';
+import { MainTabs } from './MainTabs';
+import { Stack } from './Stack';
+
+const NO_HEADER = { headerShown: false };
+
+export function RootNavigator(): ReactElement {
+  const { mode } = useDevice();
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ ...HEADER_LOOK, headerBackButtonDisplayMode: 'minimal' }}>
+        {mode === null ? (
+          <Stack.Screen name="Setup" component={SetupScreen} options={NO_HEADER} />
+        ) : (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} options={{ ...NO_HEADER, title: 'Home' }} />
+            {documentsScreens()}
+            {paymentsScreens()}
+            {tablesScreens()}
+            {filesScreens()}
+            {dayScreens()}
+            {printingScreens()}
+            {accountingScreens()}
+            {syncScreens()}
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+export type AccountingParams = {
+  Accounting: undefined;
+};
+
+export function accountingScreens(): ReactElement {
+  return <></>;
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+export type DayParams = {
+  RouteMap: undefined;
+  Settlement: { routeDayId: string };
+  Office: undefined;
+};
+
+export function dayScreens(): ReactElement {
+  return <></>;
+}

@@ -1,0 +1,77 @@
+import { RECORD_COLUMNS, type SqliteFile, decodeColumnsPlugin, migrate, sqliteDialect } from '@route-sales/sql';
+import { Mutex } from 'async-mutex';
+import { Kysely } from 'kysely';
+
+import { firstRelease } from './migrations/001-first-release';
+import type { Tables } from './tables';
+
+/** What a query or a step of a command is given to run SQL on. */
+export type Db = Kysely<Tables>;
+
+export interface Database {
+  /** `onTable` hears of each table that the work reads. Inside the work, use only the handle given. */
+  read<T>(work: (db: Db) => Promise<T>, onTable?: (table: string) => void): Promise<T>;
+  /** One transaction. Inside the work, use only the handle given. */
+  write<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  /** Hears which tables each commit changed. Returns the way to stop. */
+  subscribe(listener: (tables: ReadonlySet<string>) => void): () => void;
+  close(): Promise<void>;
+}
+
+/** What every command needs, so that the same code runs on a phone and under Node. */
+export interface DataContext {
+  database: Database;
+  now(): Date;
+  newId(): string;
+}
+
+const MIGRATIONS = { '001-first-release': firstRelease };
+
+const decodeColumns = decodeColumnsPlugin({
+  booleans: [
+    ...RECORD_COLUMNS.booleans,
+    ...['isSample', 'reachedHost', 'ok', 'showPrices', 'allowPriceOverride', 'requireSignature', 'hideCard'],
+  ],
+  json: [...RECORD_COLUMNS.json, 'user', 'historyRouteIds', 'downloadCursor', 'body'],
+});
+
+const TABLES_READ = /\b(?:from|join) "?(\w+)/g;
+const TABLES_WRITTEN = /\b(?:into|update|delete from) "?(\w+)/g;
+
+export async function openDatabase(file: SqliteFile): Promise<Database> {
+  const queue = new Mutex();
+  const listeners = new Set<(tables: ReadonlySet<string>) => void>();
+  let watch: { pattern: RegExp; onTable?: (table: string) => void } = { pattern: TABLES_READ };
+
+  const watchedFile: SqliteFile = {
+    close: () => file.close(),
+    run(sql, parameters) {
+      for (const [, table = ''] of sql.matchAll(watch.pattern)) watch.onTable?.(table);
+      return file.run(sql, parameters);
+    },
+  };
+  const db: Db = new Kysely({ dialect: sqliteDialect(watchedFile), plugins: [decodeColumns] });
+  await migrate(db, MIGRATIONS);
+
+  return {
+    read: (work, onTable) =>
+      queue.runExclusive(() => {
+        watch = { pattern: TABLES_READ, onTable };
+        return work(db);
+      }),
+    async write(work) {
+      const changed = new Set<string>();
+      const result = await queue.runExclusive(() => {
+        watch = { pattern: TABLES_WRITTEN, onTable: (table) => changed.add(table) };
+        return db.transaction().execute(work);
+      });
+      for (const listener of [...listeners]) listener(changed);
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => queue.runExclusive(() => db.destroy()),
+  };
+}

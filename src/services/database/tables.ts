@@ -1,0 +1,138 @@
+import type { ActivityRecords, DocumentType, LedgerEntry, MasterRecords, RecordKind, User } from '@route-sales/core';
+import type { Generated } from 'kysely';
+
+/** Seeded or practice data, which never uploads and which the wipe removes. */
+interface Sampled {
+  isSample: Generated<boolean>;
+}
+
+interface Searchable {
+  /** Folded text that starts with the name, so it also sorts by name. */
+  search: string;
+  /** The server's short number for the record, which downloaded prices refer to. */
+  serial: number | null;
+}
+
+export type Mode = 'standalone' | 'synced' | 'sample';
+
+/** The single row about this installation. */
+export interface DeviceRow {
+  /** Null until first-run setup is done. */
+  mode: Mode | null;
+  installationId: string | null;
+  prefix: string;
+  nextOrderNo: number;
+  nextInvoiceNo: number;
+  nextReturnNo: number;
+  /** The local admin, or the last user who signed in. */
+  user: User | null;
+  premium: boolean;
+  cardReader: string | null;
+  hostUrl: string | null;
+  cableUrl: string | null;
+  hostCompanyId: string | null;
+  licenseKey: string | null;
+  licenseValidUntil: string | null;
+  /** The server's timestamp of the last completed download. */
+  since: number;
+  syncToken: string | null;
+  /** The routes whose history has been downloaded. */
+  historyRouteIds: string[];
+  /** Where an unfinished download goes on from. */
+  downloadCursor: { after: number; routeIds: string[] } | null;
+  /** Counts edits to master data, which have no revision of their own. */
+  editCount: number;
+}
+
+export type SyncState = 'pending' | 'synced' | 'failed' | 'practice';
+
+/** One row for every record written on this device. It stays after upload, to be sent again to a restored server. */
+export interface OutboxRow {
+  kind: RecordKind;
+  id: string;
+  revision: number;
+  state: SyncState;
+  error: string | null;
+  /** True once the server has acknowledged any revision. */
+  reachedHost: Generated<boolean>;
+  /** For master data: `since` when the edit was made, which tells the server what the user had seen. */
+  editedSince: number;
+  /** Written in standalone mode, before this device joined a host. */
+  beforeJoin: Generated<boolean>;
+}
+
+/** The postings of one of this device's own documents or payments, and what the server's account counts of them. */
+export interface LedgerRow {
+  id: string;
+  customerId: string;
+  entries: LedgerEntry[];
+  counted: Generated<LedgerEntry[]>;
+  effectCents: number;
+  countedCents: Generated<number>;
+}
+
+export interface DraftRow {
+  /** Becomes the document's id, so finalizing twice finds the first result. */
+  id: string;
+  type: DocumentType;
+  customerId: string;
+  sourceDocumentId: string | null;
+  updatedAt: string;
+  /** Its shape belongs to the documents feature. */
+  body: unknown;
+}
+
+export interface PreferencesRow {
+  userId: string;
+  showPrices: boolean;
+  allowPriceOverride: boolean;
+  requireSignature: boolean;
+  defaultDocType: 'order' | 'invoice';
+  hideCard: boolean;
+}
+
+export interface SyncLogRow {
+  id: string;
+  startedAt: string;
+  finishedAt: string;
+  direction: 'up' | 'down';
+  records: number;
+  ok: boolean;
+  message: string;
+}
+
+export interface PrinterRow {
+  id: string;
+  name: string;
+  language: 'zpl' | 'cpcl' | 'escp';
+  widthDots: number;
+}
+
+export interface Tables {
+  device: DeviceRow;
+  company: MasterRecords['company'] & Sampled;
+  logo: MasterRecords['logo'] & Sampled;
+  routes: MasterRecords['routes'] & Sampled;
+  priceLevels: MasterRecords['priceLevels'] & Sampled;
+  customers: MasterRecords['customers'] & Sampled & Searchable;
+  items: MasterRecords['items'] &
+    Sampled &
+    Searchable & { codeKey: string; barcodeKey: string | null; barcodeAltKey: string | null };
+  levelPrices: MasterRecords['levelPrices'] & Sampled;
+  customerPrices: MasterRecords['customerPrices'] & Sampled;
+  routeDays: ActivityRecords['routeDays'] & Sampled;
+  documents: ActivityRecords['documents'] & Sampled;
+  payments: ActivityRecords['payments'] & Sampled;
+  drafts: DraftRow;
+  /** The server's figure for each customer, as last downloaded. */
+  accounts: { customerId: string; balanceCents: number; entries: LedgerEntry[] };
+  ledger: LedgerRow;
+  outbox: OutboxRow;
+  /** Pages of an unfinished download. Only the sync engine reads them. */
+  stagedPages: { position: Generated<number>; page: string };
+  syncLog: SyncLogRow;
+  preferences: PreferencesRow;
+  printers: PrinterRow;
+  /** Documents, payments and days that have been printed or sent, so that the next one says COPY. */
+  printed: { id: string };
+}
