@@ -15,9 +15,17 @@ export class EncodingPostgresDialect extends PostgresDialect {
     // Cents, counts and stamps are whole numbers well within a double's exact range.
     types.setTypeParser(pg.types.builtins.INT8, Number);
     types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-    const pool = new pg.Pool({ connectionString, types });
-    // The pool replaces a connection that drops while idle; unheard, the event would end the process.
+    const pool = new pg.Pool({
+      connectionString,
+      types,
+      keepAlive: true,
+      connectionTimeoutMillis: 15_000,
+      // A server that vanished in mid-write would otherwise hold the clock row, and stop every other.
+      idle_in_transaction_session_timeout: 120_000,
+    });
+    // A dropped connection fails its query and the pool replaces it; unheard, these events would end the process.
     pool.on('error', () => undefined);
+    pool.on('connect', (client) => client.on('error', () => undefined));
     super({ pool });
   }
 

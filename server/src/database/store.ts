@@ -2,6 +2,7 @@ import { RECORD_COLUMNS, decodeColumnsPlugin, isSqlite, migrate, sqliteDialect }
 import { openSqliteFile } from '@route-sales/sql/node';
 import { Mutex } from 'async-mutex';
 import { Kysely } from 'kysely';
+import { setTimeout } from 'node:timers/promises';
 
 import { firstRelease } from './migrations/001-first-release';
 import { EncodingPostgresDialect } from './postgresDialect';
@@ -42,11 +43,11 @@ async function withClock<T>(db: Db, now: Date, work: (change: Change) => Promise
     nextStamp: () => (stamp = Math.max(stamp + 1, now.getTime() * 1_000)),
     nextSerial: () => ++serial,
   });
-  if (stamp !== before.stamp) await db.updateTable('host').set({ stamp, serial }).execute();
+  if (stamp !== before.stamp || serial !== before.serial) await db.updateTable('host').set({ stamp, serial }).execute();
   return result;
 }
 
-export async function openStore(location: StoreLocation, now: () => Date = () => new Date()): Promise<Store> {
+async function connect(location: StoreLocation, triesLeft = 5): Promise<Db> {
   const dialect =
     'postgresUrl' in location
       ? new EncodingPostgresDialect(location.postgresUrl)
@@ -54,10 +55,18 @@ export async function openStore(location: StoreLocation, now: () => Date = () =>
   const db: Db = new Kysely({ dialect, plugins: [decodeColumnsPlugin(RECORD_COLUMNS)] });
   try {
     await migrate(db, MIGRATIONS);
+    return db;
   } catch (error) {
     await db.destroy();
-    throw error;
+    // When two processes switch a new file to WAL together, SQLite turns one away without waiting.
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
+    await setTimeout(100);
+    return connect(location, triesLeft - 1);
   }
+}
+
+export async function openStore(location: StoreLocation, now: () => Date = () => new Date()): Promise<Store> {
+  const db = await connect(location);
   // Writers wait here rather than on the clock row, where each would hold a connection that readers need.
   const writers = new Mutex();
   return {

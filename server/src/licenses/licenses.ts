@@ -5,7 +5,7 @@ import type { Db, Store } from '../database/store';
 import { Refusal } from '../http/refusal';
 
 /** Returns the new key. */
-export async function addLicense(store: Store, license: License): Promise<string> {
+export async function addLicense(store: Pick<Store, 'db'>, license: License): Promise<string> {
   const key = randomBytes(8)
     .toString('hex')
     .toUpperCase()
