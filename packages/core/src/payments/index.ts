@@ -1,1 +1,4 @@
-export {};
+export * from './allocation';
+export * from './creditLimit';
+export * from './describe';
+export * from './tender';
