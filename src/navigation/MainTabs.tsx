@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph } from '@/components/ui';
@@ -35,7 +35,8 @@ export function MainTabs(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: 58 + bottom },
-        tabBarHideOnKeyboard: true,
+        // On iOS the keyboard covers the bar anyway, and the hardware scanner's unseen field counts as a keyboard.
+        tabBarHideOnKeyboard: Platform.OS === 'android',
       }}
     >
       {TABS.map(({ name, icon, screen }) => (
