@@ -1,17 +1,15 @@
-function hasValidCheckDigit(gtin: string): boolean {
-  const sum = [...gtin].reverse().reduce((total, digit, place) => total + Number(digit) * (place % 2 === 1 ? 3 : 1), 0);
-  return sum % 10 === 0;
-}
+import { expandUpcE, isGtin14 } from './gtin';
 
-/** The UPC-A that a UPC-E code abbreviates, or null when the digits are not a UPC-E code. */
-function expandUpcE(code: string): string | null {
-  if (!/^[01]\d{7}$/.test(code)) return null;
-  const mode = Number(code[6]);
-  const kept = mode <= 2 ? 3 : Math.min(mode + 1, 6);
-  const maker = code.slice(0, kept) + (mode <= 2 ? mode : '');
-  const product = code.slice(kept, 6) + (mode >= 5 ? mode : '');
-  const upcA = maker + product.padStart(11 - maker.length, '0') + code[7];
-  return hasValidCheckDigit(upcA) ? upcA : null;
+/** What some scanners put first to name the symbology, such as "]E0". */
+const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z]\d/;
+/** GS1 field 01, first, after a group separator, or as printed under the bars. */
+const GTIN_FIELD = /(?:^01|\x1d01|\(01\))(\d{14})/;
+
+/** What identifies the product in a scan, without what the scanner or a GS1 label adds around it. */
+export function plainBarcode(code: string): string {
+  const text = code.trim().replace(SYMBOLOGY_IDENTIFIER, '');
+  const gtin = GTIN_FIELD.exec(text)?.[1];
+  return gtin && isGtin14(gtin) ? gtin : text;
 }
 
 /**
@@ -19,12 +17,20 @@ function expandUpcE(code: string): string | null {
  * EAN-8 or UPC-E, so they may give two keys. Any other code is its own text.
  */
 export function barcodeKeys(code: string): string[] {
-  // Scanners may put a symbology identifier such as "]E0" first, and GS1-128 wraps the GTIN in field 01.
-  const text = code.trim().replace(/^\][A-Za-z]\d/, '');
-  const wrapped = /^(?:01|\(01\))(\d{14})/.exec(text)?.[1];
-  if (wrapped && hasValidCheckDigit(wrapped)) return [wrapped];
+  const text = plainBarcode(code);
   if (!/^\d{8,14}$/.test(text)) return text === '' ? [] : [text];
   const gtin = text.padStart(14, '0');
-  const upcA = gtin.startsWith('000000') ? expandUpcE(gtin.slice(6)) : null;
-  return upcA ? [gtin, upcA.padStart(14, '0')] : [gtin];
+  const expanded = /^0{6}[01]/.test(gtin) ? expandUpcE(gtin.slice(6)) : gtin;
+  return expanded !== gtin && expanded.at(-1) === gtin.at(-1) ? [gtin, expanded] : [gtin];
+}
+
+/**
+ * A handheld can be set to send UPC-E without its leading zero, its check digit or both. These are the keys that
+ * such a scan may stand for; being guesses, they are for when nothing matches the scan as it is.
+ */
+export function shortenedUpcEKeys(code: string): string[] {
+  const text = plainBarcode(code);
+  if (/^\d{6}$/.test(text)) return [expandUpcE(`0${text}`)];
+  if (!/^\d{7}$/.test(text)) return [];
+  return [...barcodeKeys(`0${text}`).slice(1), ...(/^[01]/.test(text) ? [expandUpcE(text)] : [])];
 }

@@ -1,1 +1,2 @@
 export * from './barcodeKeys';
+export * from './sightings';

@@ -1,0 +1,4 @@
+export * from './BarcodeCamera';
+export * from './KeyboardScanner';
+export * from './signalScan';
+export * from './useCameraAccess';

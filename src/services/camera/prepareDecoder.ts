@@ -1,0 +1,2 @@
+/** A phone decodes barcodes natively. */
+export function prepareDecoder(): void {}
