@@ -1,1 +1,9 @@
-export {};
+export * from './catalog';
+export * from './customersFile';
+export * from './itemsFile';
+export * from './limits';
+export * from './planImport';
+export * from './pricesFile';
+export type { CsvContents, CsvRowError } from './readRows';
+export * from './templates';
+export * from './writers';

@@ -1,0 +1,31 @@
+import { RuleError } from '../errors';
+
+const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
+const NO_VALUE = /^(null|n\/a)$/i;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{2,})$/;
+
+/** Text that a spreadsheet or the import would take for something else, however many apostrophes lead it. */
+function isSpecial(text: string): boolean {
+  const bare = text.replace(/^'+/, '');
+  return FORMULA.test(bare) || NO_VALUE.test(bare) || SPREADSHEET_ERROR.test(bare) || /^'+\d+$/.test(text);
+}
+
+/** A leading apostrophe is the spreadsheets' own mark for "this is text". `textOfCell` takes it off again. */
+export function cellOfText(text: string | null): string {
+  return text && isSpecial(text) ? `'${text}` : (text ?? '');
+}
+
+/** What a cell says, without the wrapping that spreadsheets and databases add. Empty when it says nothing. */
+export function textOfCell(cell: string, label: string): string {
+  // After ", " the parser leaves a cell's quotes on.
+  const unquoted = /^ +"([^"]*)" *$/.exec(cell)?.[1] ?? cell;
+  const text = unquoted.replace(/[\u200b\ufeff]/g, '').trim();
+  if (text.startsWith("'") && (isSpecial(text.slice(1)) || /^'\d+$/.test(text))) return text.slice(1);
+  if (SPREADSHEET_ERROR.test(text)) throw new RuleError(`${label} holds the spreadsheet error ${text}`);
+  return NO_VALUE.test(text) ? '' : (/^="([^"]*)"$/.exec(text)?.[1] ?? text);
+}
+
+/** A value as a message shows it. */
+export function quoted(text: string): string {
+  return `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
+}

@@ -1,0 +1,69 @@
+import { RuleError } from '../errors';
+import { priceEntry } from '../money/entry';
+import { matchKey } from '../text/fold';
+import { type Layout, headerKey } from './headers';
+import { type CsvContents, readRows } from './readRows';
+import type { Cell, RowCells } from './RowCells';
+
+export interface ItemCsvRow {
+  row: number;
+  code: Cell<string>;
+  barcode: Cell<string>;
+  name: string | undefined;
+  category: Cell<string>;
+  price: string | undefined;
+  taxable: Cell<boolean>;
+  active: Cell<boolean>;
+}
+
+type Column = Exclude<keyof ItemCsvRow, 'row'>;
+
+// prettier-ignore
+const LAYOUT: Layout<Column> = {
+  headers: {
+    code: ['code', 'item code', 'sku', 'product code', 'item no', 'item id', 'product no', 'product id', 'part no',
+      'stock code', 'item name/no', 'item'],
+    barcode: ['barcode', 'upc', 'upc code', 'upc-a', 'ean', 'ean-13', 'upc/ean', 'gtin', 'barcode no'],
+    name: ['name', 'item name', 'product name', 'product/service name', 'product/service', 'product', 'item',
+      'description', 'item description', 'sales description', 'product description', 'desc'],
+    category: ['category', 'item category', 'product category', 'group', 'department'],
+    price: ['price', 'base price', 'unit price', 'sales price', 'sale price', 'selling price', 'list price',
+      'sales price / rate', 'price each', 'rate'],
+    taxable: ['taxable', 'is taxable', 'sales tax code', 'tax code', 'taxed', 'tax'],
+    active: ['active', 'is active', 'active status'],
+  },
+  required: [['code', 'name']],
+  numbers: ['price'],
+  foreign: [
+    { headers: ['customer', 'customername', 'customercode'], kind: 'customers or customer prices' },
+    { headers: ['creditlimit'], kind: 'customers' },
+  ],
+};
+
+function readItem(cells: RowCells<Column>): Omit<ItemCsvRow, 'row'> {
+  const code = cells.code('code', 'name');
+  let name = cells.text('name');
+  // In QuickBooks' list, "Item" is the item's own name and the description is optional.
+  if (name === null && headerKey(cells.heading('code')) === 'item') name = code ?? null;
+  if (name === null) throw new RuleError('name required');
+  if (!code && !name) throw new RuleError('code required');
+  const price = cells.number('price', 'price', priceEntry);
+  if (price === null) throw new RuleError('price required');
+  return {
+    code,
+    barcode: cells.code('barcode')?.replace(/^(\d{8,14})\.0+$/, '$1') ?? cells.code('barcode'),
+    name,
+    category: cells.text('category'),
+    price,
+    taxable: cells.flag('taxable'),
+    active: cells.flag('active'),
+  };
+}
+
+/** Throws, with the cause in the message, when the whole file is refused. */
+export function readItemsCsv(bytes: Uint8Array): CsvContents<ItemCsvRow> {
+  return readRows(bytes, LAYOUT, {
+    read: readItem,
+    key: ({ code, name = '' }) => (code ? ['code', matchKey(code)] : ['name', matchKey(name)]),
+  });
+}

@@ -1,0 +1,50 @@
+import { RuleError } from '../errors';
+import { Decimal } from '../money/decimal';
+import { newItem } from '../records/defaults';
+import type { Item } from '../records/master';
+import type { Catalog, ImportPlan, Importer } from './catalog';
+import { quoted } from './cellText';
+import { type ItemCsvRow, readItemsCsv } from './itemsFile';
+import { PlanBuilder, givenFields, onlyMatch } from './PlanBuilder';
+import { RecordIndex } from './RecordIndex';
+
+/** Keeps the stored spelling of an equal price, so that "2.50" against "2.5" is no change. */
+export function keptIfEqual(stored: string | undefined, price: string): string {
+  return stored !== undefined && Decimal(stored).eq(price) ? stored : price;
+}
+
+export function planItems(bytes: Uint8Array, { items }: Catalog, importer: Importer): ImportPlan {
+  const builder = new PlanBuilder(readItemsCsv(bytes), importer);
+  const byCode = new RecordIndex(items, (item) => item.code);
+  const byName = new RecordIndex(items, (item) => item.name);
+  const updatedAt = importer.now.toISOString();
+
+  function create({ code, name, price }: ItemCsvRow): Item {
+    if (!name) throw new RuleError('name required for a new item');
+    if (price === undefined) throw new RuleError('price required for a new item');
+    // Every item needs a code, and its name serves as one.
+    if (!code && byCode.find(name).length > 0) {
+      throw new RuleError(`code required, because another item has ${quoted(name)} as its code`);
+    }
+    return newItem({ id: importer.newId(), code: code ?? name, name, basePrice: price, updatedAt });
+  }
+
+  return builder.eachRow((row) => {
+    const key = row.code ?? row.name ?? '';
+    const before = onlyMatch((row.code ? byCode : byName).find(key), 'item', key);
+    const after: Item = {
+      ...(before ?? create(row)),
+      ...givenFields({
+        name: row.code ? row.name : undefined,
+        barcode: row.barcode,
+        category: row.category,
+        basePrice: row.price && keptIfEqual(before?.basePrice, row.price),
+        taxable: row.taxable ?? undefined,
+        active: row.active ?? undefined,
+      }),
+      updatedAt,
+    };
+    builder.accept(row, 'items', before, after);
+    for (const index of [byCode, byName]) index.put(after, before);
+  });
+}

@@ -1,0 +1,65 @@
+import { RuleError } from '../errors';
+import { type Layout, ignoredHeaders } from './headers';
+import { numberStyleOf } from './numbers';
+import { RowCells } from './RowCells';
+import { readSheet } from './sheet';
+
+export interface CsvRowError {
+  /** Counts data rows from 1, without the header or empty rows. */
+  row: number;
+  reason: string;
+}
+
+export interface CsvContents<Row> {
+  rows: Row[];
+  errors: CsvRowError[];
+  /** The headers of columns that mean nothing to the import. */
+  ignoredColumns: string[];
+}
+
+interface RowReader<Column extends string, Fields> {
+  read: (cells: RowCells<Column>) => Fields;
+  /** What the row is matched on, in words, and its value. */
+  key: (fields: Fields) => [what: string, key: string];
+}
+
+/** Runs one row's work, and lists a refusal against the row in place of throwing it. */
+export function tryRow(row: number, errors: CsvRowError[], work: () => void): void {
+  try {
+    work();
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+    errors.push({ row, reason: error.message });
+  }
+}
+
+export function readRows<Column extends string, Fields>(
+  bytes: Uint8Array,
+  layout: Layout<Column>,
+  reader: RowReader<Column, Fields>,
+): CsvContents<Fields & { row: number }> {
+  const { header, delimiter, rows: table } = readSheet(bytes, layout);
+  const numberPositions = layout.numbers.flatMap((column) => header.positions.get(column) ?? []);
+  const numbers = table.flatMap((cells) => numberPositions.map((position) => cells[position] ?? ''));
+  const file = { layout, header, style: numberStyleOf(numbers, delimiter) };
+  const width = header.cells.findLastIndex((cell) => cell.trim() !== '') + 1;
+
+  const rows: (Fields & { row: number })[] = [];
+  const errors: CsvRowError[] = [];
+  const firstRows = new Map<string, number>();
+  table.forEach((cells, index) => {
+    const row = index + 1;
+    tryRow(row, errors, () => {
+      if (cells.length > header.cells.length && cells.slice(width).some((cell) => cell.trim() !== '')) {
+        throw new RuleError(`more cells than the header has; put quotes around a value that contains "${delimiter}"`);
+      }
+      const fields = reader.read(new RowCells(cells, file));
+      const [what, key] = reader.key(fields);
+      const firstRow = firstRows.get(`${what}:${key}`);
+      if (firstRow) throw new RuleError(`duplicate: repeats the ${what} of row ${firstRow}`);
+      firstRows.set(`${what}:${key}`, row);
+      rows.push({ row, ...fields });
+    });
+  });
+  return { rows, errors, ignoredColumns: ignoredHeaders(header) };
+}
