@@ -1,5 +1,4 @@
 import {
-  DOCUMENT_TYPE_LABELS,
   type Draft,
   RuleError,
   checkOrderWaiting,
@@ -39,13 +38,19 @@ async function checkSource(db: Db, draft: Draft, { source, returnable }: StoredF
 }
 
 /** Numbers, locks, posts and queues a draft. The caller's transaction makes that all or nothing. */
-export async function issueDocument(tx: Db, context: DataContext, draft: Draft): Promise<StoredDocument> {
+export async function issueDocument(
+  tx: Db,
+  context: DataContext,
+  draft: Draft,
+  mustBeSigned = false,
+): Promise<StoredDocument> {
   const { id, type, customerId, sourceDocumentId, poNumber, note } = draft;
   if (draft.lines.length === 0) throw new RuleError('Add at least one item first');
   const day = await requireOpenDay(tx);
   const facts = await draftFacts(tx, draft);
   await checkSource(tx, draft, facts);
   const { lines, ...figures } = priceDraft(draft, facts);
+  if (mustBeSigned && figures.signature === null) throw new RuleError('The customer must sign first');
   const device = await getDevice(tx);
   const count = device[COUNTERS[type]];
   const now = context.now();
@@ -84,11 +89,7 @@ export function finalizeDraft(context: DataContext, draftId: string): Promise<St
     if (overridden && !allowPriceOverride) {
       throw new RuleError(`Price overrides are now turned off. Put ${overridden.itemName} back to its usual price.`);
     }
-    const document = await issueDocument(tx, context, draft);
-    if (requireSignature && document.signature === null) {
-      throw new RuleError(`The customer must sign this ${DOCUMENT_TYPE_LABELS[draft.type].toLowerCase()} first`);
-    }
-    return document;
+    return issueDocument(tx, context, draft, requireSignature);
   });
 }
 

@@ -1,0 +1,44 @@
+import { type OrderState, isMoney, linesStillOut, orderState, shareOf, sumCents } from '@route-sales/core';
+
+import { paymentsOfDocument } from '@/features/payments/data/documentPayments';
+import { type SyncStatus, syncStatusOf } from '@/features/records/data/outbox';
+import type { Db } from '@/services/database/database';
+
+import { type DocumentSummary, type StoredDocument, documentSummaries, getDocument, returnableOn } from './documents';
+import { voidRefusal } from './undoDocument';
+
+export interface DocumentView {
+  document: StoredDocument;
+  sync: SyncStatus;
+  /** The order that it delivers, or the invoice that it is against. */
+  source: DocumentSummary | null;
+  /** The invoices and returns made from it, voids included. */
+  followers: DocumentSummary[];
+  orderState: OrderState | null;
+  canVoid: boolean;
+  takesReturns: boolean;
+  /** Money taken for an invoice, or refunded for a return. */
+  moneyCents: number;
+}
+
+export async function documentView(db: Db, id: string): Promise<DocumentView> {
+  const document = await getDocument(db, id);
+  const { type, status, sourceDocumentId } = document;
+  const related = await documentSummaries(db)
+    .where((eb) => eb.or([eb('sourceDocumentId', '=', id), eb('id', '=', sourceDocumentId ?? '')]))
+    .execute();
+  const followers = related.filter((other) => other.id !== sourceDocumentId);
+  const stands = status === 'finalized';
+  const followed = followers.some((follower) => follower.status === 'finalized');
+  const money = (await paymentsOfDocument(db, id)).filter((paid) => paid.status === 'approved' && isMoney(paid.method));
+  return {
+    document,
+    sync: await syncStatusOf(db, 'documents', id),
+    source: related.find((other) => other.id === sourceDocumentId) ?? null,
+    followers,
+    orderState: type === 'order' ? orderState(document, followed) : null,
+    canVoid: stands && (await voidRefusal(db, document)) === null,
+    takesReturns: stands && type === 'invoice' && linesStillOut(await returnableOn(db, document)).length > 0,
+    moneyCents: Math.abs(sumCents(money, (payment) => shareOf(payment, id))),
+  };
+}
