@@ -20,6 +20,9 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+/** Costs as much to check as a real one, and matches no password. */
+export const NOBODYS_PASSWORD_HASH = `scrypt:${randomSecret(16)}:${randomSecret(KEY_BYTES)}`;
+
 export async function hashPassword(password: string): Promise<string> {
   const salt = randomSecret(16);
   return `scrypt:${salt}:${(await deriveKey(password, salt, KEY_BYTES)).toString('base64url')}`;
