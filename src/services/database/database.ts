@@ -25,7 +25,7 @@ export interface DataContext {
   newId(): string;
 }
 
-const MIGRATIONS = { '001-first-release': firstRelease };
+export const MIGRATIONS = { '001-first-release': firstRelease };
 
 const decodeColumns = decodeColumnsPlugin({
   booleans: [

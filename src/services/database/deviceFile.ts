@@ -1,8 +1,9 @@
 import type { SqliteFile } from '@route-sales/sql';
 import { type SQLiteBindValue, openDatabaseAsync } from 'expo-sqlite';
 
-export async function openDeviceFile(): Promise<SqliteFile> {
-  const database = await openDatabaseAsync('route-sales.db');
+/** The name `:memory:` gives a scratch database, which is gone once it is closed. */
+export async function openDeviceFile(name = 'route-sales.db'): Promise<SqliteFile> {
+  const database = await openDatabaseAsync(name);
   return {
     async run(sql, parameters) {
       const statement = await database.prepareAsync(sql);
