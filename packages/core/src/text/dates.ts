@@ -14,3 +14,8 @@ export function formatShortDate(localDate: string): string {
 export function formatTime(instant: string): string {
   return format(parseISO(instant), 'h:mm a');
 }
+
+/** An instant where this code runs: "Mar 5, 2026, 2:05 PM". */
+export function formatInstant(instant: string): string {
+  return format(parseISO(instant), 'MMM d, yyyy, h:mm a');
+}
