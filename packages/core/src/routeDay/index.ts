@@ -1,2 +1,4 @@
 export * from './figures';
+export * from './labels';
+export * from './office';
 export * from './settlement';

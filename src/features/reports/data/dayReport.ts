@@ -1,4 +1,4 @@
-import { type DayTotals, type RouteDay, RuleError, dayTotals } from '@route-sales/core';
+import { type DayTotals, type Payment, type RouteDay, RuleError, dayTotals } from '@route-sales/core';
 
 import type { StoredDay } from '@/features/route/data/openDay';
 import type { Db } from '@/services/database/database';
@@ -10,14 +10,11 @@ export interface DayReport {
   totals: DayTotals;
 }
 
-export interface ListedCheck {
-  id: string;
-  checkNo: string | null;
+export interface ListedCheck extends Pick<Payment, 'id' | 'method' | 'checkNo' | 'amountCents' | 'reversesPaymentId'> {
   customerName: string;
-  amountCents: number;
 }
 
-export type ListedDay = Pick<RouteDay, 'id' | 'localDate' | 'openedAt' | 'status'> & { routeName: string | null };
+export type ListedDay = Pick<RouteDay, 'id' | 'localDate'> & { routeName: string | null };
 
 export async function dayReport(db: Db, routeDayId: string): Promise<DayReport> {
   const found = await db
@@ -47,7 +44,7 @@ export function checksOfDay(db: Db, routeDayId: string): Promise<ListedCheck[]> 
   return db
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
-    .select(['payments.id', 'checkNo', 'customers.name as customerName', 'amountCents'])
+    .select(['payments.id', 'method', 'checkNo', 'amountCents', 'reversesPaymentId', 'customers.name as customerName'])
     .where('routeDayId', '=', routeDayId)
     .where('method', '=', 'check')
     .where('status', '=', 'approved')
@@ -60,7 +57,7 @@ export function listDays(db: Db): Promise<ListedDay[]> {
   return db
     .selectFrom('routeDays')
     .leftJoin('routes', 'routes.id', 'routeDays.routeId')
-    .select(['routeDays.id', 'localDate', 'openedAt', 'status', 'routes.name as routeName'])
+    .select(['routeDays.id', 'localDate', 'routes.name as routeName'])
     .orderBy('openedAt', 'desc')
     .execute();
 }

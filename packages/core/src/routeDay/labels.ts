@@ -1,0 +1,3 @@
+export function routeLabel(routeName: string | null): string {
+  return routeName ?? 'No route';
+}
