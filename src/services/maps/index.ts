@@ -1,1 +1,3 @@
 export * from './directions';
+export * from './mapPins';
+export * from './PinMap';
