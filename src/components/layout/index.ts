@@ -1,5 +1,6 @@
 export * from './BrandPage';
 export * from './CardList';
+export * from './DoubleTapShield';
 export * from './Page';
 export * from './Row';
 export * from './Section';
