@@ -1,2 +1,3 @@
 export * from './barcodeKeys';
+export { checkDigitOf } from './gtin';
 export * from './sightings';
