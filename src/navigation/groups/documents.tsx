@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { DocumentDetailScreen } from '@/features/documents/screens/DocumentDetailScreen';
+import { DocumentEditorScreen } from '@/features/documents/screens/DocumentEditorScreen';
+import { SalesHistoryScreen } from '@/features/documents/screens/SalesHistoryScreen';
+
+import { Stack } from '../Stack';
+
 export type DocumentsParams = {
   DocumentEditor: { draftId: string };
   DocumentDetail: { documentId: string };
@@ -7,5 +13,11 @@ export type DocumentsParams = {
 };
 
 export function documentsScreens(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} options={{ title: 'Draft' }} />
+      <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} options={{ title: 'Document' }} />
+      <Stack.Screen name="SalesHistory" component={SalesHistoryScreen} options={{ title: 'Sales history' }} />
+    </>
+  );
 }

@@ -1,0 +1,96 @@
+import { countOf } from '@route-sales/core';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useCallback, useMemo } from 'react';
+
+import { CardList, Section } from '@/components/layout';
+import { ActionButton, BlankState, Notice } from '@/components/ui';
+import { describeError } from '@/services/errors/describeError';
+
+import { type EditorRow, documentRows } from '../hooks/editorRows';
+import type { Editor } from '../hooks/useEditor';
+import type { ItemSearch } from '../hooks/useItemSearch';
+import type { LineCommands } from '../hooks/useLineCommands';
+import { LineCard } from './LineCard';
+import { OfferRow } from './OfferRow';
+
+interface EditorListProps {
+  editor: Editor;
+  search: ItemSearch;
+  commands: LineCommands;
+  onAdd: (itemId: string, qty: string) => void;
+  onOpenLine: (lineNo: number, focusQuantity: boolean) => void;
+  ref: Ref<FlashListRef<EditorRow>>;
+}
+
+const keyOf = (row: EditorRow): string => row.key;
+const kindOf = (row: EditorRow): string => row.kind;
+
+function Blank({ searching, error }: { searching: boolean; error: unknown }): ReactElement {
+  if (error) return <Notice tone="danger" title="Could not search" message={describeError(error)} />;
+  return searching ? (
+    <BlankState icon="search-outline" title="No items match" message="Try fewer letters, or scan the barcode." />
+  ) : (
+    <BlankState icon="basket-outline" title="No lines yet" message="Search for an item, or scan its barcode." />
+  );
+}
+
+/** One list for lines, usual items and search results, so that starting a search mounts no second one. */
+export function EditorList({ editor, search, commands, onAdd, onOpenLine, ref }: EditorListProps): ReactElement {
+  const ownRows = useMemo(() => documentRows(editor), [editor]);
+  const { showPrices } = editor.preferences;
+  const searching = search.rows !== null;
+  const renderRow = useCallback(
+    ({ item: row }: { item: EditorRow }): ReactElement => {
+      switch (row.kind) {
+        case 'line':
+          return (
+            <LineCard
+              line={row.line}
+              note={row.note}
+              showPrices={showPrices}
+              onStep={commands.step}
+              onOpen={onOpenLine}
+            />
+          );
+        case 'offer':
+          return <OfferRow {...row.offer} onAdd={onAdd} />;
+        case 'heading':
+          return <Section title={row.title} />;
+        case 'repeat':
+          return (
+            <ActionButton
+              label="Repeat last order"
+              icon="repeat"
+              variant="secondary"
+              onPress={() => commands.repeat(row.documentId)}
+            />
+          );
+        case 'returnAll':
+          return <ActionButton label="Return everything" variant="secondary" onPress={commands.returnAll} />;
+      }
+    },
+    [commands, onAdd, onOpenLine, showPrices],
+  );
+  const priceNotice = !searching && editor.stalePrices > 0 && (
+    <Notice
+      tone="warning"
+      title="Prices have changed"
+      message={`${countOf(editor.stalePrices, 'line')} still at the price first quoted.`}
+    >
+      <ActionButton label="Reprice" variant="secondary" size="compact" onPress={commands.reprice} />
+    </Notice>
+  );
+  return (
+    <CardList
+      ref={ref}
+      data={search.rows ?? ownRows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderRow}
+      drawDistance={100}
+      onEndReached={search.loadMore}
+      ListHeaderComponent={priceNotice || null}
+      ListEmptyComponent={<Blank searching={searching} error={search.error} />}
+    />
+  );
+}

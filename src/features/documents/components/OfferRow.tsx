@@ -1,0 +1,53 @@
+import { type ReactElement, memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Typography } from '@/components/ui';
+import { TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
+
+import type { Offer } from '../hooks/editorRows';
+
+interface OfferRowProps extends Offer {
+  onAdd: (itemId: string, qty: string) => void;
+}
+
+/** An item that one tap adds. The dashed edge tells it from a line. */
+export const OfferRow = memo(function OfferRow({ itemId, name, detail, qty, onAdd }: OfferRowProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Add ${name}, ${detail}`}
+      onPress={() => onAdd(itemId, qty)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.text}>
+        <Typography variant="strong" numberOfLines={2}>
+          {name}
+        </Typography>
+        <Typography variant="caption" numberOfLines={2}>
+          {detail}
+        </Typography>
+      </View>
+      <Typography variant="heading" color="action" amount>
+        {`+${qty}`}
+      </Typography>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.gap,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: corner.control,
+    borderColor: palette.fieldBorder,
+    backgroundColor: palette.card,
+  },
+  text: { flex: 1 },
+  pressed: { backgroundColor: palette.actionTint },
+});

@@ -1,0 +1,103 @@
+import {
+  type DraftLine,
+  type Quote,
+  documentTitle,
+  foldText,
+  formatPrice,
+  formatShortDate,
+  linesStillOut,
+} from '@route-sales/core';
+
+import type { Editor } from './useEditor';
+
+export interface Offer {
+  itemId: string;
+  name: string;
+  detail: string;
+  /** How many one tap adds. */
+  qty: string;
+}
+
+export type EditorRow = { key: string } & (
+  | { kind: 'line'; line: DraftLine; note: string | null }
+  | { kind: 'offer'; offer: Offer }
+  | { kind: 'heading'; title: string }
+  | { kind: 'repeat'; documentId: string }
+  | { kind: 'returnAll' }
+);
+
+function offerRow(key: string, quote: Pick<Quote, 'itemId' | 'itemName'>, qty: string, facts: unknown[]): EditorRow {
+  const detail = facts.filter(Boolean).join(' · ');
+  return { key, kind: 'offer', offer: { itemId: quote.itemId, name: quote.itemName, detail, qty } };
+}
+
+/** A return's price is only known once the item is added, since it is the last one paid. */
+function shownPrice({ draft, preferences }: Editor, quote: Quote): string | null {
+  return preferences.showPrices && draft.type !== 'return' ? formatPrice(quote.listPrice) : null;
+}
+
+function lineRows({ draft, priced, source, returnable }: Editor): EditorRow[] {
+  const limits = returnable
+    ? new Map(returnable.lines.map(({ sold, qtyLeft }) => [sold.lineNo, `Up to ${qtyLeft}`]))
+    : new Map(source?.lines.map(({ lineNo, qty }) => [lineNo, `Ordered ${qty}`]));
+  return (priced ?? draft).lines.map((line) => ({
+    key: `line ${line.lineNo}`,
+    kind: 'line',
+    line,
+    note: limits.get(line.sourceLineNo ?? 0) ?? null,
+  }));
+}
+
+function returnOffers({ draft, returnable }: Editor, text: string): EditorRow[] {
+  const taken = new Set(text === '' ? draft.lines.map((line) => line.sourceLineNo) : []);
+  const wanted = foldText(text);
+  return (returnable ? linesStillOut(returnable) : [])
+    .filter(({ sold }) => !taken.has(sold.lineNo) && foldText(`${sold.itemName} ${sold.itemCode}`).includes(wanted))
+    .map(({ sold, qtyLeft }) => offerRow(`sold ${sold.lineNo}`, sold, '1', [`${qtyLeft} can come back`]));
+}
+
+function usualRows(editor: Editor): EditorRow[] {
+  const { draft, usual, lastSale } = editor;
+  const present = new Set(draft.lines.map((line) => line.itemId));
+  const selling = draft.type !== 'return';
+  const offers = usual
+    .filter(({ itemId }) => !present.has(itemId))
+    .map((item) =>
+      offerRow(`usual ${item.itemId}`, item, selling ? item.lastQty : '1', [
+        `Last ${item.lastQty} on ${formatShortDate(item.lastDate)}`,
+        shownPrice(editor, item),
+      ]),
+    );
+  if (offers.length === 0) return [];
+  const canRepeat =
+    selling && lastSale && !draft.sourceDocumentId && !lastSale.lines.some(({ itemId }) => present.has(itemId));
+  const repeat: EditorRow[] = canRepeat ? [{ key: 'repeat', kind: 'repeat', documentId: lastSale.id }] : [];
+  return [...repeat, { key: 'heading', kind: 'heading', title: 'Usual items' }, ...offers];
+}
+
+/** The lines, and under them what one tap can add. */
+export function documentRows(editor: Editor): EditorRow[] {
+  const { source, returnable } = editor;
+  if (!source || !returnable) return [...lineRows(editor), ...usualRows(editor)];
+  const offers = returnOffers(editor, '');
+  const title = `Sold on ${documentTitle(source)}`;
+  const above: EditorRow[] = [
+    { key: 'returnAll', kind: 'returnAll' },
+    { key: 'heading', kind: 'heading', title },
+  ];
+  return [...lineRows(editor), ...(offers.length > 0 ? above : []), ...offers];
+}
+
+/** A return against an invoice searches that invoice, not the catalogue. */
+export function searchRows(editor: Editor, text: string, found: readonly Quote[]): EditorRow[] {
+  if (editor.returnable) return returnOffers(editor, text);
+  const quantities = new Map(editor.draft.lines.map((line) => [line.itemId, line.qty]));
+  // Keyed by place, so that each keystroke rewrites the rows in view and moves none.
+  return found.map((quote, place) =>
+    offerRow(`found ${place}`, quote, '1', [
+      quote.itemCode,
+      shownPrice(editor, quote),
+      quantities.has(quote.itemId) && `${quantities.get(quote.itemId)} added`,
+    ]),
+  );
+}
