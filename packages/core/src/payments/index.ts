@@ -1,4 +1,5 @@
 export * from './allocation';
 export * from './creditLimit';
 export * from './describe';
+export * from './position';
 export * from './tender';

@@ -1,12 +1,16 @@
 import { type Loadable, useStored } from '@/hooks/useStored';
 
-import { type DocumentStanding, getDocumentStanding, listCustomerPayments } from '../data/paymentHistory';
-import type { StoredPayment } from '../data/paymentRecords';
+import {
+  type CustomerPayments,
+  type DocumentStanding,
+  getDocumentStanding,
+  getCustomerPayments,
+} from '../data/paymentHistory';
 
 export function useDocumentStanding(documentId: string): Loadable<DocumentStanding> {
   return useStored(getDocumentStanding, documentId);
 }
 
-export function useCustomerPayments(customerId: string): Loadable<StoredPayment[]> {
-  return useStored(listCustomerPayments, customerId);
+export function useCustomerPayments(customerId: string): Loadable<CustomerPayments> {
+  return useStored(getCustomerPayments, customerId);
 }

@@ -1,11 +1,96 @@
+import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { Page, Section } from '@/components/layout';
+import { CardList, Page, Row } from '@/components/layout';
+import { ActionButton, BlankState, Loaded, Notice } from '@/components/ui';
+import { PendingCards } from '@/features/payments/components/PendingCards';
+import { DayFigures } from '@/features/reports/components/DayFigures';
+import { useToday } from '@/hooks/useToday';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-export function RouteScreen(): ReactElement {
+import { DayCard } from '../components/DayCard';
+import { StopCard } from '../components/StopCard';
+import type { RoutePlan } from '../data/stops';
+import { useRoutePlan } from '../hooks/useStops';
+
+function NoStops({ route }: Pick<RoutePlan, 'route'>): ReactElement {
+  const navigation = useRootNavigation();
   return (
-    <Page>
-      <Section title="Route" />
+    <BlankState
+      icon="navigate-outline"
+      title="No stops today"
+      message="Customers on this route show here, in stop order."
+    >
+      <ActionButton
+        label="Add customer"
+        variant="tinted"
+        onPress={() => navigation.navigate('CustomerEdit', { routeId: route?.id })}
+      />
+      <ActionButton
+        label="Import customers"
+        variant="plain"
+        onPress={() => navigation.navigate('Import', { kind: 'customers' })}
+      />
+    </BlankState>
+  );
+}
+
+function DayActions({ plan: { day, stops }, leftOpen }: { plan: RoutePlan; leftOpen: boolean }): ReactElement {
+  const navigation = useRootNavigation();
+  if (!day) return <ActionButton label="Start day" icon="play" onPress={() => navigation.navigate('StartDay')} />;
+  const next = leftOpen ? undefined : stops.find((stop) => stop.status === 'pending');
+  return (
+    <Row>
+      <ActionButton
+        label="Settle day"
+        variant={next ? 'secondary' : 'primary'}
+        grow
+        onPress={() => navigation.navigate('Settlement', { routeDayId: day.id })}
+      />
+      {next && (
+        <ActionButton
+          label="Next stop"
+          grow
+          onPress={() => navigation.navigate('CustomerDetail', { customerId: next.id })}
+        />
+      )}
+    </Row>
+  );
+}
+
+function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const { day, route, stops } = plan;
+  const leftOpen = day !== null && day.localDate < today;
+  return (
+    <Page list footer={<DayActions {...{ plan, leftOpen }} />}>
+      <CardList
+        data={stops}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <StopCard stop={item} onPress={() => navigation.navigate('CustomerDetail', { customerId: item.id })} />
+        )}
+        ListHeaderComponent={
+          <>
+            {leftOpen && (
+              <Notice
+                tone="warning"
+                title={`${format(parseISO(day.localDate), 'EEEE, MMM d')} is still open`}
+                message="Settle it to start today. Until then, new sales count towards it."
+              />
+            )}
+            <PendingCards />
+            <DayCard {...{ plan, today }} />
+            {day && <DayFigures routeDayId={day.id} />}
+          </>
+        }
+        ListEmptyComponent={<NoStops route={route} />}
+      />
     </Page>
   );
+}
+
+export function RouteScreen(): ReactElement {
+  return <Loaded from={useRoutePlan()}>{(plan) => <RoutePage plan={plan} />}</Loaded>;
 }

@@ -1,0 +1,45 @@
+import { formatCents } from '@route-sales/core';
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
+import { useEnsureDay } from '@/features/route/hooks/useEnsureDay';
+import { useAction } from '@/hooks/useAction';
+
+import type { PaymentTarget } from '../data/position';
+import { useRefundForm } from '../hooks/usePaymentActions';
+
+interface RefundProps extends PaymentTarget {
+  creditCents: number;
+}
+
+function RefundSheet({ creditCents, onClose, ...target }: RefundProps & { onClose: () => void }): ReactElement {
+  const { control, submit, submitting } = useRefundForm(target, creditCents, onClose);
+  return (
+    <Sheet
+      title="Refund in cash"
+      onClose={onClose}
+      footer={<ActionButton label="Refund" onPress={submit} busy={submitting} />}
+    >
+      <FormEntry
+        control={control}
+        name="amount"
+        label="Amount"
+        keypad="decimal"
+        hint={`The customer has ${formatCents(creditCents)} of credit.`}
+      />
+      <FormFailure control={control} />
+    </Sheet>
+  );
+}
+
+export function RefundButton(props: RefundProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const ensureDay = useEnsureDay();
+  const start = useAction('Could not start the refund', async () => setOpen(await ensureDay()));
+  return (
+    <>
+      <ActionButton label="Refund in cash" icon="arrow-undo-outline" variant="secondary" onPress={start.run} />
+      {open && <RefundSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
