@@ -1,4 +1,12 @@
-import type { ActivityRecords, DocumentType, LedgerEntry, MasterRecords, RecordKind, User } from '@route-sales/core';
+import type {
+  ActivityRecords,
+  DocumentType,
+  LedgerEntry,
+  MasterRecords,
+  Printer,
+  RecordKind,
+  User,
+} from '@route-sales/core';
 import type { Generated } from 'kysely';
 
 /** Seeded or practice data, which never uploads and which the wipe removes. */
@@ -101,13 +109,6 @@ export interface SyncLogRow {
   message: string;
 }
 
-export interface PrinterRow {
-  id: string;
-  name: string;
-  language: 'zpl' | 'cpcl' | 'escp';
-  widthDots: number;
-}
-
 export interface Tables {
   device: DeviceRow;
   company: MasterRecords['company'] & Sampled;
@@ -132,7 +133,7 @@ export interface Tables {
   stagedPages: { position: Generated<number>; page: string };
   syncLog: SyncLogRow;
   preferences: PreferencesRow;
-  printers: PrinterRow;
+  printers: Printer;
   /** Documents, payments and days that have been printed or sent, so that the next one says COPY. */
   printed: { id: string };
 }

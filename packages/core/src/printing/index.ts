@@ -1,1 +1,10 @@
-export {};
+export * from './cpcl';
+export * from './documentPrintout';
+export * from './letterPage';
+export { paymentPrintout } from './paymentPrintout';
+export * from './printers';
+export type { PrintSetting, PrintedFigure, Printout } from './printout';
+export * from './roll';
+export * from './settlementPrintout';
+export * from './testPrintout';
+export * from './zpl';

@@ -1,0 +1,109 @@
+import { Decimal, fractionToPercent, sumCents } from '../money/decimal';
+import { formatCents, formatPrice } from '../money/format';
+import { shareOf } from '../payments/allocation';
+import { entryTitle, paymentTitle } from '../payments/describe';
+import {
+  DOCUMENT_TYPE_LABELS,
+  type DocumentLine,
+  RETURN_REASON_LABELS,
+  type SalesDocument,
+  documentTitle,
+} from '../records/document';
+import type { Payment } from '../records/payment';
+import { termsLabel } from '../records/terms';
+import { tenderFigures } from './paymentPrintout';
+import {
+  type PrintSetting,
+  type PrintedFigure,
+  type PrintedLine,
+  type Printout,
+  amount,
+  applicable,
+  blankPrintout,
+  fact,
+  printedDate,
+} from './printout';
+
+/** How a document stands now. Its lines and totals come from the document alone, so they never change. */
+export interface DocumentStanding {
+  payments: readonly Payment[];
+  dueCents: number;
+  source: Pick<SalesDocument, 'type' | 'number'> | null;
+}
+
+function printedLine(line: DocumentLine): PrintedLine {
+  const discount = Decimal(line.discountPct);
+  return {
+    code: line.itemCode,
+    name: line.itemName,
+    remark: line.returnReason ? RETURN_REASON_LABELS[line.returnReason] : null,
+    qty: Decimal(line.qty).toFixed(),
+    unitPrice: formatPrice(line.unitPrice),
+    discount: discount.eq(0) ? null : `${discount.toFixed()}%`,
+    total: formatCents(line.lineTotalCents),
+  };
+}
+
+function totalFigures({ type, taxRates, subtotalCents, taxCents, totalCents }: SalesDocument): PrintedFigure[] {
+  const rates = taxRates.map((rate) => `${fractionToPercent(rate)}%`).join(' + ');
+  return [
+    amount('Subtotal', subtotalCents),
+    amount(taxCents > 0 && rates ? `Tax (${rates})` : 'Tax', taxCents),
+    amount(type === 'return' ? 'Total credit' : 'Total', totalCents, true),
+  ];
+}
+
+/** A credit is named by where it came from or went to. */
+function settledBy(payment: Payment, documentId: string): string {
+  if (payment.method !== 'credit' || payment.reversesPaymentId) return paymentTitle(payment);
+  const share = shareOf(payment, documentId);
+  const others = payment.allocations.filter(({ cents }) => cents * share < 0).map(entryTitle);
+  return `${share > 0 ? 'Credit from' : 'Applied to'} ${others.join(', ')}`;
+}
+
+function paymentGroups(document: SalesDocument, { payments, dueCents }: DocumentStanding): PrintedFigure[][] {
+  const share = (payment: Payment): number => shareOf(payment, document.id);
+  const approved = payments.filter((payment) => payment.status === 'approved' && share(payment) !== 0);
+  const settling = approved.filter((payment) => payment.method !== 'account');
+  const listed = (sign: number): PrintedFigure[] =>
+    settling.map((payment) => amount(settledBy(payment, document.id), sign * share(payment)));
+  if (document.type === 'return') return [listed(-1)];
+
+  const paidCents = sumCents(settling, share);
+  // What the office or another driver took is in the amount due, so the paper needs it to add up.
+  const elsewhereCents = document.totalCents - paidCents - dueCents;
+  const chargedCents = Math.min(sumCents(approved, share) - paidCents, dueCents);
+  return [
+    applicable(
+      ...listed(1),
+      elsewhereCents > 0 && amount('Other payments', elsewhereCents),
+      amount('Amount due', dueCents, true),
+      chargedCents > 0 && amount('Charged on account', chargedCents),
+    ),
+    tenderFigures(settling.filter((payment) => payment.documentId === document.id)),
+  ];
+}
+
+export function documentPrintout(document: SalesDocument, standing: DocumentStanding, setting: PrintSetting): Printout {
+  const { type, status, poNumber } = document;
+  const { source } = standing;
+  const statusMark = status === 'voided' ? 'VOID' : document.closedReason === null ? null : 'CLOSED';
+  const takesPayments = type !== 'order' && status === 'finalized';
+  return {
+    ...blankPrintout(setting, documentTitle(document), statusMark),
+    facts: applicable(
+      fact('Date', printedDate(document.localDate)),
+      type !== 'return' && fact('Terms', termsLabel(document.terms)),
+      type === 'invoice' && fact('Due date', printedDate(document.dueDate)),
+      fact('PO number', poNumber),
+      source && fact(DOCUMENT_TYPE_LABELS[source.type], source.number),
+    ),
+    customer: { name: document.customerName, address: document.customerAddress },
+    lines: document.lines.map(printedLine),
+    figureGroups: [totalFigures(document), ...(takesPayments ? paymentGroups(document, standing) : [])].filter(
+      (group) => group.length > 0,
+    ),
+    note: document.note,
+    signature: document.signature,
+  };
+}

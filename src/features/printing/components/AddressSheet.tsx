@@ -1,0 +1,41 @@
+import { emailEntry } from '@route-sales/core';
+import { type ReactElement, useEffect } from 'react';
+import { z } from 'zod';
+
+import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
+import { useEntryForm } from '@/hooks/useEntryForm';
+
+const schema = z.object({ email: emailEntry });
+
+interface AddressSheetProps {
+  /** The address on file, which is missing or malformed. */
+  onFile: string | null;
+  send: (address: string) => Promise<void>;
+  close: () => void;
+}
+
+export function AddressSheet({ onFile, send, close }: AddressSheetProps): ReactElement {
+  const { control, submit, submitting, trigger } = useEntryForm(schema, { email: onFile ?? '' }, ({ email }) =>
+    send(email),
+  );
+  useEffect(() => {
+    if (onFile) void trigger();
+  }, [onFile, trigger]);
+  return (
+    <Sheet
+      title="Where should it go?"
+      onClose={close}
+      footer={<ActionButton label="Continue" onPress={submit} busy={submitting} />}
+    >
+      <FormEntry
+        control={control}
+        name="email"
+        label="E-mail address"
+        keypad="email"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <FormFailure control={control} />
+    </Sheet>
+  );
+}

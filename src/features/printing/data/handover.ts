@@ -1,0 +1,128 @@
+import {
+  type Payment,
+  type PrintSetting,
+  type Printout,
+  RuleError,
+  balanceOf,
+  changeCents,
+  documentPrintout,
+  paymentPrintout,
+  settlementPrintout,
+  sumCents,
+} from '@route-sales/core';
+
+import { amountDueCents, paymentsOfDocument } from '@/features/payments/data/documentPayments';
+import { getPayment } from '@/features/payments/data/paymentRecords';
+import { accountOf } from '@/features/records/data/accounts';
+import { getCompany, getDevice } from '@/features/records/data/device';
+import { dayReport } from '@/features/reports/data/dayReport';
+import { findOpenDay } from '@/features/route/data/openDay';
+import type { DataContext, Db } from '@/services/database/database';
+
+export interface HandoverSubject {
+  kind: 'document' | 'payment' | 'settlement';
+  id: string;
+}
+
+export interface Handover {
+  printout: Printout;
+  /** Cash to give back, from today's payments. */
+  changeDueCents: number;
+  /** Null for the settlement slip, which goes to the company's address. */
+  customerId: string | null;
+  email: string | null;
+}
+
+export async function letterhead(db: Db): Promise<PrintSetting> {
+  const logo = await db.selectFrom('logo').select('image').executeTakeFirst();
+  return { company: await getCompany(db), logo: logo?.image ?? null, isCopy: false, isPractice: false };
+}
+
+/** A record with no outbox row came from another device, which printed the original. */
+async function settingFor(
+  db: Db,
+  kind: 'documents' | 'payments' | 'routeDays',
+  record: { id: string; isSample: boolean },
+): Promise<PrintSetting> {
+  const unprinted = await db
+    .selectFrom('outbox')
+    .select('id')
+    .where('kind', '=', kind)
+    .where('id', '=', record.id)
+    .where('id', 'not in', (eb) => eb.selectFrom('printed').select('id').where('id', '=', record.id))
+    .executeTakeFirst();
+  return { ...(await letterhead(db)), isCopy: !unprinted, isPractice: record.isSample };
+}
+
+async function changeDue(db: Db, payments: readonly Payment[]): Promise<number> {
+  const today = await findOpenDay(db);
+  const taken = payments.filter(({ status, routeDayId }) => status === 'approved' && routeDayId === today?.id);
+  return sumCents(taken, changeCents);
+}
+
+async function documentHandover(db: Db, id: string): Promise<Handover> {
+  const document = await db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!document) throw new RuleError('This document is no longer on the device');
+  const source = await db
+    .selectFrom('documents')
+    .select(['type', 'number'])
+    .where('id', '=', document.sourceDocumentId)
+    .executeTakeFirst();
+  const payments = await paymentsOfDocument(db, id);
+  const standing = { payments, dueCents: await amountDueCents(db, document), source: source ?? null };
+  const takenForThis = payments.filter((payment) => payment.documentId === id && document.status === 'finalized');
+  return {
+    printout: documentPrintout(document, standing, await settingFor(db, 'documents', document)),
+    changeDueCents: await changeDue(db, takenForThis),
+    customerId: document.customerId,
+    email: (
+      await db.selectFrom('customers').selectAll().where('id', '=', document.customerId).executeTakeFirstOrThrow()
+    ).email,
+  };
+}
+
+async function paymentHandover(db: Db, id: string): Promise<Handover> {
+  const payment = await getPayment(db, id);
+  const customer = await db
+    .selectFrom('customers')
+    .selectAll()
+    .where('id', '=', payment.customerId)
+    .executeTakeFirstOrThrow();
+  const balanceCents = balanceOf(await accountOf(db, customer.id));
+  return {
+    printout: paymentPrintout(payment, { ...customer, balanceCents }, await settingFor(db, 'payments', payment)),
+    changeDueCents: await changeDue(db, [payment]),
+    customerId: customer.id,
+    email: customer.email,
+  };
+}
+
+async function settlementHandover(db: Db, id: string): Promise<Handover> {
+  const report = await dayReport(db, id);
+  const { prefix, user } = await getDevice(db);
+  const driver = user?.id === report.day.userId ? user.email : null;
+  const setting = await settingFor(db, 'routeDays', report.day);
+  return {
+    printout: settlementPrintout(report, { prefix, driver }, setting),
+    changeDueCents: 0,
+    customerId: null,
+    email: setting.company.email,
+  };
+}
+
+const HANDOVERS = { document: documentHandover, payment: paymentHandover, settlement: settlementHandover };
+
+export function getHandover(db: Db, { kind, id }: HandoverSubject): Promise<Handover> {
+  return HANDOVERS[kind](db, id);
+}
+
+/** From now on it prints as a COPY. The record itself is not touched. */
+export async function markHandedOver({ database }: DataContext, id: string): Promise<void> {
+  await database.write((tx) =>
+    tx
+      .insertInto('printed')
+      .values({ id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+}

@@ -1,0 +1,32 @@
+import type { Printer, Printout } from '@route-sales/core';
+import { useState } from 'react';
+
+import { type Action, useAction } from '@/hooks/useAction';
+import { PrinterUnreachable } from '@/services/printer/port';
+import { printers } from '@/services/printer/printers';
+import { showToast } from '@/store/feedback';
+
+export interface PrintJob extends Action<[printer: Printer | undefined, printout: Printout]> {
+  percentSent: number;
+  /** Why the last try did not reach the printer. */
+  problem: string | null;
+}
+
+export function usePrintJob(onSent?: () => Promise<void>): PrintJob {
+  const [percentSent, setPercentSent] = useState(0);
+  const [problem, setProblem] = useState<string | null>(null);
+  const action = useAction('Could not print', async (printer: Printer | undefined, printout: Printout) => {
+    setPercentSent(0);
+    if (!printer) return setProblem(printers.unsupported ?? 'No printer is paired with this device.');
+    setProblem(null);
+    try {
+      await printers.print(printer, printout, (sent, total) => setPercentSent(Math.floor((sent / total) * 100)));
+    } catch (error) {
+      if (error instanceof PrinterUnreachable) return setProblem(error.message);
+      throw error;
+    }
+    await onSent?.();
+    showToast(`Sent to ${printer.name}`);
+  });
+  return { ...action, percentSent, problem };
+}
