@@ -36,13 +36,14 @@ function regionAround(pins: readonly MapPin[]): Region {
 export function PinMap({ pins, onOpen }: PinMapProps): ReactElement {
   return (
     <MapView testID="map" initialRegion={regionAround(pins)} toolbarEnabled={false} style={StyleSheet.absoluteFill}>
-      {pins.map(({ id, position, title, latitude, longitude }) => (
+      {pins.map(({ id, title, done, latitude, longitude }) => (
         <Marker
-          key={id}
+          // Android keeps a marker's first colour.
+          key={`${id}:${done}`}
           testID="map-pin"
           coordinate={{ latitude, longitude }}
-          title={`${position}. ${title}`}
-          pinColor={palette.action}
+          title={title}
+          pinColor={done ? palette.action : palette.danger}
           onCalloutPress={() => onOpen(id)}
         />
       ))}

@@ -1,8 +1,8 @@
 export interface MapPin {
   id: string;
-  /** The stop's place on the route, from 1. */
-  position: number;
   title: string;
+  /** Drawn in another colour, so that what is left of the route stands out. */
+  done: boolean;
   latitude: number;
   longitude: number;
 }

@@ -16,9 +16,10 @@ const MOST_PINS = 300;
 
 function pinsOf(stops: readonly MapStop[]): MapPin[] {
   return stops
-    .flatMap(({ id, name, lat, lng }, index) =>
-      lat === null || lng === null ? [] : [{ id, position: index + 1, title: name, latitude: lat, longitude: lng }],
-    )
+    .flatMap(({ id, name, position, status, lat: latitude, lng: longitude }) => {
+      if (latitude === null || longitude === null) return [];
+      return [{ id, title: position ? `${position}. ${name}` : name, done: status !== 'pending', latitude, longitude }];
+    })
     .slice(0, MOST_PINS);
 }
 
@@ -49,11 +50,11 @@ export function RouteMapScreen({ navigation }: ScreenProps<'RouteMap'>): ReactEl
                 ListEmptyComponent={
                   <BlankState icon="map-outline" title="No stops today" message="Put customers on this route first." />
                 }
-                renderItem={({ item: stop, index }) => (
+                renderItem={({ item: stop }) => (
                   <EntryRow
                     title={stop.name}
                     subtitle={stop.address || 'No address'}
-                    leading={<Emblem text={String(index + 1)} />}
+                    leading={stop.position ? <Emblem text={String(stop.position)} /> : <Emblem icon="add" />}
                     trailing={
                       <ActionButton
                         label={`Directions to ${stop.name}`}
