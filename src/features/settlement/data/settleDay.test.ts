@@ -1,0 +1,101 @@
+import { addCustomer, addItem, faultyFile, sellingPhone } from '@tests/phone';
+import { collect, openDayId } from '@tests/routeDay';
+import { fillDraft, sell } from '@tests/selling';
+import { expect, test } from 'vitest';
+
+import { startDraft } from '@/features/documents/data/drafts';
+import { finalizeDraft } from '@/features/documents/data/finalize';
+import { voidDocument } from '@/features/documents/data/undoDocument';
+import { checksOfDay, dayReport, listDays } from '@/features/reports/data/dayReport';
+import { startDay } from '@/features/route/data/openDay';
+
+import { looseEndsOf, settleDay } from './settleDay';
+
+const COUNTS = { countedCashCents: 14800, countedChecksCents: 4000 };
+
+/** Opening cash 50, cash payments 100 and a check for 40. */
+async function workedDay(options = {}) {
+  const phone = await sellingPhone(options);
+  const [customer, item] = [await addCustomer(phone), await addItem(phone, { taxable: false })];
+  const sale = { customerId: customer.id, lines: [{ itemId: item.id, qty: 14 }] };
+  const invoice = await sell(phone, sale);
+  await collect(phone, customer.id, 'cash', 10000);
+  await collect(phone, customer.id, 'check', 4000, { checkNo: '1042' });
+  const dayId = await openDayId(phone);
+  const report = (id = dayId) => phone.database.read((db) => dayReport(db, id));
+  const queued = () =>
+    phone.database.read((db) =>
+      db.selectFrom('outbox').select(['revision', 'state']).where('id', '=', dayId).executeTakeFirst(),
+    );
+  return { phone, sale, invoice, dayId, report, queued };
+}
+
+test('settling freezes the figures and queues the day, and settling again changes nothing', async () => {
+  const { phone, dayId, report, queued } = await workedDay();
+  await settleDay(phone, dayId, COUNTS);
+  const { day } = await report();
+  expect(day).toMatchObject({
+    status: 'settled',
+    settlement: { ...COUNTS, expectedCashCents: 15000, expectedChecksCents: 4000, varianceCents: -200 },
+  });
+  await settleDay(phone, dayId, { countedCashCents: 0, countedChecksCents: 0 });
+  expect((await report()).day).toEqual(day);
+  expect(await queued()).toEqual({ revision: 2, state: 'pending' });
+});
+
+test('a settled day refuses new documents and payments, and its draft carries over to the next', async () => {
+  const { phone, sale, invoice, dayId, report } = await workedDay();
+  const draftId = await fillDraft(phone, await startDraft(phone, 'invoice', sale.customerId), sale.lines);
+  await settleDay(phone, dayId, COUNTS);
+  const settled = await report();
+
+  await expect(finalizeDraft(phone, draftId)).rejects.toThrow('Start the day first');
+  await expect(collect(phone, sale.customerId, 'cash', 500)).rejects.toThrow('Start the day first');
+  await expect(voidDocument(phone, invoice.id)).rejects.toThrow(/settled/);
+
+  const nextId = await startDay(phone, { routeId: null, openingCashCents: 0 });
+  expect(await finalizeDraft(phone, draftId)).toMatchObject({ routeDayId: nextId, number: 'R07-2' });
+  await collect(phone, sale.customerId, 'cash', 500);
+  expect(await report()).toEqual(settled);
+  expect((await report(nextId)).totals).toMatchObject({ netSalesCents: 14000, expectedCashCents: 500 });
+});
+
+test('a failure at any step leaves the day open and unqueued', async () => {
+  const { file, failAt } = faultyFile();
+  const { phone, dayId, report, queued } = await workedDay({ file });
+  let failures = 0;
+  for (;;) {
+    failAt(failures + 1);
+    const failed = await settleDay(phone, dayId, COUNTS).catch(() => true);
+    failAt(Infinity);
+    if (!failed) break;
+    failures += 1;
+    expect([(await report()).day.status, (await queued()).revision]).toEqual(['open', 1]);
+  }
+  expect(failures).toBeGreaterThan(5);
+  expect((await report()).day.status).toBe('settled');
+});
+
+test('drafts, unpaid invoices and pending cards are listed first', async () => {
+  const { phone, sale, dayId } = await workedDay();
+  await fillDraft(phone, await startDraft(phone, 'order', sale.customerId), sale.lines);
+  await collect(phone, sale.customerId, 'card', 700, { status: 'pending' });
+  expect(await phone.database.read((db) => looseEndsOf(db, dayId))).toMatchObject({
+    drafts: [{ type: 'order' }],
+    unpaidInvoices: [{ number: 'R07-1', unpaidCents: 14000 }],
+    pendingCards: [{ amountCents: 700 }],
+  });
+});
+
+test('reports follow the route day past midnight, and list only the checks that count', async () => {
+  let now = new Date(2026, 2, 5, 19, 0);
+  const { phone, sale, dayId, report } = await workedDay({ now: () => now });
+  now = new Date(2026, 2, 6, 0, 30);
+  await sell(phone, sale);
+  await collect(phone, sale.customerId, 'check', 900, { checkNo: '7', status: 'voided' });
+  expect(await phone.database.read(listDays)).toMatchObject([{ localDate: '2026-03-05' }]);
+  expect((await report()).totals.sales.invoice).toEqual({ count: 2, cents: 28000 });
+  expect(await phone.database.read((db) => checksOfDay(db, dayId))).toMatchObject([
+    { checkNo: '1042', customerName: 'Corner Market', amountCents: 4000 },
+  ]);
+});
