@@ -1,9 +1,14 @@
+import { balanceOf } from '@route-sales/core';
+
 import { addItem, returnEverything } from '@/features/documents/data/addLines';
 import { discardDraft, startDraft } from '@/features/documents/data/drafts';
 import { changeLine } from '@/features/documents/data/editLines';
 import { finalizeDraft } from '@/features/documents/data/finalize';
 import { startReturn } from '@/features/documents/data/fromDocument';
+import { accountOf } from '@/features/records/data/accounts';
 import { getPreferences, setPreferences } from '@/features/settings/data/preferences';
+
+import { addItem as addCatalogueItem, addCustomer, sellingPhone } from './phone';
 
 /** Lines are `{ itemId, qty, discountPct?, overridePrice?, returnReason? }`, each on a line of its own. */
 export async function fillDraft(phone, draftId, lines) {
@@ -38,4 +43,20 @@ export async function sell(phone, { type = 'invoice', customerId, lines }: any) 
 /** A return against an invoice: of the lines given, or of all that is left. */
 export async function takeBack(phone, invoiceId, lines?) {
   return fillAndFinalize(phone, await startReturn(phone, invoiceId), lines);
+}
+
+/** A selling phone with one customer and one item, and short ways to read it. */
+export async function aStop({ customer: customerFields = {}, item: itemFields = {}, ...options } = {}) {
+  const phone = await sellingPhone(options);
+  const customer = await addCustomer(phone, customerFields);
+  const item = await addCatalogueItem(phone, itemFields);
+  const read = (query, ...args) => phone.database.read((db) => query(db, ...args));
+  return {
+    ...{ phone, customer, item, read },
+    sellItem: (qty = 1, type = 'invoice', line = {}) =>
+      sell(phone, { type, customerId: customer.id, lines: [{ itemId: item.id, qty, ...line }] }),
+    draftOf: async (qty = 1, type = 'invoice') =>
+      fillDraft(phone, await startDraft(phone, type, customer.id), [{ itemId: item.id, qty }]),
+    balance: async () => balanceOf(await read(accountOf, customer.id)),
+  };
 }
