@@ -17,13 +17,19 @@ export interface RollOptions {
   columns: number;
   /** Respells text in the characters that the printer has, each one column wide. */
   spell: (text: string) => string;
-  rasterize: (png: string) => Bitmap | null;
+  /** The printout's pictures, as dots. */
+  logo: Bitmap | null;
+  signature: Bitmap | null;
 }
 
 const RULE: RollRow = { kind: 'rule' };
 
 function textRow(text: string, tall = false): RollRow {
   return { kind: 'text', text, tall };
+}
+
+function image(bitmap: Bitmap | null): RollRow[] {
+  return bitmap ? [{ kind: 'image', bitmap }] : [];
 }
 
 /** Breaks at spaces, and inside a word only when it is longer than the paper is wide. */
@@ -39,7 +45,7 @@ function wrap(text: string, columns: number): string[] {
 }
 
 /** Lays a printout out for a paper roll. No text row holds a control character or exceeds the width. */
-export function layOutRoll(printout: Printout, { columns, spell, rasterize }: RollOptions): RollRow[] {
+export function layOutRoll(printout: Printout, { columns, spell, logo, signature }: RollOptions): RollRow[] {
   const plain = (text: string): string =>
     spell(text)
       .replace(/[\x00-\x20\x7f-\xa0]+/g, ' ')
@@ -69,15 +75,10 @@ export function layOutRoll(printout: Printout, { columns, spell, rasterize }: Ro
     ];
   }
 
-  function image(png: string | null): RollRow[] {
-    const bitmap = png && rasterize(png);
-    return bitmap ? [{ kind: 'image', bitmap }] : [];
-  }
-
-  const { customer, marks, note, signature } = printout;
+  const { customer, marks, note } = printout;
   const blocks: RollRow[][] = [
     [
-      ...image(printout.logo),
+      ...image(logo),
       ...centered(wrapped(printout.companyName), true),
       ...centered(printout.companyDetails.flatMap(paragraph)),
     ],

@@ -111,3 +111,8 @@ test('dark prints black, while white and clear stay blank', () => {
   const { bits } = rasterize(aPng(24, 40, (x) => colours[x >> 3]));
   expect([...bits]).toEqual(Array(40).fill([0xff, 0, 0]).flat());
 });
+
+test('a picture of more than a million pixels is not decoded', () => {
+  const black = [0, 0, 0, 255];
+  expect(rasterize(aPng(1001, 1000, () => black))).toBeNull();
+});

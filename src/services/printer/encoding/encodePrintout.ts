@@ -1,4 +1,5 @@
 import {
+  type Bitmap,
   DOTS_PER_COLUMN,
   type Printer,
   type PrinterLanguage,
@@ -19,6 +20,14 @@ const MISSING: Record<PrinterLanguage, RegExp> = {
   escp: /[^\x00-\x7fÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜáíóúñÑß]+/g,
 };
 
+let lastLogo: { png: string | null; dots: Bitmap | null } = { png: null, dots: null };
+
+/** Decoding the logo takes longer than all the rest, and it is the same on every document. */
+function logoDots(png: string | null): Bitmap | null {
+  if (png !== lastLogo.png) lastLogo = { png, dots: rasterize(png) };
+  return lastLogo.dots;
+}
+
 export function encodePrintout(
   printout: Printout,
   { language, widthDots }: Pick<Printer, 'language' | 'widthDots'>,
@@ -28,7 +37,7 @@ export function encodePrintout(
     language === 'escp' ? ESC_POS_MAX_COLUMNS : Infinity,
   );
   const spell = (text: string): string => text.normalize().replace(MISSING[language], (missing) => anyAscii(missing));
-  const rows = layOutRoll(printout, { columns, spell, rasterize });
+  const rows = layOutRoll(printout, { columns, spell, logo: logoDots(printout.logo), signature: rasterize(printout.signature) });
   if (language === 'escp') return encodeEscPos(rows, columns);
   return new TextEncoder().encode((language === 'zpl' ? encodeZpl : encodeCpcl)(rows, widthDots));
 }

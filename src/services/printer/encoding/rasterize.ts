@@ -3,13 +3,16 @@ import { decode, toRGBA8 } from 'upng-js';
 
 /** 30 × 12 mm. Bluetooth LE is slow, and every 8 dots cost a byte or two. */
 const MAX_DOTS = { width: 240, height: 96 };
+/** Far more than the app stores. A small file can claim a size that would exhaust the phone's memory. */
+const MAX_SOURCE_PIXELS = 1_000_000;
+const PNG_HEADER = { widthAt: 16, heightAt: 20 };
 
 /** Ordered dithering keeps colours apart, and its thresholds leave off-white clean and near-black solid. */
 const THRESHOLDS = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5].map((rank) => 48 + rank * 8);
 
-/** Shrinks a PNG data URL to black dots on white paper. Null when the picture cannot be read. */
-export function rasterize(png: string): Bitmap | null {
-  const picture = readPng(png);
+/** Shrinks a PNG data URL to black dots on white paper. Null when there is none, or it cannot be read. */
+export function rasterize(png: string | null): Bitmap | null {
+  const picture = png && readPng(png);
   if (!picture) return null;
   const { rgba, width: sourceWidth } = picture;
   const step = Math.max(1, sourceWidth / MAX_DOTS.width, picture.height / MAX_DOTS.height);
@@ -34,6 +37,8 @@ export function rasterize(png: string): Bitmap | null {
 function readPng(dataUrl: string): { width: number; height: number; rgba: Uint8Array } | null {
   try {
     const bytes = Uint8Array.from(atob(dataUrl.slice(dataUrl.indexOf(',') + 1)), (byte) => byte.charCodeAt(0));
+    const header = new DataView(bytes.buffer);
+    if (header.getUint32(PNG_HEADER.widthAt) * header.getUint32(PNG_HEADER.heightAt) > MAX_SOURCE_PIXELS) return null;
     const image = decode(bytes.buffer);
     const [pixels] = toRGBA8(image);
     return pixels ? { width: image.width, height: image.height, rgba: new Uint8Array(pixels) } : null;
