@@ -9,12 +9,12 @@ const config: ExpoConfig = {
   slug: 'route-sales',
   version: '0.1.0',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    userInterfaceStyle: 'light',
     infoPlist: { NSLocalNetworkUsageDescription: 'Route Sales syncs with a server on your office network or cable.' },
   },
   android: {
@@ -58,7 +58,6 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
-    'expo-mail-composer',
     'expo-sqlite',
   ],
 };
