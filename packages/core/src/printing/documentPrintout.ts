@@ -11,6 +11,7 @@ import {
 } from '../records/document';
 import type { Payment } from '../records/payment';
 import { termsLabel } from '../records/terms';
+import { formatDate } from '../text/dates';
 import { tenderFigures } from './paymentPrintout';
 import {
   type PrintSetting,
@@ -21,7 +22,6 @@ import {
   applicable,
   blankPrintout,
   fact,
-  printedDate,
 } from './printout';
 
 /** How a document stands now. Its lines and totals come from the document alone, so they never change. */
@@ -92,9 +92,9 @@ export function documentPrintout(document: SalesDocument, standing: DocumentStan
   return {
     ...blankPrintout(setting, documentTitle(document), statusMark),
     facts: applicable(
-      fact('Date', printedDate(document.localDate)),
+      fact('Date', formatDate(document.localDate)),
       type !== 'return' && fact('Terms', termsLabel(document.terms)),
-      type === 'invoice' && fact('Due date', printedDate(document.dueDate)),
+      type === 'invoice' && fact('Due date', formatDate(document.dueDate)),
       fact('PO number', poNumber),
       source && fact(DOCUMENT_TYPE_LABELS[source.type], source.number),
     ),

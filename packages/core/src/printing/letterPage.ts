@@ -3,7 +3,14 @@ import { type PrintedFigure, type PrintedLine, type Printout, applicable } from 
 export const PAGE_MARGIN_POINTS = 36;
 
 /** A cautious model of the page, in lines of text, for deciding where the table breaks. */
-const PAGE = { lines: 57, letterheadLines: 13, rowPaddingLines: 0.5, nameCharacters: 42, codeCharacters: 12 };
+const PAGE = {
+  lines: 57,
+  letterheadLines: 13,
+  signatureLines: 10,
+  rowPaddingLines: 0.5,
+  nameCharacters: 42,
+  codeCharacters: 12,
+};
 
 const STYLE = `
 @page { size: letter; margin: ${PAGE_MARGIN_POINTS}pt; }
@@ -75,13 +82,15 @@ function lineTable(lines: readonly PrintedLine[]): string {
 }
 
 /** The print engine on iOS does not repeat a table's header, so each page gets a table of its own. */
-function linesByPage({ lines, companyDetails, customer, facts }: Printout): PrintedLine[][] {
+function linesByPage({ lines, companyDetails, customer, facts, figureGroups }: Printout): PrintedLine[][] {
+  // The last line stays with the totals, so that they never stand on a page alone.
+  const closingLines = Math.max(PAGE.signatureLines, figureGroups.flat().length * 2);
   const addressLines = [...companyDetails, customer?.address].join('\n').split('\n').length;
   let room = PAGE.lines - PAGE.letterheadLines - Math.max(addressLines, facts.length);
   const pages: PrintedLine[][] = [];
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
     const textLines = Math.max(nameOf(line).length / PAGE.nameCharacters, line.code.length / PAGE.codeCharacters);
-    const height = Math.ceil(textLines) + PAGE.rowPaddingLines;
+    const height = Math.ceil(textLines) + PAGE.rowPaddingLines + (index === lines.length - 1 ? closingLines : 0);
     if (pages.length === 0 || height > room) pages.push([]);
     room = (height > room ? PAGE.lines : room) - height;
     pages.at(-1)?.push(line);

@@ -4,6 +4,7 @@ import { entryTitle, paymentTitle } from '../payments/describe';
 import { changeCents } from '../payments/tender';
 import type { Customer } from '../records/master';
 import { type Payment, isMoney } from '../records/payment';
+import { formatDate } from '../text/dates';
 import {
   type PrintSetting,
   type PrintedFigure,
@@ -12,7 +13,6 @@ import {
   applicable,
   blankPrintout,
   fact,
-  printedDate,
 } from './printout';
 
 const STATUS_MARKS = { approved: null, pending: 'PENDING', declined: 'DECLINED', voided: 'VOID' } as const;
@@ -42,7 +42,7 @@ export function paymentPrintout(
   return {
     ...blankPrintout(setting, title, STATUS_MARKS[payment.status]),
     facts: applicable(
-      fact('Date', printedDate(payment.localDate)),
+      fact('Date', formatDate(payment.localDate)),
       // A payment has no number, and this is enough of its id to find it by.
       fact('Reference', payment.id.slice(0, 8).toUpperCase()),
       fact('Card approval', payment.cardRef),

@@ -1,5 +1,3 @@
-import { format, parseISO } from 'date-fns';
-
 import { formatCents } from '../money/format';
 import type { Company } from '../records/master';
 
@@ -58,10 +56,6 @@ export function fact(label: string, value: string | null): PrintedFigure | null 
 
 export function amount(label: string, cents: number, emphasized = false): PrintedFigure {
   return { label, value: formatCents(cents), emphasized };
-}
-
-export function printedDate(localDate: string): string {
-  return format(parseISO(localDate), 'MMM d, yyyy');
 }
 
 /** A letterhead and a title, for a describer to fill in. */

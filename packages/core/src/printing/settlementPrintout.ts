@@ -1,6 +1,7 @@
 import type { DayTotals, Tally } from '../routeDay/figures';
 import { describeVariance, variancesOf } from '../routeDay/settlement';
 import type { RouteDay, Settlement } from '../records/routeDay';
+import { formatDate } from '../text/dates';
 import {
   type PrintSetting,
   type PrintedFigure,
@@ -9,7 +10,6 @@ import {
   applicable,
   blankPrintout,
   fact,
-  printedDate,
 } from './printout';
 
 function tally(label: string, { count, cents }: Tally): PrintedFigure {
@@ -43,7 +43,7 @@ export function settlementPrintout(
   return {
     ...blankPrintout(setting, 'Settlement slip', day.settlement ? null : 'NOT SETTLED'),
     facts: applicable(
-      fact('Date', printedDate(day.localDate)),
+      fact('Date', formatDate(day.localDate)),
       fact('Route', routeName),
       fact('Driver', device.driver),
       fact('Device', device.prefix),

@@ -37,7 +37,12 @@ export function encodePrintout(
     language === 'escp' ? ESC_POS_MAX_COLUMNS : Infinity,
   );
   const spell = (text: string): string => text.normalize().replace(MISSING[language], (missing) => anyAscii(missing));
-  const rows = layOutRoll(printout, { columns, spell, logo: logoDots(printout.logo), signature: rasterize(printout.signature) });
+  const rows = layOutRoll(printout, {
+    columns,
+    spell,
+    logo: logoDots(printout.logo),
+    signature: rasterize(printout.signature),
+  });
   if (language === 'escp') return encodeEscPos(rows, columns);
   return new TextEncoder().encode((language === 'zpl' ? encodeZpl : encodeCpcl)(rows, widthDots));
 }
