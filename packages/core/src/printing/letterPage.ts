@@ -102,6 +102,11 @@ function linesByPage({ lines, companyDetails, customer, facts, figureGroups }: P
 export function letterPage(printout: Printout): string {
   const { title, marks, customer, note, signature } = printout;
   const continued = element('p', [`${title}, continued`, ...marks].join(' · '), 'continued');
+  const sums = printout.figureGroups.map((group) => figureTable(group, 'sums')).join('');
+  const closing = applicable(
+    note && element('p', note, 'text'),
+    signature && `<div class="signature">${picture(signature, 'Signature')}<p>Customer signature</p></div>`,
+  ).join('');
   const body = [
     band(
       picture(printout.logo, 'Logo') +
@@ -113,14 +118,9 @@ export function letterPage(printout: Printout): string {
       customer ? element('h2', customer.name) + element('p', customer.address, 'text') : '',
       figureTable(printout.facts, 'facts'),
     ),
-    linesByPage(printout).map(lineTable).join(continued),
-    band(
-      applicable(
-        note && element('p', note, 'text'),
-        signature && `<div class="signature">${picture(signature, 'Signature')}<p>Customer signature</p></div>`,
-      ).join(''),
-      printout.figureGroups.map((group) => figureTable(group, 'sums')).join(''),
-    ),
+    printout.lines.length > 0
+      ? linesByPage(printout).map(lineTable).join(continued) + band(closing, sums)
+      : sums + closing,
   ];
   const head = `<meta charset="utf-8">${element('title', title)}<style>${STYLE}</style>`;
   return `<!DOCTYPE html><html lang="en"><head>${head}</head><body>${body.join('')}</body></html>`;

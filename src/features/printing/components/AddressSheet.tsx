@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
+import { guardedClose } from '@/hooks/useLeaveGuard';
 
 const schema = z.object({ email: emailEntry });
 
@@ -15,8 +16,10 @@ interface AddressSheetProps {
 }
 
 export function AddressSheet({ onFile, send, close }: AddressSheetProps): ReactElement {
-  const { control, submit, submitting, trigger } = useEntryForm(schema, { email: onFile ?? '' }, ({ email }) =>
-    send(email),
+  const { control, submit, submitting, trigger, formState } = useEntryForm(
+    schema,
+    { email: onFile ?? '' },
+    ({ email }) => send(email),
   );
   useEffect(() => {
     if (onFile) void trigger();
@@ -24,7 +27,7 @@ export function AddressSheet({ onFile, send, close }: AddressSheetProps): ReactE
   return (
     <Sheet
       title="Where should it go?"
-      onClose={close}
+      onClose={guardedClose(formState.isDirty, close)}
       footer={<ActionButton label="Continue" onPress={submit} busy={submitting} />}
     >
       <FormEntry

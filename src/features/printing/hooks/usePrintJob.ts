@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Printer, Printout } from '@route-sales/core';
 import { useState } from 'react';
 
 import { type Action, useAction } from '@/hooks/useAction';
 import { PrinterUnreachable } from '@/services/printer/port';
 import { printers } from '@/services/printer/printers';
-import { showToast } from '@/store/feedback';
+import { showToast, tell } from '@/store/feedback';
 
 export interface PrintJob extends Action<[printer: Printer | undefined, printout: Printout]> {
   percentSent: number;
@@ -13,6 +14,7 @@ export interface PrintJob extends Action<[printer: Printer | undefined, printout
 }
 
 export function usePrintJob(onSent?: () => Promise<void>): PrintJob {
+  const screen = useNavigation();
   const [percentSent, setPercentSent] = useState(0);
   const [problem, setProblem] = useState<string | null>(null);
   const action = useAction('Could not print', async (printer: Printer | undefined, printout: Printout) => {
@@ -22,8 +24,10 @@ export function usePrintJob(onSent?: () => Promise<void>): PrintJob {
     try {
       await printers.print(printer, printout, (sent, total) => setPercentSent(Math.floor((sent / total) * 100)));
     } catch (error) {
-      if (error instanceof PrinterUnreachable) return setProblem(error.message);
-      throw error;
+      if (!(error instanceof PrinterUnreachable)) throw error;
+      // A job goes on after Done, and its failure must still be seen.
+      if (!screen.isFocused()) void tell('Printer not reachable', `${printout.title} did not print. ${error.message}`);
+      return setProblem(error.message);
     }
     await onSent?.();
     showToast(`Sent to ${printer.name}`);

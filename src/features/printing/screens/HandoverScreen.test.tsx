@@ -7,6 +7,7 @@ import { sell } from '@tests/selling';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { NativeModules } from 'react-native';
 
 import { printingScreens } from '@/navigation/groups/printing';
 import { Stack } from '@/navigation/Stack';
@@ -95,6 +96,19 @@ test('a print that is cut off does not count, and the one after a whole print is
   resetRadio();
   await press('Print');
   await waitFor(() => expect(printedText('zpl')).toMatch(/COPY.*Amount due/s));
+});
+
+test('a print that fails after the driver has moved on is still reported', async () => {
+  await openHandover();
+  let hangUp;
+  jest
+    .spyOn(NativeModules.BlePlx, 'connectToDevice')
+    .mockReturnValueOnce(new Promise((_, reject) => (hangUp = reject)));
+  await press('Print');
+  await press('Manage printers');
+  hangUp(new Error('{"errorCode":200}'));
+  expect(await screen.findByText(/^Invoice R07-1 did not print/)).toBeOnTheScreen();
+  await press('OK');
 });
 
 test('a bad address is corrected on the spot, and a cancelled message is not counted as sent', async () => {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Page, Row } from '@/components/layout';
+import { DoubleTapShield, Page, Row } from '@/components/layout';
 import { ActionButton, Loaded, PickField } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -32,17 +32,19 @@ function HandoverPage({ id, handover }: { id: string; handover: Handover }): Rea
   return (
     <Page
       footer={
-        <Row>
-          <ActionButton label="Done" variant="secondary" grow onPress={() => navigation.popTo('Tabs')} />
-          <ActionButton
-            label="Print"
-            icon="print-outline"
-            grow
-            onPress={() => print.run(printer, handover.printout)}
-            busy={print.busy}
-            disabled={!paired}
-          />
-        </Row>
+        <DoubleTapShield>
+          <Row>
+            <ActionButton label="Done" variant="secondary" grow onPress={() => navigation.popTo('Tabs')} />
+            <ActionButton
+              label="Print"
+              icon="print-outline"
+              grow
+              onPress={() => print.run(printer, handover.printout)}
+              busy={print.busy}
+              disabled={!paired}
+            />
+          </Row>
+        </DoubleTapShield>
       }
     >
       <PrintStatus job={print}>{emailButton}</PrintStatus>
