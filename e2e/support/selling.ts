@@ -11,7 +11,7 @@ export async function openCustomer(page, name) {
 
 /** From the customer's screen, with a day open. `type` is 'invoice', 'order' or 'return'. */
 export async function startDocument(page, type = 'invoice') {
-  await tap(page, `New ${type}`);
+  await tap(page, type === 'return' ? 'Return' : `New ${type}`);
   await expect(button(page, 'Finalize')).toBeVisible();
 }
 
