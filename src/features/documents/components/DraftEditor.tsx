@@ -8,6 +8,7 @@ import { SearchPill } from '@/components/ui';
 import { ItemScanner } from '@/features/scanning/components/ItemScanner';
 import { reportFailure } from '@/hooks/useAction';
 
+import type { ItemToAdd } from '../data/addLines';
 import type { EditorSetting } from '../data/editorView';
 import type { EditorRow } from '../hooks/editorRows';
 import { useEditor } from '../hooks/useEditor';
@@ -47,9 +48,9 @@ export function DraftEditor({ draft, setting }: { draft: Draft; setting: EditorS
   useEffect(showTop, [showTop, answered]);
 
   const addOffered = useCallback(
-    (itemId: string, qty: string) => {
+    (adding: ItemToAdd) => {
       setText('');
-      commands.add({ itemId, qty }).catch(reportNotAdded);
+      commands.add(adding).catch(reportNotAdded);
     },
     [commands, setText],
   );

@@ -6,6 +6,7 @@ import { CardList, Section } from '@/components/layout';
 import { ActionButton, BlankState, Notice } from '@/components/ui';
 import { describeError } from '@/services/errors/describeError';
 
+import type { ItemToAdd } from '../data/addLines';
 import { type EditorRow, documentRows } from '../hooks/editorRows';
 import type { Editor } from '../hooks/useEditor';
 import type { ItemSearch } from '../hooks/useItemSearch';
@@ -17,7 +18,7 @@ interface EditorListProps {
   editor: Editor;
   search: ItemSearch;
   commands: LineCommands;
-  onAdd: (itemId: string, qty: string) => void;
+  onAdd: (adding: ItemToAdd) => void;
   onOpenLine: (lineNo: number, focusQuantity: boolean) => void;
   ref: Ref<FlashListRef<EditorRow>>;
 }

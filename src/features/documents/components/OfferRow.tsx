@@ -4,19 +4,20 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/ui';
 import { TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
 
+import type { ItemToAdd } from '../data/addLines';
 import type { Offer } from '../hooks/editorRows';
 
 interface OfferRowProps extends Offer {
-  onAdd: (itemId: string, qty: string) => void;
+  onAdd: (adding: ItemToAdd) => void;
 }
 
 /** An item that one tap adds. The dashed edge tells it from a line. */
-export const OfferRow = memo(function OfferRow({ itemId, name, detail, qty, onAdd }: OfferRowProps): ReactElement {
+export const OfferRow = memo(function OfferRow({ name, detail, onAdd, ...adding }: OfferRowProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={`Add ${name}, ${detail}`}
-      onPress={() => onAdd(itemId, qty)}
+      onPress={() => onAdd(adding)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.text}>
@@ -28,7 +29,7 @@ export const OfferRow = memo(function OfferRow({ itemId, name, detail, qty, onAd
         </Typography>
       </View>
       <Typography variant="heading" color="action" amount>
-        {`+${qty}`}
+        {`+${adding.qty}`}
       </Typography>
     </Pressable>
   );

@@ -22,10 +22,11 @@ import { returnableFor } from './draftFacts';
 import { editDraft } from './drafts';
 import { lastPaidLine } from './purchases';
 
-/** An invoice can hold an item on several lines: this takes the first that has room. */
-function withItemReturned(draft: Draft, returnable: Returnable, itemId: string, qty: string): Draft {
+/** An invoice can hold an item on several lines: unless one is named, this takes the first that has room. */
+function withItemReturned(draft: Draft, returnable: Returnable, adding: ItemToAdd): Draft {
+  const { itemId, qty = '1', soldLineNo } = adding;
   const candidates = returnable.lines
-    .filter(({ sold }) => sold.itemId === itemId)
+    .filter(({ sold }) => (soldLineNo ? sold.lineNo === soldLineNo : sold.itemId === itemId))
     .map((source) => {
       const line = draft.lines.find(({ sourceLineNo }) => sourceLineNo === source.sold.lineNo);
       return { source, line, wanted: Decimal(line?.qty ?? 0).plus(qty) };
@@ -58,6 +59,8 @@ export interface ItemToAdd {
   qty?: string;
   /** Makes a second line for an item that already has one: free goods, or another reason for a return. */
   separate?: boolean;
+  /** On a return against an invoice, the line of that invoice. */
+  soldLineNo?: number;
 }
 
 /** The line that was added, or added to, is the first of the draft that this returns. */
@@ -65,7 +68,7 @@ export function addItem(context: DataContext, draftId: string, adding: ItemToAdd
   const { itemId, qty = '1', separate } = adding;
   return editDraft(context, draftId, async (draft, tx) => {
     const returnable = await returnableFor(tx, draft);
-    if (returnable) return withItemReturned(draft, returnable, itemId, qty);
+    if (returnable) return withItemReturned(draft, returnable, adding);
     const line = separate ? undefined : draft.lines.find((other) => other.itemId === itemId);
     return line ? withMoreOf(draft, line, qty) : withLinesAdded(draft, [await newLineFor(tx, draft, itemId, qty)]);
   });

@@ -1,5 +1,5 @@
 import { addMaster, addItem as stock } from '@tests/phone';
-import { aStop, takeBack } from '@tests/selling';
+import { aStop, sell, takeBack } from '@tests/selling';
 import { describe, expect, test } from 'vitest';
 
 import { addPayment } from '@/features/payments/data/paymentRecords';
@@ -99,6 +99,18 @@ describe('a return', () => {
     await expect(startReturn(phone, invoice.id)).rejects.toThrow('already come back');
     await voidDocument(phone, first.id);
     expect((await takeBack(phone, invoice.id)).totalCents).toBe(first.totalCents);
+  });
+
+  test('of an item that is on two lines credits the line chosen, else the first with room', async () => {
+    const { phone, customer, item } = await aStop();
+    const lines = ['0', '100'].map((discountPct) => ({ itemId: item.id, qty: 2, discountPct }));
+    const id = await startReturn(phone, (await sell(phone, { customerId: customer.id, lines })).id);
+    await addItem(phone, id, { itemId: item.id, soldLineNo: 2 });
+    for (let scan = 0; scan < 3; scan += 1) await addItem(phone, id, { itemId: item.id });
+    expect((await finalizeDraft(phone, id)).lines).toMatchObject([
+      { qty: '2', lineTotalCents: 0 },
+      { qty: '2', lineTotalCents: 2000 },
+    ]);
   });
 
   test('without an invoice uses the last price paid, else today’s', async () => {

@@ -1,4 +1,5 @@
 import {
+  Decimal,
   type DraftLine,
   type Quote,
   documentTitle,
@@ -16,6 +17,7 @@ export interface Offer {
   detail: string;
   /** How many one tap adds. */
   qty: string;
+  soldLineNo?: number;
 }
 
 export type EditorRow = { key: string } & (
@@ -26,7 +28,7 @@ export type EditorRow = { key: string } & (
   | { kind: 'returnAll' }
 );
 
-function offerRow(key: string, quote: Pick<Quote, 'itemId' | 'itemName'>, qty: string, facts: unknown[]): EditorRow {
+function offerRow(key: string, quote: Quote, qty: string, facts: unknown[]): EditorRow {
   const detail = facts.filter(Boolean).join(' · ');
   return { key, kind: 'offer', offer: { itemId: quote.itemId, name: quote.itemName, detail, qty } };
 }
@@ -53,7 +55,17 @@ function returnOffers({ draft, returnable }: Editor, text: string): EditorRow[] 
   const wanted = foldText(text);
   return (returnable ? linesStillOut(returnable) : [])
     .filter(({ sold }) => !taken.has(sold.lineNo) && foldText(`${sold.itemName} ${sold.itemCode}`).includes(wanted))
-    .map(({ sold, qtyLeft }) => offerRow(`sold ${sold.lineNo}`, sold, '1', [`${qtyLeft} can come back`]));
+    .map(({ sold: { lineNo, itemId, itemName }, qtyLeft }) => ({
+      key: `sold ${lineNo}`,
+      kind: 'offer',
+      offer: {
+        itemId,
+        name: itemName,
+        detail: `${qtyLeft} can come back`,
+        qty: Decimal(qtyLeft).lt(1) ? qtyLeft : '1',
+        soldLineNo: lineNo,
+      },
+    }));
 }
 
 function usualRows(editor: Editor): EditorRow[] {
