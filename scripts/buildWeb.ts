@@ -1,12 +1,15 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { expoExport } from './expoExport';
+import { filesUnder } from './files';
+import { finishWebBuild } from './finishWebBuild';
 
 const SOURCES = [
   'App.tsx',
+  'index.ts',
   'app.config.ts',
+  'babel.config.js',
   'metro.config.js',
   'package-lock.json',
   'assets',
@@ -16,16 +19,16 @@ const SOURCES = [
 ];
 const BUILT_FROM = 'dist/web.sha256';
 
-function filesUnder(source: string): string[] {
-  if (statSync(source).isFile()) return /\.test\.tsx?$/.test(source) ? [] : [source];
-  return readdirSync(source).flatMap((name) => filesUnder(path.join(source, name)));
-}
-
 const hash = createHash('sha256');
-for (const file of SOURCES.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
+for (const file of SOURCES.flatMap(filesUnder)) {
+  if (!/\.test\.tsx?$/.test(file)) hash.update(file).update(readFileSync(file));
+}
 const digest = hash.digest('hex');
 
 if (!existsSync('dist/web/index.html') || !existsSync(BUILT_FROM) || readFileSync(BUILT_FROM, 'utf8') !== digest) {
+  // A build that is interrupted must not pass for a whole one.
+  rmSync(BUILT_FROM, { force: true });
   expoExport(['web'], 'dist/web');
+  finishWebBuild('dist/web', digest.slice(0, 16));
   writeFileSync(BUILT_FROM, digest);
 }

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
@@ -6,11 +7,15 @@ import { useEffect, useState } from 'react';
 import { FONT_FILES } from '@/config/fonts';
 import { type DataContext, openDatabase } from '@/services/database/database';
 import { openDeviceFile } from '@/services/database/deviceFile';
+import { claimDeviceFile } from '@/services/database/deviceFileClaim';
+import { keepOfflineCopy } from '@/services/offlineCopy/offlineCopy';
+import { showToast } from '@/store/feedback';
 
 export type Startup = { data: DataContext } | { data: null; failure: unknown };
 
 async function start(): Promise<Startup> {
   try {
+    await claimDeviceFile();
     const database = await openDatabase(await openDeviceFile());
     return { data: { database, now: () => new Date(), newId: randomUUID } };
   } catch (failure) {
@@ -27,7 +32,11 @@ export function useStartup(): Startup | null {
 
   useEffect(() => void start().then(setStartup), []);
   useEffect(() => {
-    if (ready) void hideAsync();
+    if (!ready) return;
+    void hideAsync();
+    keepOfflineCopy(() =>
+      showToast('A new version is ready', { label: 'Reload', onPress: () => void reloadAppAsync() }),
+    );
   }, [ready]);
   return ready ? startup : null;
 }
