@@ -37,6 +37,7 @@ const STATEMENTS = [
   `create table payments (${SAMPLED}, ${columns.payments})`,
   'create index payments_by_customer on payments ("customerId", "createdAt")',
   'create index payments_by_day on payments ("routeDayId")',
+  `create index pending_payments on payments (status, "createdAt") where status = 'pending'`,
   `create table drafts (id text primary key, type text not null,
     "customerId" text not null references customers (id) deferrable initially deferred, "sourceDocumentId" text,
     "updatedAt" text not null, body text not null)`,
