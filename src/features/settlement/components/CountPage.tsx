@@ -1,8 +1,8 @@
-import { formatCents } from '@route-sales/core';
+import { describeVariance, formatCents } from '@route-sales/core';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Page, Section } from '@/components/layout';
-import { ActionButton, FigureRow, FormEntry, FormFailure, Loaded, Panel } from '@/components/ui';
+import { ActionButton, FigureRow, FormEntry, FormFailure, Loaded, Panel, Typography } from '@/components/ui';
 import { CheckList } from '@/features/reports/components/CheckList';
 import type { DayReport } from '@/features/reports/data/dayReport';
 
@@ -23,6 +23,11 @@ export function CountPage({ report: { day, totals }, heading }: CountPageProps):
       footer={
         <>
           <FormFailure control={control} />
+          {variances && (
+            <Typography variant="label" color={variances.totalCents === 0 ? 'action' : 'danger'} centered>
+              {describeVariance(variances.totalCents)}
+            </Typography>
+          )}
           <ActionButton label="Settle day" onPress={submit} busy={submitting} />
         </>
       }

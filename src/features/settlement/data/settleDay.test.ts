@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { startDraft } from '@/features/documents/data/drafts';
 import { finalizeDraft } from '@/features/documents/data/finalize';
 import { voidDocument } from '@/features/documents/data/undoDocument';
+import { listUnpaidInvoices } from '@/features/payments/data/documentPayments';
 import { checksOfDay, dayReport, listDays } from '@/features/reports/data/dayReport';
 import { startDay } from '@/features/route/data/openDay';
 
@@ -85,6 +86,21 @@ test('drafts, unpaid invoices and pending cards are listed first', async () => {
     unpaidInvoices: [{ number: 'R07-1', unpaidCents: 14000 }],
     pendingCards: [{ amountCents: 700 }],
   });
+});
+
+test('an invoice is unpaid by the part that is neither paid nor charged, as the customer screen says', async () => {
+  const { phone, sale, invoice, dayId } = await workedDay();
+  const paying = ({ id, number }, cents) => ({
+    documentId: id,
+    allocations: [{ id, kind: 'invoice', number, date: null, dueDate: null, cents }],
+  });
+  await collect(phone, sale.customerId, 'cash', 3000, paying(invoice, 3000));
+  await collect(phone, sale.customerId, 'account', 5000, { documentId: invoice.id });
+  await collect(phone, sale.customerId, 'account', 900, { documentId: invoice.id, status: 'voided' });
+  await collect(phone, sale.customerId, 'cash', 14000, paying(await sell(phone, sale), 14000));
+  const { unpaidInvoices } = await phone.database.read((db) => looseEndsOf(db, dayId));
+  expect(unpaidInvoices).toMatchObject([{ number: 'R07-1', unpaidCents: 6000 }]);
+  expect(unpaidInvoices).toEqual(await phone.database.read((db) => listUnpaidInvoices(db, dayId)));
 });
 
 test('reports follow the route day past midnight, and list only the checks that count', async () => {
