@@ -1,8 +1,14 @@
-import { Command } from 'commander';
+import { CommanderError } from 'commander';
 
-import { serveCommand } from './serve';
+import { buildProgram } from './program';
 import { withStore } from './withStore';
 
-const program = new Command('route-sales').description('The Route Sales server');
-serveCommand(program, withStore);
-program.parseAsync().catch((error: Error) => program.error(`error: ${error.message}`));
+buildProgram(withStore)
+  .parseAsync()
+  .catch((error: NodeJS.ErrnoException) => {
+    // The reader of an export, such as `head`, has had enough.
+    if (error.code === 'EPIPE') return;
+    // Commander has printed its own.
+    if (!(error instanceof CommanderError)) console.error(`error: ${error.message || error.code}`);
+    process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
+  });

@@ -1,37 +1,84 @@
-import { type Command, InvalidArgumentError, Option } from 'commander';
-import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { RuleError } from '@route-sales/core';
+import { type Command, Option } from 'commander';
+import { existsSync, readFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import { buildApp } from '../http/app';
+import type { Store } from '../database/store';
+import type { Api } from '../http/api';
+import { type AppOptions, buildApp } from '../http/app';
+import { LOG_LEVELS } from '../http/logging';
+import { wholeNumber } from './argumentTypes';
 import { setUpFirstRun } from './firstRun';
 import type { WithStore } from './withStore';
 
 // This file and the bundle made from it are both three folders below the package's root.
 const WEB_ROOT = path.resolve(__dirname, '../../../dist/web');
+const SHUTDOWN_GRACE_MS = 10_000;
 
-function portNumber(text: string): number {
-  if (!/^\d{1,5}$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('Use a number up to 65535.');
-  return Number(text);
+interface ServeOptions extends Pick<AppOptions, 'trustProxy' | 'logLevel'> {
+  host: string;
+  port: number;
+  tlsCert?: string;
+  tlsKey?: string;
+}
+
+function readTls({ tlsCert, tlsKey }: ServeOptions): AppOptions['tls'] {
+  if (tlsCert && tlsKey) return { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) };
+  if (tlsCert || tlsKey) throw new RuleError('HTTPS needs both --tls-cert and --tls-key.');
+  return undefined;
+}
+
+/** The listeners stay, since npm passes on a signal that the terminal has already delivered. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+/** Requests under way are answered, unless they outlast the grace. */
+async function shutDown(app: Api): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+async function serve(store: Store, options: ServeOptions): Promise<void> {
+  const { host, port, trustProxy, logLevel } = options;
+  const tls = readTls(options);
+  const webRoot = existsSync(WEB_ROOT) ? WEB_ROOT : undefined;
+  const app = await buildApp(store, { webRoot, tls, trustProxy, logLevel });
+  // Printed before listening, so that a port in use cannot lose the password.
+  for (const line of await setUpFirstRun(store)) console.log(line);
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE' ? new RuleError(`Port ${port} is in use. Set PORT to another.`) : error;
+  });
+  const stopped = stopSignal();
+  const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
+  const url = `${tls ? 'https' : 'http'}://${shownHost}:${(app.server.address() as AddressInfo).port}`;
+  console.log(`Route Sales is at ${url}`);
+  if (!webRoot) console.log('Only the API is served: "npm run build:web" builds the browser app.');
+  await stopped;
+  await shutDown(app);
 }
 
 export function serveCommand(program: Command, withStore: WithStore): void {
-  program
-    .command('serve')
-    .description('serve the API and the browser app')
-    .addOption(new Option('--port <number>', '0 picks a free one').env('PORT').default(8080).argParser(portNumber))
-    .addOption(
-      new Option('--host <address>', '0.0.0.0 admits other computers').env('ROUTE_SALES_HOST').default('127.0.0.1'),
-    )
-    .action(({ host, port }: { host: string; port: number }) =>
-      withStore(async (store) => {
-        for (const line of await setUpFirstRun(store)) console.log(line);
-        const app = await buildApp(store, { webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined });
-        await app.listen({ host, port });
-        console.log(`Route Sales is at http://${host}:${(app.server.address() as AddressInfo).port}`);
-        await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-        await app.close();
-      }),
-    );
+  const command = program.command('serve').description('serve the API and the browser app');
+  for (const option of [
+    new Option('--port <number>', '0 picks a free one').env('PORT').default(8080).argParser(wholeNumber(0, 65_535)),
+    new Option('--host <address>', '0.0.0.0 admits other computers').env('ROUTE_SALES_HOST').default('127.0.0.1'),
+    new Option('--tls-cert <file>', 'serve HTTPS with this PEM certificate chain').env('ROUTE_SALES_TLS_CERT'),
+    new Option('--tls-key <file>', "the certificate's PEM key").env('ROUTE_SALES_TLS_KEY'),
+    new Option('--trust-proxy <addresses>', 'proxies whose X-Forwarded headers count').env('ROUTE_SALES_TRUST_PROXY'),
+    new Option('--log-level <level>', 'what goes to standard error')
+      .env('ROUTE_SALES_LOG')
+      .choices(LOG_LEVELS)
+      .default('info'),
+  ]) {
+    command.addOption(option);
+  }
+  // An empty host would mean every address.
+  command.action((options: ServeOptions) =>
+    withStore((store) => serve(store, { ...options, host: options.host || '127.0.0.1' })),
+  );
 }

@@ -6,7 +6,7 @@ import { type Store, type StoreLocation, openStore } from '../database/store';
 /** Opens the company's database for the length of one command. */
 export type WithStore = <T>(work: (store: Store) => Promise<T>) => Promise<T>;
 
-export function dataFolder(): string {
+function dataFolder(): string {
   return path.resolve(process.env.ROUTE_SALES_DATA || 'data');
 }
 

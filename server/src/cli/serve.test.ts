@@ -1,0 +1,94 @@
+import { emptyDatabase } from '@tests/server';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { request } from 'node:http';
+import { get } from 'node:https';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { json } from 'node:stream/consumers';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+
+const MAIN = ['--import', 'tsx', 'server/src/cli/main.ts'];
+const JSON_TYPE = { 'content-type': 'application/json' };
+let folder, env, children;
+
+beforeEach(async () => {
+  folder = mkdtempSync(path.join(tmpdir(), 'route-sales-test-'));
+  const { postgresUrl = '' } = await emptyDatabase();
+  env = { PATH: process.env.PATH, PORT: '0', ROUTE_SALES_DATA: path.join(folder, 'data'), DATABASE_URL: postgresUrl };
+  children = [];
+});
+afterEach(async () => {
+  await Promise.all(children.map((child) => child.kill('SIGKILL') && once(child, 'exit')));
+  rmSync(folder, { recursive: true });
+});
+
+function serve(...options) {
+  const child = spawn(process.execPath, [...MAIN, 'serve', ...options], { env });
+  children.push(child);
+  return new Promise<any>((resolve, reject) => {
+    let printed = '';
+    child.stderr.on('data', (text) => (printed += text));
+    child.stdout.on('data', (text) => {
+      printed += text;
+      const url = printed.match(/is at (\S+)\n/)?.[1];
+      if (url) resolve({ child, url, printed });
+    });
+    child.on('close', () => reject(new Error(printed)));
+  });
+}
+
+test('two servers that start together make one admin, and one that is stopped finishes its request', async () => {
+  const [one, other] = await Promise.all([serve(), serve()]);
+  const printed = one.printed + other.printed;
+  expect(printed.match(/Admin password|License key/g)).toEqual(['Admin password', 'License key']);
+  expect(one.url).toMatch(/^http:\/\/127.0.0.1:/);
+  const body = JSON.stringify({
+    email: printed.match(/e-mail: +(\S+)/)[1],
+    password: printed.match(/password: (\S+)/)[1],
+  });
+
+  const signingIn = request(`${one.url}/auth/login`, {
+    method: 'POST',
+    headers: { ...JSON_TYPE, expect: '100-continue' },
+  });
+  await once(signingIn, 'continue');
+  const exited = once(one.child, 'exit');
+  one.child.kill('SIGTERM');
+  await expect
+    .poll(
+      () =>
+        fetch(`${one.url}/health`).then(
+          ({ ok }) => ok,
+          () => false,
+        ),
+      { timeout: 8_000 },
+    )
+    .toBe(false);
+  const [reply] = await once(signingIn.end(body), 'response');
+  const { token } = await json(reply);
+  expect(await exited).toEqual([0, null]);
+
+  const devices = await fetch(`${other.url}/office/devices`, { headers: { authorization: `Bearer ${token}` } });
+  expect(devices.status).toBe(200);
+});
+
+test('serves HTTPS from certificate files', async () => {
+  const [cert, key] = [path.join(folder, 'cert.pem'), path.join(folder, 'key.pem')];
+  const selfSigned = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1'.split(' ');
+  execFileSync('openssl', [...selfSigned, '-out', cert, '-keyout', key], { stdio: 'ignore' });
+  const { url } = await serve('--tls-cert', cert, '--tls-key', key);
+  const [reply] = await once(get(`${url}/health`, { ca: readFileSync(cert) }), 'response');
+  expect(reply.headers['strict-transport-security']).toMatch(/^max-age=/);
+  expect(await json(reply)).toMatchObject({ product: 'route-sales' });
+});
+
+test('a refused command prints one line and fails', () => {
+  const args = [...MAIN, 'user', 'add', 'a@example.com', '--password-stdin'];
+  expect(spawnSync(process.execPath, args, { env, input: 'short\n', encoding: 'utf8' })).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: 'error: A password is one line of 10 to 200 characters.\n',
+  });
+});
