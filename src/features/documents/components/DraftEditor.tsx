@@ -9,6 +9,7 @@ import { ItemScanner } from '@/features/scanning/components/ItemScanner';
 import { reportFailure } from '@/hooks/useAction';
 
 import type { ItemToAdd } from '../data/addLines';
+import type { EditingContext } from '../data/drafts';
 import type { EditorSetting } from '../data/editorView';
 import type { EditorRow } from '../hooks/editorRows';
 import { useEditor } from '../hooks/useEditor';
@@ -29,9 +30,15 @@ type OpenSheet =
 
 const reportNotAdded = reportFailure('Could not add that');
 
-export function DraftEditor({ draft, setting }: { draft: Draft; setting: EditorSetting }): ReactElement {
+interface DraftEditorProps {
+  draft: Draft;
+  setting: EditorSetting;
+  editing: EditingContext;
+}
+
+export function DraftEditor({ draft, setting, editing }: DraftEditorProps): ReactElement {
   const editor = useEditor(draft, setting);
-  const commands = useLineCommands(draft.id);
+  const commands = useLineCommands(editing, draft.id);
   const list = useRef<FlashListRef<EditorRow>>(null);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -42,7 +49,10 @@ export function DraftEditor({ draft, setting }: { draft: Draft; setting: EditorS
   );
 
   const showTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
-  const addScanned = (itemId: string): Promise<unknown> => commands.add({ itemId }).then(showTop);
+  function addScanned(itemId: string): Promise<unknown> {
+    showTop();
+    return commands.add({ itemId });
+  }
   const search = useItemSearch(editor, addScanned);
   const { setText, answered } = search;
   useEffect(showTop, [showTop, answered]);
@@ -82,7 +92,13 @@ export function DraftEditor({ draft, setting }: { draft: Draft; setting: EditorS
         </DoubleTapShield>
       }
     >
-      <EditorList ref={list} {...{ editor, search, commands }} onAdd={addOffered} onOpenLine={openLine} />
+      <EditorList
+        ref={list}
+        {...{ editor, commands }}
+        search={search.results}
+        onAdd={addOffered}
+        onOpenLine={openLine}
+      />
       {line && (
         <LineSheet
           {...{ editor, line }}

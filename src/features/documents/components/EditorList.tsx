@@ -1,6 +1,6 @@
 import { countOf } from '@route-sales/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useCallback, useMemo } from 'react';
+import { type ReactElement, type Ref, memo, useCallback, useMemo } from 'react';
 
 import { CardList, Section } from '@/components/layout';
 import { ActionButton, BlankState, Notice } from '@/components/ui';
@@ -9,14 +9,14 @@ import { describeError } from '@/services/errors/describeError';
 import type { ItemToAdd } from '../data/addLines';
 import { type EditorRow, documentRows } from '../hooks/editorRows';
 import type { Editor } from '../hooks/useEditor';
-import type { ItemSearch } from '../hooks/useItemSearch';
+import type { SearchResults } from '../hooks/useItemSearch';
 import type { LineCommands } from '../hooks/useLineCommands';
 import { LineCard } from './LineCard';
 import { OfferRow } from './OfferRow';
 
 interface EditorListProps {
   editor: Editor;
-  search: ItemSearch;
+  search: SearchResults;
   commands: LineCommands;
   onAdd: (adding: ItemToAdd) => void;
   onOpenLine: (lineNo: number, focusQuantity: boolean) => void;
@@ -36,7 +36,8 @@ function Blank({ searching, error }: { searching: boolean; error: unknown }): Re
 }
 
 /** One list for lines, usual items and search results, so that starting a search mounts no second one. */
-export function EditorList({ editor, search, commands, onAdd, onOpenLine, ref }: EditorListProps): ReactElement {
+export const EditorList = memo(function EditorList(props: EditorListProps): ReactElement {
+  const { editor, search, commands, onAdd, onOpenLine, ref } = props;
   const ownRows = useMemo(() => documentRows(editor), [editor]);
   const { showPrices } = editor.preferences;
   const searching = search.rows !== null;
@@ -94,4 +95,4 @@ export function EditorList({ editor, search, commands, onAdd, onOpenLine, ref }:
       ListEmptyComponent={<Blank searching={searching} error={search.error} />}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { newerQuote, priceReason } from '@route-sales/core';
 import { openSqliteFile } from '@route-sales/sql/node';
-import { addMaster, addItem as stock, anItem, freshPhone } from '@tests/phone';
+import { addMaster, addItem as stock, anItem, faultyFile, freshPhone } from '@tests/phone';
 import { aStop, fillDraft, sell } from '@tests/selling';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -53,6 +53,19 @@ test('rapid scans and taps each count', async () => {
     ...Array.from({ length: 2 }, () => stepLine(phone, id, 1, -1)),
   ]);
   expect(shown(await read(getDraft, id))).toEqual(['25 Cola at 10']);
+});
+
+test('an edit shows before it is saved, and is taken back if saving fails', async () => {
+  const { file, failAt } = faultyFile();
+  const { phone, read, draftOf } = await aStop({ file });
+  const id = await draftOf(3);
+  const seen = [];
+  function showDraft(draft) {
+    if (seen.push(...shown(draft)) === 1) failAt(2);
+  }
+  await expect(stepLine({ ...phone, showDraft }, id, 1, 1)).rejects.toThrow('disk I/O error');
+  expect(seen).toEqual(['4 Cola at 10', '3 Cola at 10']);
+  expect(shown(await read(getDraft, id))).toEqual(['3 Cola at 10']);
 });
 
 test('a removed line comes back whole and in its place, and paper keeps the order of entry', async () => {

@@ -47,18 +47,32 @@ export async function deleteDraft(tx: Db, id: string): Promise<void> {
   await tx.deleteFrom('drafts').where('id', '=', id).execute();
 }
 
+export interface EditingContext extends DataContext {
+  /** Hears of an accepted edit while the disk is still busy with it, and of the draft as it was if saving fails. */
+  showDraft?: (draft: Draft) => void;
+}
+
 /** One edit, read and saved in one transaction, so that edits made in quick succession each count. */
-export function editDraft(
-  context: DataContext,
+export async function editDraft(
+  context: EditingContext,
   id: string,
   edit: (draft: Draft, tx: Db) => Draft | Promise<Draft>,
 ): Promise<Draft> {
-  return context.database.write(async (tx) => {
-    const before = await getDraft(tx, id);
-    const after = await edit(before, tx);
-    if (after !== before) await storeDraft(tx, context, after);
-    return after;
-  });
+  let replaced: Draft | null = null;
+  try {
+    return await context.database.write(async (tx) => {
+      const before = await getDraft(tx, id);
+      const after = await edit(before, tx);
+      if (after === before) return before;
+      replaced = before;
+      context.showDraft?.(after);
+      await storeDraft(tx, context, after);
+      return after;
+    });
+  } catch (error) {
+    if (replaced) context.showDraft?.(replaced);
+    throw error;
+  }
 }
 
 export async function checkCanSellTo(db: Db, customerId: string): Promise<void> {

@@ -1,14 +1,10 @@
 import { type Draft, type PricedDraft, RuleError, newerQuote, overLimitCents, priceDraft } from '@route-sales/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { quoteItems } from '@/features/pricing/data/quotes';
-import { useDataContext } from '@/hooks/useDataContext';
 import { type Loadable, useStored } from '@/hooks/useStored';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { dismissToast } from '@/store/feedback';
 
 import { type StoredFacts, isPractice } from '../data/draftFacts';
-import { discardIfBlank, findDraft } from '../data/drafts';
 import { type EditorSetting, editorSetting } from '../data/editorView';
 
 export interface Editor extends EditorSetting {
@@ -24,25 +20,6 @@ export interface Editor extends EditorSetting {
 }
 
 const NO_QUOTES: StoredFacts['quotes'] = new Map();
-
-/** Keeps showing a draft that has just been finalized or discarded, while its screen leaves. */
-export function useDraft(draftId: string): Loadable<Draft | null> {
-  const context = useDataContext();
-  const navigation = useRootNavigation();
-  const stored = useStored(findDraft, draftId);
-  const [last, setLast] = useState<Draft | null>(null);
-  if (stored.data && stored.data !== last) setLast(stored.data);
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        dismissToast();
-        // A blank draft that stays behind is never listed, and the next sale reuses it.
-        discardIfBlank(context, draftId).catch(() => undefined);
-      }),
-    [context, draftId, navigation],
-  );
-  return stored.data === null ? { ...stored, data: last } : stored;
-}
 
 export function useEditorSetting({ type, customerId, sourceDocumentId }: Draft): Loadable<EditorSetting> {
   return useStored(editorSetting, { type, customerId, sourceDocumentId });

@@ -4,21 +4,27 @@ import { itemsForCode } from '@/features/scanning/data/findItems';
 import { useItemScans } from '@/features/scanning/hooks/useItemScans';
 import { useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
+import { useLatest } from '@/hooks/useLatest';
 import { usePaged } from '@/hooks/usePaged';
 
 import { searchQuotes } from '../data/editorView';
 import { type EditorRow, searchRows } from './editorRows';
 import type { Editor } from './useEditor';
 
+export interface SearchResults {
+  /** Null while there is no search. */
+  rows: EditorRow[] | null;
+  error: unknown;
+  loadMore: () => void;
+}
+
 export interface ItemSearch {
   text: string;
   setText: (text: string) => void;
-  /** Null while there is no search. */
-  rows: EditorRow[] | null;
+  /** Stays the same while a keystroke waits for its answer, so that the list is drawn once. */
+  results: SearchResults;
   /** Changes when the rows come to answer another search. */
   answered: string | undefined;
-  error: unknown;
-  loadMore: () => void;
   /** Enter, from the keyboard or at the end of a scan into the field. */
   submit: (text: string) => void;
 }
@@ -37,6 +43,11 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
   const rows = useMemo(
     () => (searching ? searchRows(editor, withinInvoice, found ?? []) : null),
     [searching, editor, withinInvoice, found],
+  );
+  const latestLoadMore = useLatest(loadMore);
+  const results = useMemo(
+    () => ({ rows, error, loadMore: () => latestLoadMore.current() }),
+    [rows, error, latestLoadMore],
   );
 
   const onCode = useItemScans({
@@ -57,7 +68,7 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
   });
 
   return {
-    ...{ text, setText, rows, error, loadMore },
+    ...{ text, setText, results },
     answered: searching ? searchKey : undefined,
     submit(typed) {
       const code = typed.trim();

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
 import { reportFailure } from '@/hooks/useAction';
-import { useDataContext } from '@/hooks/useDataContext';
 import { showToast } from '@/store/feedback';
 
 import { type ItemToAdd, addItem, repeatSale, returnEverything } from '../data/addLines';
+import type { EditingContext } from '../data/drafts';
 import { repriceDraft, restoreLine, stepLine } from '../data/editLines';
 import { nameLeftOut } from './useReorder';
 
@@ -18,8 +18,7 @@ export interface LineCommands {
 }
 
 /** None of these has a double-tap guard: they queue in the database, so that every tap and scan counts. */
-export function useLineCommands(draftId: string): LineCommands {
-  const context = useDataContext();
+export function useLineCommands(context: EditingContext, draftId: string): LineCommands {
   return useMemo(() => {
     async function stepWithUndo(lineNo: number, step: 1 | -1 | 'remove'): Promise<void> {
       const removed = await stepLine(context, draftId, lineNo, step);

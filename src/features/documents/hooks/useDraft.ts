@@ -1,0 +1,43 @@
+import type { Draft } from '@route-sales/core';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import { useDataContext } from '@/hooks/useDataContext';
+import { type Loadable, useStored } from '@/hooks/useStored';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { Db } from '@/services/database/database';
+import { dismissToast } from '@/store/feedback';
+
+import { type EditingContext, discardIfBlank, findDraft } from '../data/drafts';
+
+export interface OpenedDraft extends Loadable<Draft | null> {
+  /** Edits made with this show before their commit, which is most of a tap's time. */
+  editing: EditingContext;
+}
+
+/**
+ * Reads and edits share the database's queue, so whichever reported last is the newest. A draft that has just been
+ * finalized or discarded stays in view while its screen leaves.
+ */
+export function useDraft(draftId: string): OpenedDraft {
+  const context = useDataContext();
+  const navigation = useRootNavigation();
+  const [shown, showDraft] = useState<Draft | null>(null);
+  const readAndShow = useCallback(async (db: Db, id: string): Promise<boolean> => {
+    const stored = await findDraft(db, id);
+    if (stored) showDraft((current) => (JSON.stringify(current) === JSON.stringify(stored) ? current : stored));
+    return stored !== null;
+  }, []);
+  const { data: exists, error, reload } = useStored(readAndShow, draftId);
+  const editing = useMemo(() => ({ ...context, showDraft }), [context]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        dismissToast();
+        // A blank draft that stays behind is never listed, and the next sale reuses it.
+        discardIfBlank(context, draftId).catch(() => undefined);
+      }),
+    [context, draftId, navigation],
+  );
+  return { data: exists === undefined ? undefined : shown, error, reload, editing };
+}
