@@ -43,3 +43,15 @@ test('a synced invoice offers a correction in place of a void', async () => {
   expect(await screen.findByText('Return R07-R1 cancels Invoice R07-1')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Quantity of Cola: 3' })).toBeOnTheScreen();
 });
+
+test('a sale is labelled as practice from the moment that it has a sample item', async () => {
+  const { phone } = await aStop();
+  await phone.database.write((tx) => tx.updateTable('items').set({ isSample: true }).execute());
+  renderApp(phone);
+  await press(/Corner Market/);
+  await press('New invoice');
+  fireEvent.changeText(await screen.findByLabelText('Search items'), 'col');
+  expect(screen.queryByText(/^Practice/)).toBeNull();
+  await press(/^Add Cola/);
+  expect(await screen.findByText(/^Practice invoice/)).toBeOnTheScreen();
+});
