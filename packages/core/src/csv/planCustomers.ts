@@ -67,7 +67,7 @@ export function planCustomers(bytes: Uint8Array, catalog: Catalog, importer: Imp
     if (coded) return [coded, givenFields({ name })];
     if (!name) return [undefined, {}];
     // A code that is new goes to the customer of that name who has none yet.
-    return [onlyMatch((code ? uncodedByName : byName).find(name), 'customer', name), code ? { code } : {}];
+    return [onlyMatch((code ? uncodedByName : byName).find(name), 'customer', name), code ? { code, name } : {}];
   }
 
   function create({ name }: CustomerCsvRow): Customer {

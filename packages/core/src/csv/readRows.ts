@@ -33,6 +33,12 @@ export function tryRow(row: number, errors: CsvRowError[], work: () => void): vo
   }
 }
 
+/** A spreadsheet's closing line of sums. A shop that is called Total has more than numbers beside its name. */
+function isTotalLine(cells: readonly string[]): boolean {
+  const [label = '', ...figures] = cells.map((cell) => cell.trim()).filter(Boolean);
+  return /^(grand )?totals?:?$/i.test(label) && figures.every((figure) => /^[-($ ]*\d[\d., ]*\)?$/.test(figure));
+}
+
 export function readRows<Column extends string, Fields>(
   bytes: Uint8Array,
   layout: Layout<Column>,
@@ -53,6 +59,7 @@ export function readRows<Column extends string, Fields>(
       if (cells.length > header.cells.length && cells.slice(width).some((cell) => cell.trim() !== '')) {
         throw new RuleError(`more cells than the header has; put quotes around a value that contains "${delimiter}"`);
       }
+      if (row === table.length && isTotalLine(cells)) throw new RuleError('a line of totals, which is not imported');
       const fields = reader.read(new RowCells(cells, file));
       const [what, key] = reader.key(fields);
       const firstRow = firstRows.get(`${what}:${key}`);

@@ -29,6 +29,11 @@ function textOf(bytes: Uint8Array): string {
   }
 }
 
+/** A ruled line, such as -----, is as empty as a blank one. */
+function hasContent(cell: string): boolean {
+  return !/^([-=_*`]{3,})?$/.test(cell.trim());
+}
+
 /** Visits each row that is not empty, until `visit` returns false. */
 function eachRow(text: string, delimiter: string, visit: (cells: string[], wellQuoted: boolean) => boolean): void {
   Papa.parse<string[]>(text, {
@@ -37,7 +42,7 @@ function eachRow(text: string, delimiter: string, visit: (cells: string[], wellQ
     // Fast mode splits the whole text before the first row, so it cannot stop early.
     fastMode: false,
     step({ data, errors }, parser) {
-      if (data.some((cell) => cell.trim() !== '') && !visit(data, errors.length === 0)) parser.abort();
+      if (data.some(hasContent) && !visit(data, errors.length === 0)) parser.abort();
     },
   });
 }
