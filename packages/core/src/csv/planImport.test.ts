@@ -14,20 +14,26 @@ const reasons = ({ errors }) => errors.map(({ row, reason }) => `${row}: ${reaso
 
 test('items match on code, and on name only when the code is blank', () => {
   const [cola, tea] = [item({}), item({ code: 'T', name: 'Tea' })];
-  const { save, ...counts } = plan('items', 'code,name,price\na1,Cola Zero,2\nB2,Tea,3\n,Rye,4', { items: [cola, tea] });
+  const { save, ...counts } = plan('items', 'code,name,price\na1,Cola Zero,2\nB2,Tea,3\n,Rye,4', {
+    items: [cola, tea],
+  });
   expect(counts).toMatchObject({ created: 2, updated: 1 });
   expect(save.items).toMatchObject([
     { id: cola.id, code: 'A1', name: 'Cola Zero', basePrice: '2' },
     { code: 'B2', name: 'Tea' },
     { code: 'Rye', name: 'Rye' },
   ]);
-  expect(plan('items', 'code,name,price\n,TEA,9', { items: [tea] }).save.items).toMatchObject([{ id: tea.id, basePrice: '9' }]);
+  expect(plan('items', 'code,name,price\n,TEA,9', { items: [tea] }).save.items).toMatchObject([
+    { id: tea.id, basePrice: '9' },
+  ]);
 });
 
 test('a new item needs a name, a price and a code that is free', () => {
   expect(reasons(plan('items', 'code,price\nZ,1'))).toEqual(['1: name required for a new item']);
   expect(reasons(plan('items', 'code,name\nZ,Tea'))).toEqual(['1: price required for a new item']);
-  expect(reasons(plan('items', 'name,price\nA1,1', { items: [item({})] }))[0]).toMatch('another item has "A1" as its code');
+  expect(reasons(plan('items', 'name,price\nA1,1', { items: [item({})] }))[0]).toMatch(
+    'another item has "A1" as its code',
+  );
 });
 
 test('customers match on code, else on name in any case, and a new code goes to the uncoded namesake', () => {
@@ -79,7 +85,11 @@ test('half of a position is reported', () => {
 
 test('prices find the customer by name or code, and 0 is a price', () => {
   const catalog = { customers: [customer({ code: 'C1' })], items: [item({}), item({ code: 'B2' })] };
-  const result = plan('prices', 'customer,item code,price\ndeli,a1,0\nC1,B2,1.1\nC1,A1,2\nBar,A1,1\nDeli,Z,1\nDeli,Y,', catalog);
+  const result = plan(
+    'prices',
+    'customer,item code,price\ndeli,a1,0\nC1,B2,1.1\nC1,A1,2\nBar,A1,1\nDeli,Z,1\nDeli,Y,',
+    catalog,
+  );
   expect(result.save.customerPrices.map(({ price }) => price)).toEqual(['0', '1.1']);
   expect(reasons(result)).toEqual([
     '3: duplicate: the same customer price as row 1',
@@ -91,7 +101,12 @@ test('prices find the customer by name or code, and 0 is a price', () => {
 
 test('a driver adds customers and corrects contact details, and nothing more', () => {
   const catalog = { customers: [customer({}), customer({ name: 'Bar' })], items: [item({})] };
-  const result = plan('customers', 'name,phone,creditLimit,route\nDeli,1,,\nBar,,5,\nNew,,,\nFar,,,West', catalog, 'driver');
+  const result = plan(
+    'customers',
+    'name,phone,creditLimit,route\nDeli,1,,\nBar,,5,\nNew,,,\nFar,,,West',
+    catalog,
+    'driver',
+  );
   expect(result).toMatchObject({ created: 1, updated: 1 });
   expect(reasons(result)).toEqual([
     '2: credit limit cannot be changed here. Only an admin can change this',

@@ -14,7 +14,15 @@ const CLEAN = `${HEADER}\n${COLA}\n${BREAD}\n`;
 test('a clean item file keeps its zeros and exact prices', () => {
   expect(items(CLEAN)).toEqual({
     rows: [
-      { row: 1, code: '001', barcode: '012345678905', name: 'Cola', category: 'Drinks', price: '1234.5', taxable: true },
+      {
+        row: 1,
+        code: '001',
+        barcode: '012345678905',
+        name: 'Cola',
+        category: 'Drinks',
+        price: '1234.5',
+        taxable: true,
+      },
       { row: 2, code: '002', barcode: null, name: 'Pão', category: null, price: '2.49', taxable: false },
     ],
     errors: [],
@@ -68,11 +76,22 @@ test('a customer file is read under its common headers, and a row with no name i
 });
 
 test('the optional customer columns are read', () => {
-  const text = 'name,Code,Price Level,Taxable,Stop Order,Opening Balance,Lat,Lng\nA,007,Gold,N,3,(12.50),43.615,-116.202';
+  const text =
+    'name,Code,Price Level,Taxable,Stop Order,Opening Balance,Lat,Lng\nA,007,Gold,N,3,(12.50),43.615,-116.202';
   expect(customers(text).rows).toMatchObject([
-    { code: '007', priceLevel: 'Gold', taxable: false, stopOrder: 3, openingBalanceCents: -1250, lat: 43.615, lng: -116.202 },
+    {
+      code: '007',
+      priceLevel: 'Gold',
+      taxable: false,
+      stopOrder: 3,
+      openingBalanceCents: -1250,
+      lat: 43.615,
+      lng: -116.202,
+    },
   ]);
-  expect(customers('name,street,city,state,zip\nA,1 Main St,Boise,ID,03702').rows[0].address).toBe('1 Main St, Boise, ID 03702');
+  expect(customers('name,street,city,state,zip\nA,1 Main St,Boise,ID,03702').rows[0].address).toBe(
+    '1 Main St, Boise, ID 03702',
+  );
 });
 
 test('QuickBooks’ own list exports are understood', () => {
@@ -84,7 +103,8 @@ test('QuickBooks’ own list exports are understood', () => {
     { name: 'Deli', address: '1 Main St, Boise, ID', phone: '555-0101', terms: 'cod', taxable: false, active: false },
   ]);
   expect(list.ignoredColumns).toEqual(['Balance', 'Company']);
-  const stock = 'Type,Item,Description,Sales Tax Code,Cost,Price\nPart,Chips:Salt,Salted chips,Tax,1,2.00\nPart,Rye,,Non,1,3.00';
+  const stock =
+    'Type,Item,Description,Sales Tax Code,Cost,Price\nPart,Chips:Salt,Salted chips,Tax,1,2.00\nPart,Rye,,Non,1,3.00';
   expect(items(stock).rows).toMatchObject([
     { code: 'Chips:Salt', name: 'Salted chips', taxable: true, price: '2' },
     { code: 'Rye', name: 'Rye', taxable: false, price: '3' },
@@ -93,7 +113,9 @@ test('QuickBooks’ own list exports are understood', () => {
 
 describe('a number with three digits after its mark', () => {
   const firstPrice = (delimiter, ...prices) => {
-    const { rows, errors } = items([`name${delimiter}price`, ...prices.map((price, n) => `N${n}${delimiter}"${price}"`)].join('\n'));
+    const { rows, errors } = items(
+      [`name${delimiter}price`, ...prices.map((price, n) => `N${n}${delimiter}"${price}"`)].join('\n'),
+    );
     return errors[0]?.reason ?? rows[0].price;
   };
   test.each([
@@ -104,7 +126,9 @@ describe('a number with three digits after its mark', () => {
     [';', ['2,189', '1,99'], '2.189'],
     [';', ['2.189', '1.99'], '2.189'],
     [';', ['1.234', '2.000,50'], '1234'],
-  ])('is settled by the file: %s %j', (delimiter, prices, price) => expect(firstPrice(delimiter, ...prices)).toBe(price));
+  ])('is settled by the file: %s %j', (delimiter, prices, price) =>
+    expect(firstPrice(delimiter, ...prices)).toBe(price),
+  );
 
   test.each([
     [',', ['1,234']],
@@ -174,7 +198,9 @@ test('a closing line of totals is not a customer, but a shop called Total is', (
 test('items are not taken for customers', () => expect(() => customers(CLEAN)).toThrow('looks like a file of items'));
 
 test('empty rows do not count towards the 10,000', () => {
-  expect(customers(`name\n${Array.from({ length: 10_000 }, (_, n) => `N${n}\n\n`).join('')}`).rows).toHaveLength(10_000);
+  expect(customers(`name\n${Array.from({ length: 10_000 }, (_, n) => `N${n}\n\n`).join('')}`).rows).toHaveLength(
+    10_000,
+  );
 });
 
 test.each(IMPORT_KINDS)('every column of the %s template is understood', (kind) => {

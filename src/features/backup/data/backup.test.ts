@@ -75,10 +75,18 @@ test.each([
   ['truncated', (bytes) => bytes.subarray(0, bytes.length - 1), /not a whole Route Sales backup/],
   ['empty', () => new Uint8Array(), /not a whole Route Sales backup/],
   ['another kind of JSON', () => Buffer.from('[1]'), /not a Route Sales backup/],
-  ['newer', (bytes) => edited(bytes, (file) => Object.assign(file, { version: BACKUP_VERSION + 1, tables: 0 })), /newer/],
+  [
+    'newer',
+    (bytes) => edited(bytes, (file) => Object.assign(file, { version: BACKUP_VERSION + 1, tables: 0 })),
+    /newer/,
+  ],
   ['missing a table', (bytes) => edited(bytes, (file) => delete file.tables.ledger), /damaged/],
   ['missing its device row', (bytes) => edited(bytes, (file) => (file.tables.device.rows = [])), /damaged/],
-  ['missing a customer that has sales', (bytes) => edited(bytes, (file) => (file.tables.customers.rows = [])), /damaged/],
+  [
+    'missing a customer that has sales',
+    (bytes) => edited(bytes, (file) => (file.tables.customers.rows = [])),
+    /damaged/,
+  ],
   ['holding a bad price', (bytes) => edited(bytes, (file) => setCell(file, 'items', 'basePrice', 'free')), /damaged/],
   ['holding a broken draft', (bytes) => edited(bytes, (file) => setCell(file, 'drafts', 'body', '{')), /damaged/],
   ['of a synced device', (bytes) => edited(bytes, (file) => setCell(file, 'device', 'mode', 'synced')), /damaged/],
@@ -118,7 +126,10 @@ test.each(readdirSync(RELEASED))('the released backup %s still restores', async 
   const invoice = await phone.database.read((db) => db.selectFrom('documents').selectAll().executeTakeFirst());
   expect(invoice).toMatchObject({ number: 'R07-1', totalCents: 710 });
   const lines = [{ itemId: invoice.lines[0].itemId, qty: 3 }];
-  expect(await sell(phone, { customerId: invoice.customerId, lines })).toMatchObject({ number: 'R07-2', totalCents: 710 });
+  expect(await sell(phone, { customerId: invoice.customerId, lines })).toMatchObject({
+    number: 'R07-2',
+    totalCents: 710,
+  });
 });
 
 test('a later release runs its new migrations on the rows of an older backup', async () => {

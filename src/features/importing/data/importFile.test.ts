@@ -17,11 +17,14 @@ import { importFile } from './importFile';
 const importText = (phone, kind, text, onProgress?) => importFile(phone, kind, Buffer.from(text), onProgress);
 const tablesOf = (phone) => phone.database.read(dumpTables);
 const all = (phone, table) => phone.database.read((db) => db.selectFrom(table).selectAll().execute());
-const exported = async (phone, kind) => Papa.parse(await exportFile(phone, kind), { header: true, skipEmptyLines: true }).data;
-const manyItems = (count) => `code,name,price\n${Array.from({ length: count }, (_, n) => `C${n},Item ${n},1.50`).join('\n')}`;
+const exported = async (phone, kind) =>
+  Papa.parse(await exportFile(phone, kind), { header: true, skipEmptyLines: true }).data;
+const manyItems = (count) =>
+  `code,name,price\n${Array.from({ length: count }, (_, n) => `C${n},Item ${n},1.50`).join('\n')}`;
 
 const FILES = {
-  customers: 'name,address,phone,route,terms,creditLimit\nCorner Market,1 Main St,555-0101,North,Net 30,500\nDeli,,,North,,',
+  customers:
+    'name,address,phone,route,terms,creditLimit\nCorner Market,1 Main St,555-0101,North,Net 30,500\nDeli,,,North,,',
   items: 'code,barcode,name,category,price,taxable\n001,012345678905,Cola,Drinks,1.50,no',
   prices: 'customer,item code,price\ncorner market,001,1.25',
 };
@@ -116,7 +119,9 @@ test('any text survives an export and an import on another device, and none of i
   expect((await exported(from, 'customers')).filter(({ name }) => /^\s*[=+\-@]/.test(name))).toEqual([]);
   expect(await importText(to, 'customers', csv)).toMatchObject({ created: 600, errors: [] });
   const fieldsOf = async (phone) =>
-    (await all(phone, 'customers')).map(({ id, updatedAt, ...rest }) => rest).sort((a, b) => a.code.localeCompare(b.code));
+    (await all(phone, 'customers'))
+      .map(({ id, updatedAt, ...rest }) => rest)
+      .sort((a, b) => a.code.localeCompare(b.code));
   expect(await fieldsOf(to)).toEqual(await fieldsOf(from));
 });
 
@@ -142,6 +147,8 @@ test('a payments export counts a charge on account as nothing collected', async 
   const payments = await exported(phone, 'payments');
   expect(new Set(payments.map(({ method }) => method))).toEqual(new Set(['Cash', 'Check', 'On account']));
   for (const { method, amount, collected, appliedTo } of payments) {
-    expect([collected, appliedTo]).toEqual(method === 'On account' ? ['0.00', ''] : [amount, expect.stringMatching(/^SMP-/)]);
+    expect([collected, appliedTo]).toEqual(
+      method === 'On account' ? ['0.00', ''] : [amount, expect.stringMatching(/^SMP-/)],
+    );
   }
 });

@@ -108,12 +108,18 @@ test('a wipe keeps the user’s own records, less their links to sample ones', a
   const { phone, route, level, customer, item, dayId } = await sellingSample();
   const ownCustomer = await addCustomer(phone, { routeId: route.id, priceLevelId: level.id, phone: '555-0142' });
   const ownItem = await addItem(phone);
-  const ownPrice = await addMaster(phone, 'customerPrices', { customerId: ownCustomer.id, itemId: ownItem.id, price: '9' });
+  const ownPrice = await addMaster(phone, 'customerPrices', {
+    customerId: ownCustomer.id,
+    itemId: ownItem.id,
+    price: '9',
+  });
   await addMaster(phone, 'customerPrices', { customerId: ownCustomer.id, itemId: item.id, price: '1' });
   const sale = await sell(phone, { customerId: ownCustomer.id, lines: [{ itemId: ownItem.id, qty: 2 }] });
   await sell(phone, { customerId: customer.id, lines: [{ itemId: ownItem.id, qty: 1 }] });
   await sell(phone, { customerId: ownCustomer.id, lines: [{ itemId: item.id, qty: 1 }] });
-  const ownDraft = await fillDraft(phone, await startDraft(phone, 'order', ownCustomer.id), [{ itemId: ownItem.id, qty: 1 }]);
+  const ownDraft = await fillDraft(phone, await startDraft(phone, 'order', ownCustomer.id), [
+    { itemId: ownItem.id, qty: 1 },
+  ]);
   await fillDraft(phone, await startDraft(phone, 'invoice', ownCustomer.id), [{ itemId: item.id, qty: 1 }]);
 
   const { removed, kept } = await phone.database.read(previewWipe);
