@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { version } from '../../../package.json';
+import { accountingCommands } from '../accounting/commands';
 import { backupCommands } from './backup';
 import { csvCommands } from './csv';
 import { deviceCommands } from './devices';
@@ -23,6 +24,7 @@ const COMMAND_GROUPS = [
   licenseCommands,
   csvCommands,
   backupCommands,
+  accountingCommands,
 ];
 
 /** Parsing throws a `CommanderError` where commander would end the process. */

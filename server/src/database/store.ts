@@ -5,6 +5,7 @@ import { Kysely } from 'kysely';
 import { setTimeout } from 'node:timers/promises';
 
 import { firstRelease } from './migrations/001-first-release';
+import { accounting } from './migrations/002-accounting';
 import { EncodingPostgresDialect } from './postgresDialect';
 import type { Tables } from './tables';
 
@@ -31,7 +32,7 @@ export interface Store {
 
 export type StoreLocation = { sqlitePath: string } | { postgresUrl: string };
 
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = { '001-first-release': firstRelease, '002-accounting': accounting };
 
 async function withClock<T>(db: Db, now: Date, work: (change: Change) => Promise<T>): Promise<T> {
   const clockRow = db.selectFrom('host').select(['stamp', 'serial']);

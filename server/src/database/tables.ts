@@ -1,6 +1,8 @@
 import type { ActivityRecords, LedgerEntry, MasterKind, MasterRecords, RecordKind, User } from '@route-sales/core';
 import type { Generated } from 'kysely';
 
+import type { AccountingTables } from '../accounting/tables';
+
 /** When the row last changed, on the server's clock. No two rows share a stamp. */
 interface Stamped {
   stamp: number;
@@ -66,7 +68,7 @@ export interface QuarantineRow {
   receivedAt: string;
 }
 
-export interface Tables {
+export interface Tables extends AccountingTables {
   /** The single row that every writer locks until it commits. */
   host: { companyId: string; stamp: number; serial: number };
   users: User & { passwordHash: string; active: Generated<boolean> };

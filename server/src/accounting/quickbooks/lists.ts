@@ -1,0 +1,108 @@
+import { isAmong, upsertRows } from '@route-sales/sql';
+
+import type { Db } from '../../database/store';
+
+export interface Listed {
+  listId: string;
+  name: string;
+  active: boolean;
+}
+
+export interface ListedCustomer extends Listed {
+  /** The record that its ExternalGUID stands for. */
+  guidId: string | null;
+  accountNumber: string;
+  address: string;
+  phone: string;
+  email: string;
+  termsRef: string;
+  termsName: string;
+  taxCodeRef: string;
+  taxItemRef: string;
+  priceLevelRef: string;
+  creditLimitCents: number;
+}
+
+export interface ListedItem extends Listed {
+  guidId: string | null;
+  description: string;
+  barcode: string;
+  /** Null for an item that a driver cannot sell, such as one priced as a percentage. */
+  price: string | null;
+  taxCodeRef: string;
+}
+
+export interface ListedLevel extends Listed {
+  percent: string;
+  perItem: { itemRef: string; price?: string; percent?: string }[];
+}
+
+/** The short lists and preferences, read whole on every run. */
+export interface CompanySetup {
+  accounts: (Listed & { type: string })[];
+  paymentMethods: (Listed & { type: string })[];
+  terms: (Listed & { days: number })[];
+  taxCodes: (Listed & { taxable: boolean })[];
+  /** Tax items and groups, with their rates as fractions. */
+  taxItems: (Listed & { rates: string[] })[];
+  /** Null when sales tax is switched off. */
+  salesTax: { itemRef: string; taxableRef: string; exemptRef: string } | null;
+  roundsPricesUp: boolean;
+}
+
+export interface Lists {
+  setup: CompanySetup;
+  customers: ListedCustomer;
+  items: ListedItem;
+  priceLevels: ListedLevel;
+  /** By level: the prices last published for it, by item id. Any other price on the level was set in the app. */
+  levelPrices: Record<string, string>;
+  /** By page of the last read: balances in cents, by ListID. */
+  balances: Record<string, number>;
+  /** By query: the newest TimeModified that a complete read has seen, as QuickBooks' own clock showed it. */
+  watermarks: string;
+  /** By type and number: a transaction in QuickBooks that may be one of ours under no GUID. */
+  namesakes: { txnId: string; deleted: boolean };
+}
+
+export async function loadList<Kind extends keyof Lists>(
+  db: Db,
+  kind: Kind,
+  only?: readonly string[] | 'staged',
+): Promise<Map<string, Lists[Kind]>> {
+  let query = db.selectFrom('quickbooksLists').select(['id', 'data']).where('kind', '=', kind);
+  if (only) query = only === 'staged' ? query.where('staged', '=', 1) : query.where(isAmong(db, 'id', only));
+  return new Map((await query.execute()).map(({ id, data }) => [id, JSON.parse(data)]));
+}
+
+export async function loadListed<Kind extends keyof Lists>(
+  db: Db,
+  kind: Kind,
+  id: string,
+): Promise<Lists[Kind] | undefined> {
+  return (await loadList(db, kind, [id])).get(id);
+}
+
+export function loadSetup(db: Db): Promise<CompanySetup | undefined> {
+  return loadListed(db, 'setup', '');
+}
+
+/** Stores the entries that differ from the copy, and marks them for the next publication. */
+export async function stage<Kind extends keyof Lists>(
+  db: Db,
+  kind: Kind,
+  entries: Iterable<readonly [string, Lists[Kind]]>,
+): Promise<void> {
+  const fresh = new Map([...entries].map(([id, value]) => [id, JSON.stringify(value)]));
+  if (fresh.size === 0) return;
+  const copies = db.selectFrom('quickbooksLists').select(['id', 'data']).where('kind', '=', kind);
+  for (const { id, data } of await copies.where(isAmong(db, 'id', [...fresh.keys()])).execute()) {
+    if (fresh.get(id) === data) fresh.delete(id);
+  }
+  const rows = [...fresh].map(([id, data]) => ({ kind, id, data, staged: 1 }));
+  await upsertRows(db, 'quickbooksLists', ['kind', 'id'], rows);
+}
+
+export async function clearList(db: Db, kind: keyof Lists): Promise<void> {
+  await db.deleteFrom('quickbooksLists').where('kind', '=', kind).execute();
+}

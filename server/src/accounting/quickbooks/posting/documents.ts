@@ -1,0 +1,168 @@
+import {
+  type DocumentLine,
+  type DocumentType,
+  Decimal,
+  RETURN_REASON_LABELS,
+  type SalesDocument,
+  centsToDecimal,
+  documentTitle,
+  formatPrice,
+} from '@route-sales/core';
+
+import type { Db } from '../../../database/store';
+import { loadMaster } from '../../../records/master';
+import { reopenDeliveredOrder } from '../../queue';
+import { loadDocuments, resolveAliases } from '../../records';
+import { loadList, loadListed } from '../lists';
+import type { TransactionRow, TxnType } from '../tables';
+import { isGone, loadKnown } from '../transactions';
+import { externalGuid } from '../wire/ids';
+import { ref } from '../wire/qbxml';
+import { LIMITS, fitText } from '../wire/text';
+import { type Expected, awaitRecords, compare, customerOf, obstacleToAdding, planVoid } from './guards';
+import { termsRefOf } from './listEntries';
+import { NEEDLESS, POSTED, type Plan, type PlanContext, waitFor } from './plan';
+import { STATUS } from './refusals';
+import { lookAt } from './snapshots';
+import { taxCodeFor, taxItemCharging } from './tax';
+
+const TYPES: Record<DocumentType, TxnType> = { order: 'SalesOrder', invoice: 'Invoice', return: 'CreditMemo' };
+
+/** The ListID for each item id, or the name of an item that has none yet. */
+async function itemRefsOf(db: Db, { lines }: SalesDocument): Promise<Map<string, string> | string> {
+  const ids = await resolveAliases(
+    db,
+    lines.map(({ itemId }) => itemId),
+  );
+  const items = await loadMaster(db, 'items', [...ids.values()]);
+  const refs = new Map([...ids].map(([id, storedId]) => [id, items.get(storedId)?.externalRef ?? '']));
+  return lines.find(({ itemId }) => !refs.get(itemId))?.itemName ?? refs;
+}
+
+/** Lines have no discount field, so the description says how the amount came about. */
+function describeLine({ itemName, unitPrice, discountPct, returnReason }: DocumentLine): string {
+  const discount = Decimal(discountPct).gt(0) ? ` (${formatPrice(unitPrice)} less ${discountPct}%)` : '';
+  return fitText(itemName + discount + (returnReason ? ` - ${RETURN_REASON_LABELS[returnReason]}` : ''), LIMITS.memo);
+}
+
+type OrderLinks = Map<number, { TxnID: string; TxnLineID: string }>;
+
+/** The order line that each invoice line delivers. Lines that the office has changed or closed are left unlinked. */
+async function orderLinksOf(
+  { change: { db }, work }: PlanContext,
+  invoice: SalesDocument,
+  known: TransactionRow,
+  itemRefs: ReadonlyMap<string, string>,
+  customerRef: string | null,
+): Promise<OrderLinks> {
+  const links: OrderLinks = new Map();
+  const snapshot = work.snapshots?.[known.txnId];
+  const [order] = await loadDocuments(db, [known.id]);
+  if (!order || !snapshot || snapshot.closed || snapshot.customerRef !== customerRef) return links;
+  const positions = new Map(order.lines.map(({ lineNo }, position) => [lineNo, position]));
+  let last = -1;
+  for (const { lineNo, sourceLineNo = 0, itemId } of invoice.lines) {
+    const position = positions.get(sourceLineNo) ?? -1;
+    const theirs = snapshot.lines[position];
+    // QuickBooks takes linked lines only in the order's own sequence.
+    if (!theirs || theirs.closed || theirs.itemRef !== itemRefs.get(itemId) || position <= last) continue;
+    links.set(lineNo, { TxnID: known.txnId, TxnLineID: theirs.lineId });
+    last = position;
+  }
+  return links;
+}
+
+async function planAdd(context: PlanContext, document: SalesDocument, expected: Expected): Promise<Plan> {
+  const { change, work, setup, setting } = context;
+  const { type, customerRef } = expected;
+  const orderIds = document.type === 'invoice' && document.sourceDocumentId ? [document.sourceDocumentId] : [];
+  const obstacle = (await obstacleToAdding(context, expected)) ?? (await awaitRecords(context, orderIds));
+  if (obstacle) return obstacle;
+  const itemRefs = await itemRefsOf(change.db, document);
+  if (typeof itemRefs === 'string') return waitFor(`the item ${itemRefs}`);
+  const [order] = work.plain ? [] : (await loadKnown(change.db, orderIds)).values();
+  if (order && !work.snapshots) return lookAt([order]);
+  const links = order && (await orderLinksOf(context, document, order, itemRefs, customerRef));
+
+  const customer = await loadListed(change.db, 'customers', customerRef ?? '');
+  const items = await loadList(change.db, 'items', [...itemRefs.values()]);
+  const taxed = document.taxRates.length > 0;
+  const taxItemRef = taxed ? taxItemCharging(setup, document.taxRates, customer?.taxItemRef) : undefined;
+  // With no item at the printed rate, QuickBooks charges its own and the difference is flagged.
+  const taxable = taxed && (taxItemRef !== undefined || document.taxCents > 0);
+  const lines = document.lines.map((line) => ({
+    ItemRef: links?.has(line.lineNo) ? undefined : ref(itemRefs.get(line.itemId)),
+    Desc: describeLine(line),
+    // Given these two and no rate, QuickBooks does not price the line itself.
+    Quantity: Decimal(line.qty).round(5).toFixed(),
+    Amount: centsToDecimal(line.lineTotalCents),
+    SalesTaxCodeRef: ref(taxCodeFor(setup, line.taxable, items.get(itemRefs.get(line.itemId) ?? '')?.taxCodeRef)),
+    LinkToTxn: links?.get(line.lineNo),
+  }));
+  const add = {
+    CustomerRef: ref(customerRef),
+    ARAccountRef: type === 'SalesOrder' ? undefined : ref(setting('receivables')),
+    TxnDate: document.localDate,
+    RefNumber: expected.refNumber,
+    PONumber: fitText(document.poNumber, LIMITS.poNumber) || undefined,
+    ...(type !== 'CreditMemo' && { TermsRef: ref(termsRefOf(setup, document.terms)), DueDate: document.dueDate }),
+    ItemSalesTaxRef: ref(taxItemRef ?? (setup.salesTax && (customer?.taxItemRef || setup.salesTax.itemRef))),
+    IsManuallyClosed: document.closedReason === null ? undefined : true,
+    Memo: fitText([`Route Sales ${expected.title}`, document.note].filter(Boolean).join(': '), LIMITS.memo),
+    IsToBePrinted: false,
+    CustomerSalesTaxCodeRef: ref(taxCodeFor(setup, taxable, customer?.taxCodeRef)),
+    ExternalGUID: externalGuid(document.id),
+    [`${type}LineAdd`]: lines,
+  };
+  const plainerOn = links?.size ? [STATUS.notFound, STATUS.badValue] : [];
+  return { write: { [`${type}AddRq`]: { [`${type}Add`]: add } }, effect: { adds: type, plainerOn } };
+}
+
+/** An order has one invoice, so what a short delivery leaves over is closed rather than back-ordered. */
+async function planClosing({ change, work }: PlanContext, order: SalesDocument, known: TransactionRow): Promise<Plan> {
+  const invoices = await change.db
+    .selectFrom('documents')
+    .select('id')
+    .where('sourceDocumentId', '=', order.id)
+    .execute();
+  const posted = await loadKnown(
+    change.db,
+    invoices.map(({ id }) => id),
+  );
+  const finished =
+    order.status === 'voided' || order.closedReason !== null || [...posted.values()].some((i) => !isGone(i));
+  if (!finished || work.done.includes('close')) return POSTED;
+  if (!work.snapshots) return lookAt([known]);
+  const snapshot = work.snapshots[known.txnId];
+  if (!snapshot || snapshot.closed) return POSTED;
+  const SalesOrderMod = { TxnID: known.txnId, EditSequence: snapshot.editSequence, IsManuallyClosed: true };
+  return {
+    write: { SalesOrderModRq: { SalesOrderMod } },
+    effect: { followUp: 'close', otherwise: `${documentTitle(order)} could not be closed. Close it in QuickBooks.` },
+  };
+}
+
+export async function planDocument(context: PlanContext): Promise<Plan> {
+  const { change, row, refused } = context;
+  const [document] = await loadDocuments(change.db, [row.id]);
+  if (!document) return NEEDLESS;
+  const { number, type, status, sourceDocumentId } = document;
+  const expected: Expected = {
+    ...(await customerOf(context, document.customerId)),
+    type: TYPES[type],
+    title: documentTitle(document),
+    refNumber: number.length > LIMITS.refNumber ? number.slice(0, 4) + number.slice(4 - LIMITS.refNumber) : number,
+    date: document.localDate,
+    cents: document.totalCents,
+  };
+  const known = (await loadKnown(change.db, [row.id])).get(row.id);
+  if (!known) {
+    const noOrders = type === 'order' && refused.SalesOrderQuery === STATUS.unavailable;
+    return status === 'voided' || noOrders ? NEEDLESS : planAdd(context, document, expected);
+  }
+  if (status === 'voided' && type !== 'order') return planVoid(context, known, expected);
+  const edited = await compare(context, known, expected);
+  if (edited) return POSTED;
+  if (type === 'invoice' && sourceDocumentId) await reopenDeliveredOrder(change.db, sourceDocumentId);
+  return type === 'order' ? planClosing(context, document, known) : POSTED;
+}

@@ -1,0 +1,155 @@
+import { type Customer, type Item, type LevelPrice, type MasterRecords, resolveUnitPrice } from '@route-sales/core';
+import { chunksOf, isAmong } from '@route-sales/sql';
+
+import type { Change, Db } from '../../../database/store';
+import { loadMaster, removeMaster, saveMaster } from '../../../records/master';
+import { type MatchRule, matchRecords } from '../../matching';
+import {
+  type CompanySetup,
+  type Listed,
+  type ListedCustomer,
+  type ListedItem,
+  type ListedLevel,
+  loadList,
+  loadListed,
+  stage,
+} from '../lists';
+import { derivedId, isOurs } from '../wire/ids';
+import { isUsablePrice } from './listRecords';
+import { type Target, customerOf, itemOf, levelOf } from './masterRecords';
+
+type LinkedKind = 'customers' | 'items' | 'priceLevels';
+type Theirs = Listed & { guidId?: string | null };
+
+const SAVED_AT_ONCE = 1_000;
+
+const CUSTOMER_RULES: MatchRule<Customer, ListedCustomer>[] = [
+  // Jobs share their customer's account number, so it identifies only the customer itself.
+  [(ours) => ours.code, (theirs) => (theirs.name.includes(':') ? null : theirs.accountNumber)],
+  [(ours) => ours.name, (theirs) => theirs.name],
+];
+const ITEM_RULES: MatchRule<Item, ListedItem>[] = [
+  [(ours) => ours.code, (theirs) => theirs.name],
+  [(ours) => ours.code, (theirs) => theirs.name.split(':').at(-1) ?? null],
+  [(ours) => ours.name, (theirs) => theirs.name],
+];
+
+/** The app's id for each ListID. */
+export async function linkedIds(db: Db, kind: LinkedKind): Promise<Map<string, string>> {
+  const linked = db.selectFrom(kind).select(['id', 'externalRef']).where('externalRef', 'is not', null);
+  return new Map((await linked.orderBy('id').execute()).map(({ id, externalRef }) => [externalRef ?? '', id]));
+}
+
+/** Finds the id of each QuickBooks record: by its link, by the GUID that we gave it, by the rules, or else a new one. */
+async function identify<Kind extends LinkedKind, Their extends Theirs>(
+  db: Db,
+  kind: Kind,
+  records: readonly Their[],
+  rules: readonly MatchRule<MasterRecords[Kind], Their>[],
+): Promise<Map<Their, string>> {
+  const linked = await linkedIds(db, kind);
+  const taken = new Set(linked.values());
+  const unlinkedRows = db.selectFrom<LinkedKind>(kind).selectAll().where('externalRef', 'is', null);
+  const unlinked = new Map((await unlinkedRows.execute()).map((row) => [row.id, row as MasterRecords[Kind]]));
+  const ids = new Map<Their, string>();
+  for (const record of records) {
+    const { guidId = null, listId } = record;
+    const madeHere = guidId !== null && !taken.has(guidId) && (unlinked.has(guidId) || isOurs(guidId));
+    const id = linked.get(listId) ?? (madeHere ? guidId : unlinked.get(derivedId(kind, listId))?.id);
+    if (!id) continue;
+    ids.set(record, id);
+    taken.add(id);
+    unlinked.delete(id);
+  }
+  const strangers = records.filter((record) => !ids.has(record));
+  const matches = matchRecords([...unlinked.values()], strangers, rules);
+  for (const record of strangers) ids.set(record, matches.get(record)?.id ?? derivedId(kind, record.listId));
+  return ids;
+}
+
+async function publish<Kind extends LinkedKind, Their extends Theirs>(
+  change: Change,
+  kind: Kind,
+  records: Iterable<Their>,
+  rules: readonly MatchRule<MasterRecords[Kind], Their>[],
+  convert: (theirs: Their, target: Target<MasterRecords[Kind]>) => MasterRecords[Kind] | null,
+): Promise<number> {
+  const all = [...records];
+  if (all.length === 0) return 0;
+  const updatedAt = change.now.toISOString();
+  let published = 0;
+  for (const chunk of chunksOf([...(await identify(change.db, kind, all, rules))], SAVED_AT_ONCE)) {
+    const stored = await loadMaster(
+      change.db,
+      kind,
+      chunk.map(([, id]) => id),
+    );
+    const converted = chunk.flatMap(([theirs, id]) => convert(theirs, { id, ours: stored.get(id), updatedAt }) ?? []);
+    published += await saveMaster(change, kind, converted as MasterRecords[Kind][]);
+  }
+  return published;
+}
+
+async function pricesOf(db: Db, { perItem }: ListedLevel): Promise<Record<string, string>> {
+  const itemRefs = perItem.map(({ itemRef }) => itemRef);
+  const named = db.selectFrom('items').select(['id', 'externalRef', 'basePrice']);
+  const items = new Map(
+    (await named.where(isAmong(db, 'externalRef', itemRefs)).execute()).map((i) => [i.externalRef, i]),
+  );
+  const prices: Record<string, string> = {};
+  for (const { itemRef, price, percent } of perItem) {
+    const item = items.get(itemRef);
+    if (!item) continue;
+    const { unitPrice } = resolveUnitPrice({ basePrice: item.basePrice, levelPrice: price, percentAdjust: percent });
+    if (isUsablePrice(unitPrice)) prices[item.id] = unitPrice;
+  }
+  return prices;
+}
+
+/** Changes only the prices that an earlier run put on the level, so one that was set in the app survives. */
+async function publishLevelPrices(change: Change, level: ListedLevel, priceLevelId: string): Promise<void> {
+  const { db } = change;
+  const before = (await loadListed(db, 'levelPrices', level.listId)) ?? {};
+  if (level.perItem.length === 0 && Object.keys(before).length === 0) return;
+  const after = await pricesOf(db, level);
+  const rows = await db.selectFrom('levelPrices').selectAll().where('priceLevelId', '=', priceLevelId).execute();
+  const setInApp = new Set(rows.filter(({ itemId, price }) => before[itemId] !== price).map(({ itemId }) => itemId));
+  const prices = Object.entries(after).map(([itemId, price]): LevelPrice => ({ priceLevelId, itemId, price }));
+  await saveMaster(
+    change,
+    'levelPrices',
+    prices.filter(({ itemId }) => !setInApp.has(itemId)),
+  );
+  const dropped = Object.keys(before).filter((itemId) => !(itemId in after) && !setInApp.has(itemId));
+  await removeMaster(
+    change,
+    'levelPrices',
+    dropped.map((itemId) => `${priceLevelId}:${itemId}`),
+  );
+  await stage(db, 'levelPrices', [[level.listId, after]]);
+}
+
+/** Turns what has been staged into the app's own levels, customers and items. */
+export async function publishLists(change: Change, setup: CompanySetup): Promise<void> {
+  const { db } = change;
+  const stagedLevels = await loadList(db, 'priceLevels', 'staged');
+  const nameRule: MatchRule<{ name: string }, Listed> = [(ours) => ours.name, (theirs) => theirs.name];
+  await publish(change, 'priceLevels', stagedLevels.values(), [nameRule], levelOf);
+  const levelIds = await linkedIds(db, 'priceLevels');
+
+  // New terms or a new tax rate change records that QuickBooks itself does not count as modified.
+  const which = (await loadList(db, 'setup', 'staged')).size > 0 ? undefined : 'staged';
+  const customers = await loadList(db, 'customers', stagedLevels.size > 0 ? undefined : which);
+  await publish(change, 'customers', customers.values(), CUSTOMER_RULES, (theirs, target) =>
+    customerOf(theirs, target, setup, levelIds),
+  );
+  const items = await loadList(db, 'items', which);
+  const changedItems = await publish(change, 'items', items.values(), ITEM_RULES, (theirs, target) =>
+    theirs.price === null && !target.ours ? null : itemOf(theirs, target, setup),
+  );
+  for (const level of (changedItems > 0 ? await loadList(db, 'priceLevels') : stagedLevels).values()) {
+    const id = levelIds.get(level.listId);
+    if (id) await publishLevelPrices(change, level, id);
+  }
+  await db.updateTable('quickbooksLists').set({ staged: 0 }).where('staged', '=', 1).execute();
+}

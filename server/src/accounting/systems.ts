@@ -1,0 +1,4 @@
+import { quickBooks } from './quickbooks';
+import type { AccountingSystem } from './system';
+
+export const ACCOUNTING_SYSTEMS: readonly AccountingSystem[] = [quickBooks];

@@ -1,0 +1,78 @@
+import { Refused, cents, many, refTo } from './companyFile';
+
+function existing(file, txnId) {
+  if (!file.txns.has(txnId)) throw new Refused(3120, `Object "${txnId}" specified in the request cannot be found.`);
+  return file.txns.get(txnId);
+}
+
+function current(file, { TxnID, EditSequence }) {
+  const txn = existing(file, TxnID);
+  if (txn.EditSequence !== EditSequence) throw new Refused(3200, 'The provided edit sequence is out-of-date.');
+  return txn;
+}
+
+const addSale = (type) => (file, add) => {
+  if (type === 'SalesOrder' && !file.salesOrders) throw new Refused(3250, 'This feature is not enabled.');
+  const customer = file.resolve(add.CustomerRef);
+  const lines = many(add[`${type}LineAdd`]).map((line, n) => {
+    const source = line.LinkToTxn && existing(file, line.LinkToTxn.TxnID).lines[line.LinkToTxn.TxnLineID];
+    if (source && line.ItemRef) throw new Refused(3153, 'A linked line cannot name an item.');
+    return { ...line, TxnLineID: String(n), ItemRef: refTo(file.resolve((source ?? line).ItemRef)) };
+  });
+  const isTaxed = (ref) => file.resolve(ref).IsTaxable === 'true';
+  const total = (some) => some.reduce((sum, line) => sum + cents(line.Amount), 0);
+  const taxable = isTaxed(add.CustomerSalesTaxCodeRef) ? lines.filter((line) => isTaxed(line.SalesTaxCodeRef)) : [];
+  const tax = file.taxOn(total(taxable), file.resolve(add.ItemSalesTaxRef));
+  return file.addTxn(type, { ...add, CustomerRef: refTo(customer), lines, tax, total: total(lines) + tax });
+};
+
+/** Checks every application before making any. */
+function linksOf(file, applications, payment) {
+  return many(applications).flatMap(({ TxnID, PaymentAmount, SetCredit }) => {
+    const to = existing(file, TxnID);
+    const links = [
+      { from: payment, to, cents: cents(PaymentAmount) },
+      ...many(SetCredit).map((set) => ({ from: existing(file, set.CreditTxnID), to, cents: cents(set.AppliedAmount) })),
+    ].filter((link) => link.cents > 0);
+    for (const link of links) {
+      if (file.openCents(to) === 0) throw new Refused(3120, `Object "${TxnID}" cannot be found.`);
+      if (link.cents > file.openCents(to) || (link.from !== payment && link.cents > file.openCents(link.from))) {
+        throw new Refused(3210, 'You cannot pay more than the amount due.');
+      }
+    }
+    return links;
+  });
+}
+
+/** Each returns the record that it made or changed, if there is one. */
+export const WRITES = {
+  CustomerAdd(file, { Name, OpenBalance, ...fields }) {
+    const customer = file.add('Customer', Name, fields);
+    const opening = cents(OpenBalance);
+    if (opening) file.enter(opening > 0 ? 'Invoice' : 'CreditMemo', customer, Math.abs(opening));
+    return customer;
+  },
+  ItemNonInventoryAdd: (file, { Name, ...fields }) => file.add('ItemNonInventory', Name, fields),
+  SalesOrderAdd: addSale('SalesOrder'),
+  InvoiceAdd: addSale('Invoice'),
+  CreditMemoAdd: addSale('CreditMemo'),
+  CheckAdd: (file, add) =>
+    file.enter('Check', file.resolve(add.ExpenseLineAdd.CustomerRef), cents(add.ExpenseLineAdd.Amount), add),
+  ReceivePaymentAdd(file, add) {
+    const customer = file.resolve(add.CustomerRef);
+    const links = linksOf(file, add.AppliedToTxnAdd, null);
+    // Applying a credit alone makes no transaction.
+    const payment = add.TotalAmount && file.enter('ReceivePayment', customer, cents(add.TotalAmount), add);
+    for (const link of links) file.links.push({ ...link, from: link.from ?? payment, to: file.touch(link.to) });
+    return payment;
+  },
+  ReceivePaymentMod(file, mod) {
+    const payment = current(file, mod);
+    file.unlink(payment);
+    file.links.push(...linksOf(file, mod.AppliedToTxnMod, payment));
+    return file.touch(payment);
+  },
+  SalesOrderMod: (file, mod) => file.touch(current(file, mod), { IsManuallyClosed: mod.IsManuallyClosed }),
+  TxnVoid: (file, { TxnID }) => void file.unlink(file.touch(existing(file, TxnID), { total: 0, tax: 0 })),
+  TxnDel: (file, { TxnID }) => void file.remove(existing(file, TxnID)),
+};
