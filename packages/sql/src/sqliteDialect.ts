@@ -20,6 +20,11 @@ export interface SqliteFile {
 
 /** WAL's default, `synchronous = NORMAL`, can lose the last commits when the battery dies. */
 const DURABLE_PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
+/**
+ * With the default small pages and 2 MB cache, a large import or download spends most of its time on file calls.
+ * The page size takes effect only on a new file, before it changes to WAL.
+ */
+const CACHE_PRAGMAS = ['page_size = 16384', 'cache_size = -32000', 'temp_store = MEMORY'];
 
 class EncodingCompiler extends SqliteQueryCompiler {
   protected override addParameter(parameter: unknown): void {
@@ -49,7 +54,7 @@ function queuedDriver(file: SqliteFile): Driver {
   const run = async (sql: string): Promise<void> => void (await connection.executeQuery(CompiledQuery.raw(sql)));
   return {
     async init() {
-      for (const pragma of DURABLE_PRAGMAS) await run(`pragma ${pragma}`);
+      for (const pragma of [...CACHE_PRAGMAS, ...DURABLE_PRAGMAS]) await run(`pragma ${pragma}`);
     },
     async acquireConnection() {
       await queue.acquire();
