@@ -73,12 +73,12 @@ export async function planItem({ change: { db }, row, work, setup, setting }: Pl
 
 /** What a customer's transactions from before the start date add up to, none of which QuickBooks will have. */
 async function earlierCents({ db }: Change, customerId: string): Promise<number> {
-  const idsIn = (kind: 'documents' | 'payments') =>
-    db.selectFrom(kind).select('id').where('customerId', '=', customerId);
+  const documents = db.selectFrom('documents').select('id').where('customerId', '=', customerId);
+  const payments = db.selectFrom('payments').select('id').where('customerId', '=', customerId);
   const earlier = await db
     .selectFrom('postings')
     .select('id')
-    .where('id', 'in', idsIn('documents').unionAll(idsIn('payments')))
+    .where('id', 'in', documents.unionAll(payments))
     .where('state', '=', 'earlier')
     .execute();
   const ids = earlier.map(({ id }) => id);
