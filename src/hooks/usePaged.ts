@@ -9,9 +9,11 @@ import { type Loadable, useStored } from './useStored';
 
 const LATER_PAGE_ROWS = 100;
 
-export interface Paged<Row> extends Loadable<Row[]> {
+export interface Paged<Row, Search = unknown> extends Loadable<Row[]> {
   /** For the list's `onEndReached`. */
   loadMore: () => void;
+  /** The search that the rows answer, which trails the one being typed. */
+  search: Search | undefined;
   /** Changes when the rows come to answer another search. */
   searchKey: string | undefined;
 }
@@ -29,7 +31,7 @@ interface Pages<Search, Row> {
 export function usePaged<Search, Row>(
   query: (db: Db, search: Search, slice: Slice) => Promise<Row[]>,
   search: Search,
-): Paged<Row> {
+): Paged<Row, Search> {
   const { database } = useDataContext();
   const reach = useRef({ key: '', rows: 0 });
   const extending = useRef<Pages<Search, Row>>(null);
@@ -66,5 +68,5 @@ export function usePaged<Search, Row>(
       });
   }
 
-  return { data: pages?.rows, error, reload, loadMore, searchKey };
+  return { data: pages?.rows, error, reload, loadMore, search: pages?.search, searchKey };
 }

@@ -11,6 +11,7 @@ export * from './Glyph';
 export * from './Loaded';
 export * from './Notice';
 export * from './Panel';
+export * from './PickChip';
 export * from './PickField';
 export * from './ProgressTrack';
 export * from './SearchPill';
