@@ -1,11 +1,34 @@
-import type { ReactElement } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback } from 'react';
 
-import { Page, Section } from '@/components/layout';
+import { HeaderAddButton } from '@/features/records/components/listParts';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { CustomerChooser } from '../components/CustomerChooser';
+import { CustomerFilters } from '../components/CustomerFilters';
+import { CustomerRow } from '../components/CustomerRow';
+import type { ListedCustomer } from '../data/searchCustomers';
+import { useCustomerList } from '../hooks/useCustomerList';
 
 export function CustomerListScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const list = useCustomerList();
+  const add = (): void => navigation.navigate('CustomerEdit', { routeId: list.search.routeId ?? undefined });
+  const renderItem = useCallback<ListRenderItem<ListedCustomer>>(
+    ({ item }) => (
+      <CustomerRow customer={item} onPress={() => navigation.navigate('CustomerDetail', { customerId: item.id })} />
+    ),
+    [navigation],
+  );
   return (
-    <Page>
-      <Section title="Customers" />
-    </Page>
+    <>
+      <HeaderAddButton noun="customer" onPress={add} />
+      <CustomerChooser
+        list={list}
+        renderItem={renderItem}
+        onAdd={add}
+        filters={<CustomerFilters search={list.search} refine={list.refine} />}
+      />
+    </>
   );
 }

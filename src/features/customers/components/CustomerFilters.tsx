@@ -1,0 +1,60 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { ChipStrip } from '@/components/layout';
+import { ChoiceChip, PickChip, type PickOption } from '@/components/ui';
+import { useRoutes } from '@/features/routeSetup/hooks/useRoutes';
+
+import type { CustomerSort } from '../data/searchCustomers';
+import type { CustomerList } from '../hooks/useCustomerList';
+
+const SORTS: PickOption<CustomerSort>[] = [
+  { value: 'name', label: 'Name' },
+  { value: 'stop', label: 'Stop order' },
+  { value: 'balance', label: 'Balance' },
+];
+
+const ANY_ROUTE = { value: 'any', label: 'All routes' };
+const NO_ROUTE = { value: 'none', label: 'No route' };
+
+export function CustomerFilters({ search, refine }: Pick<CustomerList, 'search' | 'refine'>): ReactElement {
+  const { sort = 'name', routeId, hasBalance = false, inactive = false } = search;
+  const routes = useRoutes().data;
+  const routeOptions = useMemo(
+    () => [ANY_ROUTE, ...(routes ?? []).map(({ id, name }) => ({ value: id, label: name })), NO_ROUTE],
+    [routes],
+  );
+  function chooseRoute(value: string): void {
+    if (value === ANY_ROUTE.value) refine({ routeId: undefined });
+    else refine({ routeId: value === NO_ROUTE.value ? null : value });
+  }
+  return (
+    <ChipStrip>
+      <PickChip
+        label="Sort by"
+        icon="swap-vertical"
+        options={SORTS}
+        value={sort}
+        onChange={(by) => refine({ sort: by })}
+      />
+      <PickChip
+        label="Filter by route"
+        options={routeOptions}
+        value={routeId === undefined ? ANY_ROUTE.value : (routeId ?? NO_ROUTE.value)}
+        selected={routeId !== undefined}
+        onChange={chooseRoute}
+      />
+      <ChoiceChip
+        role="checkbox"
+        label="Has balance"
+        selected={hasBalance}
+        onPress={() => refine({ hasBalance: !hasBalance })}
+      />
+      <ChoiceChip
+        role="checkbox"
+        label="Inactive"
+        selected={inactive}
+        onPress={() => refine({ inactive: !inactive })}
+      />
+    </ChipStrip>
+  );
+}
