@@ -20,6 +20,6 @@ export function loadSample(context: DataContext): Promise<void> {
     for (const kind of Object.keys(catalog) as CatalogKind[]) await saveMaster(tx, kind, catalog[kind], true);
     await saveSampleHistory(tx, context, catalog);
     const user = { ...LOCAL_ADMIN, routeId: catalog.routes[0]?.id ?? null };
-    await updateDevice(tx, { mode: 'sample', user, premium: true });
+    await updateDevice(tx, { mode: 'sample', user, premium: true, cardReader: 'practice' });
   });
 }

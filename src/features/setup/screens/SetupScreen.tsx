@@ -2,11 +2,14 @@ import { type ReactElement, useState } from 'react';
 
 import { BrandPage } from '@/components/layout';
 import { ActionButton, Emblem, EntryRow, Typography } from '@/components/ui';
+import { RestoreBackupButton } from '@/features/backup/components/RestoreBackupButton';
+import { useLoadSample } from '@/features/sample/hooks/useLoadSample';
 
 import { StandaloneForm } from '../components/StandaloneForm';
 
 export function SetupScreen(): ReactElement {
   const [choice, setChoice] = useState<'standalone' | null>(null);
+  const sample = useLoadSample();
   return (
     <BrandPage tagline="Sell, invoice and settle, with or without a signal.">
       {choice === null ? (
@@ -18,6 +21,13 @@ export function SetupScreen(): ReactElement {
             leading={<Emblem icon="phone-portrait-outline" />}
             onPress={() => setChoice('standalone')}
           />
+          <EntryRow
+            title="Try sample data"
+            subtitle={sample.busy ? 'Opening the sample company…' : 'Practice on a sample company and route.'}
+            leading={<Emblem icon="flask-outline" />}
+            onPress={() => sample.run()}
+          />
+          <RestoreBackupButton />
         </>
       ) : (
         <>
