@@ -1,4 +1,4 @@
-import { expect, figure, screenshot, setUpStandalone, test, text } from '../support/app';
+import { expect, figure, screenshot, setUpStandalone, tap, test, text } from '../support/app';
 import { chargeOnAccount, openStop, startDay } from '../support/paying';
 import { writeDocument } from '../support/selling';
 import { addCustomer, addItem, addRoute } from '../support/tables';
@@ -26,4 +26,8 @@ test('check 7: a charge past the credit limit is blocked', async ({ page }) => {
 
   await expect(text(page, 'Credit limit exceeded', false)).toBeVisible();
   await screenshot(page, 'payment-blocked');
+  await tap(page, 'OK');
+  await expect(figure(page, 'Amount due')).toHaveText('$20.00');
+  await openStop(page, 'Corner Market');
+  await expect(text(page, 'Invoice R07-1 is unpaid')).toBeVisible();
 });
