@@ -7,7 +7,7 @@ async function invoiceThreeAtWholesale(page) {
   await setUpStandalone(page, { taxPercent: '8', prefix: 'R07' });
   await addPriceLevel(page, 'Wholesale', '10');
   await addItem(page, { Name: 'Cola', Code: 'COLA', Price: '10.00' });
-  await addCustomer(page, { Name: 'Corner Market', 'Price level': 'Wholesale' });
+  await addCustomer(page, { Name: 'Corner Market', 'Price level': 'Wholesale +10%' });
   await openCustomer(page, 'Corner Market');
   await tap(page, 'New invoice');
   await answerStartDay(page);

@@ -23,7 +23,7 @@ export async function openSetting(page, name) {
 }
 
 /**
- * By label, such as `{ Name: 'Corner Market', Route: 'North', 'Price level': 'Retail', Terms: 'Net 30',
+ * By label, such as `{ Name: 'Corner Market', Route: 'North', 'Price level': 'Retail +5%', Terms: 'Net 30',
  * 'Credit limit': '100', 'Opening balance': '90', 'E-mail': 'a@example.com', Taxable: false }`. Ends on the list.
  */
 export async function addCustomer(page, values) {
