@@ -1,1 +1,3 @@
+export * from './exchange';
 export * from './protocol';
+export * from './revisions';

@@ -1,0 +1,51 @@
+import type { RegisterReply, RegisterRequest } from '@route-sales/core';
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { randomSecret } from '../auth/secrets';
+import type { Session } from '../auth/sessions';
+import type { Change, Db } from '../database/store';
+import { Refusal } from '../http/refusal';
+
+const PREFIX_CHARACTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+
+/** Random, so that a restored server is unlikely to give out a prefix that it has forgotten. */
+async function freePrefix(db: Db, wanted?: string): Promise<string> {
+  const taken = new Set((await db.selectFrom('devices').select('prefix').execute()).map(({ prefix }) => prefix));
+  let prefix = wanted;
+  while (!prefix || taken.has(prefix)) {
+    prefix = [24, 32, 32].map((choices) => PREFIX_CHARACTERS[randomInt(choices)]).join('');
+  }
+  return prefix;
+}
+
+export async function issueSyncToken({ db, now }: Change, deviceId: string): Promise<string> {
+  const token = randomSecret(12);
+  await db.insertInto('syncTokens').values({ deviceId, token, issuedAt: now.toISOString() }).execute();
+  await db.updateTable('devices').set({ lastSyncAt: now.toISOString() }).where('id', '=', deviceId).execute();
+  return token;
+}
+
+export async function registerDevice(change: Change, session: Session, request: RegisterRequest): Promise<RegisterReply> {
+  const { db, now } = change;
+  const { installationId } = request;
+  const known = await db.selectFrom('devices').selectAll().where('installationId', '=', installationId).executeTakeFirst();
+  if (known && !known.active) throw new Refusal('device_revoked', 'The office has revoked this device');
+  const { id, prefix } = known ?? { id: randomUUID(), prefix: await freePrefix(db, request.prefix) };
+  const userId = session.user.id;
+  await db
+    .insertInto('devices')
+    .values({ id, installationId, prefix, userId, registeredAt: now.toISOString() })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ userId }))
+    .execute();
+  await db.updateTable('sessions').set({ deviceId: id }).where('tokenHash', '=', session.tokenHash).execute();
+  const { companyId } = await db.selectFrom('host').select('companyId').executeTakeFirstOrThrow();
+  return { prefix, companyId, syncToken: await issueSyncToken(change, id) };
+}
+
+/** A token that the server never issued means that the server was restored from a backup. */
+export async function requireDevice(db: Db, { deviceId }: Session, token: string): Promise<string> {
+  const issued = db.selectFrom('syncTokens').select('deviceId').where('deviceId', '=', deviceId ?? '');
+  const found = await issued.where('token', '=', token).executeTakeFirst();
+  if (!found) throw new Refusal('register_again', 'Register this device, then send all of its records again');
+  return found.deviceId;
+}

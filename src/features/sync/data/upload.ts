@@ -1,0 +1,74 @@
+import {
+  ACTIVITY_SCHEMAS, MASTER_SCHEMAS, MAX_UPLOAD_RECORDS, type MasterKind, type RecordKind, UPLOAD_ORDER, type UploadEntry,
+  type UploadReply, masterKeyColumns,
+} from '@route-sales/core';
+import { deleteRows, hasKey } from '@route-sales/sql';
+import { sql } from 'kysely';
+
+import { updateDevice } from '@/features/records/data/device';
+import { storeMaster } from '@/features/records/data/masterRecords';
+import { UNSENT_STATES } from '@/features/records/data/outbox';
+import type { Db } from '@/services/database/database';
+
+const SCHEMAS = { ...MASTER_SCHEMAS, ...ACTIVITY_SCHEMAS };
+/** Small enough to cross a slow link within the timeout, even when signatures hardly compress. */
+const BATCH_CHARACTERS = 250_000;
+
+export interface UploadTally {
+  sales: number;
+  rejected: number;
+  notes: Set<string>;
+}
+
+const isMaster = (kind: RecordKind): kind is MasterKind => kind in MASTER_SCHEMAS;
+
+/** Everything unsent as of one moment, so that no record goes up ahead of one that it refers to. */
+export async function unsentBatches(db: Db): Promise<UploadEntry[][]> {
+  const unsent = await db.selectFrom('outbox').selectAll().where('state', 'in', UNSENT_STATES).execute();
+  const batches: UploadEntry[][] = [];
+  let [batch, characters] = [[] as UploadEntry[], Infinity];
+  for (const kind of UPLOAD_ORDER) {
+    const waiting = unsent.filter((row) => row.kind === kind);
+    if (waiting.length === 0) continue;
+    const keyColumns = isMaster(kind) ? masterKeyColumns(kind) : ['id'];
+    const columns = sql.join(Object.keys(SCHEMAS[kind].shape).map((column) => sql.id(column)));
+    const wanted = hasKey(db, keyColumns, waiting.map(({ id }) => id));
+    const { rows } = await sql<Record<string, unknown>>`select ${columns} from ${sql.id(kind)} where ${wanted}`.execute(db);
+    const records = new Map(rows.map((row) => [keyColumns.map((column) => row[column]).join(':'), row]));
+    for (const { id, revision, editedSince, beforeJoin } of waiting) {
+      const record = records.get(id) ?? null;
+      const size = JSON.stringify(record).length;
+      if (characters + size > BATCH_CHARACTERS || batch.length === MAX_UPLOAD_RECORDS) {
+        [batch, characters] = [[], 0];
+        batches.push(batch);
+      }
+      batch.push({ kind, id, revision, editedSince, beforeJoin, record });
+      characters += size;
+    }
+  }
+  return batches;
+}
+
+/** An answer clears only the revision that was sent: a record changed meanwhile stays pending. */
+export async function acknowledge(tx: Db, batch: UploadEntry[], reply: UploadReply, tally: UploadTally): Promise<void> {
+  const answers = batch.flatMap(({ kind, id, revision }, position) => {
+    const result = reply.results[position];
+    return result ? [{ kind, id, revision, ...result, taken: result.status !== 'rejected' }] : [];
+  });
+  const { rows: cleared } = await sql<{ kind: string; id: string; revision: number }>`update outbox set
+      "reachedHost" = "reachedHost" or value ->> 'taken',
+      state = iif(revision = value ->> 'revision', iif(value ->> 'taken', 'synced', 'failed'), state),
+      error = iif(value ->> 'taken', null, value ->> 'message')
+    from json_each(${answers}) where kind = value ->> 'kind' and outbox.id = value ->> 'id'
+    returning kind, outbox.id, revision`.execute(tx);
+  const latest = new Map(cleared.map(({ kind, id, revision }) => [kind + id, revision]));
+  for (const { kind, id, revision, status, message, current } of answers) {
+    if (status === 'rejected') tally.rejected++;
+    else if (kind === 'documents' || kind === 'payments') tally.sales++;
+    if (status !== 'replaced' || !isMaster(kind) || latest.get(kind + id) !== revision) continue;
+    if (message) tally.notes.add(`The server’s version replaced an edit made here. ${message}.`);
+    if (current) await storeMaster(tx, kind, [MASTER_SCHEMAS[kind].parse(current)]);
+    else await deleteRows(tx, kind, masterKeyColumns(kind), [id]);
+  }
+  await updateDevice(tx, { syncToken: reply.syncToken });
+}

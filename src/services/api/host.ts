@@ -1,0 +1,25 @@
+import {
+  type DownloadReply, type HostInfo, type LoginReply, type LoginRequest, type RefusalCode, type RegisterReply,
+  type RegisterRequest, RuleError, type UploadEntry, type UploadReply,
+} from '@route-sales/core';
+
+export class HostError extends RuleError {
+  constructor(readonly code: RefusalCode | 'unreachable', message: string) {
+    super(message);
+  }
+}
+
+export interface Credentials {
+  token: string;
+  licenseKey: string;
+  syncToken: string;
+}
+
+/** The sync server, as the phone sees it. Every failure is a `HostError`. */
+export interface Host {
+  describe(): Promise<HostInfo>;
+  login(request: LoginRequest): Promise<LoginReply>;
+  register(credentials: Credentials, request: RegisterRequest): Promise<RegisterReply>;
+  upload(credentials: Credentials, records: UploadEntry[]): Promise<UploadReply>;
+  download(credentials: Credentials, since: number): Promise<DownloadReply>;
+}
