@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SetupScreen } from '@/features/setup/screens/SetupScreen';
+import { useAutomaticSync } from '@/features/sync/hooks/useSync';
 import { useDevice } from '@/hooks/useDevice';
 
 import { HEADER_LOOK, NAVIGATION_THEME } from './chrome';
@@ -20,6 +21,7 @@ const NO_HEADER = { headerShown: false };
 
 export function RootNavigator(): ReactElement {
   const { mode } = useDevice();
+  useAutomaticSync();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ ...HEADER_LOOK, headerBackButtonDisplayMode: 'minimal' }}>

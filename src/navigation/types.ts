@@ -20,7 +20,6 @@ export type TabParams = {
 
 export type RootParams = {
   Setup: undefined;
-  SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountingParams &
   DayParams &

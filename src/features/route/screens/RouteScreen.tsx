@@ -5,6 +5,7 @@ import { CardList, Page, Row } from '@/components/layout';
 import { ActionButton, BlankState, Loaded, Notice } from '@/components/ui';
 import { PendingCards } from '@/features/payments/components/PendingCards';
 import { DayFigures } from '@/features/reports/components/DayFigures';
+import { SyncStatusBar } from '@/features/sync/components/SyncStatusBar';
 import { useToday } from '@/hooks/useToday';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -80,7 +81,8 @@ function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
                 message="Settle it to start today. Until then, new sales count towards it."
               />
             )}
-            <PendingCards />
+            <SyncStatusBar />
+<PendingCards />
             <DayCard {...{ plan, today }} />
             {day && <DayFigures routeDayId={day.id} />}
           </>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Page, Section } from '@/components/layout';
 import { Emblem, EntryRow, type GlyphName, Panel } from '@/components/ui';
+import { SyncSettings } from '@/features/sync/components/SyncSettings';
 import { useDevice } from '@/hooks/useDevice';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
   const { navigate } = useRootNavigation();
   return (
     <Page>
+<SyncSettings />
       {mode === 'sample' && (
         <Panel variant="rows">
           {link('trash-outline', 'Wipe sample data', 'Start with your own customers', () => navigate('SampleWipe'))}
