@@ -9,6 +9,7 @@ import {
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { useSync } from '@/features/sync/hooks/useSync';
 import { useDataContext } from '@/hooks/useDataContext';
 import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -28,6 +29,7 @@ export function useLooseEnds(routeDayId: string): Loadable<LooseEnds> {
 
 export function useCountForm(routeDayId: string, expected: Expected): CountForm {
   const context = useDataContext();
+  const { syncInBackground } = useSync();
   const form = useEntryForm(countsEntry, { countedCashCents: '', countedChecksCents: '' }, async (counts) => {
     const { totalCents } = variancesOf({ ...expected, ...counts });
     const count = totalCents === 0 ? 'The count balances.' : `The count is ${describeVariance(totalCents)}.`;
@@ -39,6 +41,7 @@ export function useCountForm(routeDayId: string, expected: Expected): CountForm 
     });
     if (!confirmed) return;
     await settleDay(context, routeDayId, counts);
+    syncInBackground();
   });
   useLeaveGuard(form.formState.isDirty && !form.submitting);
   const counts = countsEntry.safeParse(useWatch({ control: form.control })).data;
