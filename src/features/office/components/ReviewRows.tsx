@@ -1,0 +1,38 @@
+import { OFFICE_REVIEW_DAYS, type ReviewList, formatInstant } from '@route-sales/core';
+import type { ReactElement } from 'react';
+
+import { EntryRow } from '@/components/ui';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { useReviewList } from '../hooks/useOffice';
+import { PagedRows } from './PagedRows';
+
+const WHEN_EMPTY: Record<ReviewList, { emptyTitle: string; emptyMessage: string }> = {
+  flagged: {
+    emptyTitle: 'Nothing flagged',
+    emptyMessage: 'A sale that the server accepted but doubts, such as one over a credit limit, shows here.',
+  },
+  quarantined: {
+    emptyTitle: 'Nothing in quarantine',
+    emptyMessage: 'A record that the server had to reject waits here.',
+  },
+  overrides: { emptyTitle: 'No price overrides', emptyMessage: `None in the last ${OFFICE_REVIEW_DAYS} days.` },
+  voids: { emptyTitle: 'No voids', emptyMessage: `None in the last ${OFFICE_REVIEW_DAYS} days.` },
+};
+
+export function ReviewRows({ list }: { list: ReviewList }): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <PagedRows from={useReviewList(list)} {...WHEN_EMPTY[list]}>
+      {({ key, title, detail, at, documentId }) => (
+        <EntryRow
+          key={key}
+          variant="grouped"
+          title={title}
+          subtitle={`${formatInstant(at)}\n${detail}`}
+          onPress={documentId ? () => navigation.navigate('OfficeDocument', { documentId }) : undefined}
+        />
+      )}
+    </PagedRows>
+  );
+}

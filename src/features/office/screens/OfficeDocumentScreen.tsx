@@ -1,0 +1,51 @@
+import { type DocumentLine, documentTitle, formatCents, formatInstant, formatPrice } from '@route-sales/core';
+import type { ReactElement } from 'react';
+
+import { CardList, Page, Row } from '@/components/layout';
+import { EntryRow, FigureRow, Loaded, Panel, StatusTag, Typography } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/types';
+
+import { useOfficeDocument } from '../hooks/useOffice';
+
+function describeLine({ qty, unitPrice, listPrice, priceSource, discountPct }: DocumentLine): string {
+  const discount = discountPct === '0' ? '' : ` less ${discountPct}%`;
+  const override = priceSource === 'override' ? `\nOverride, usually ${formatPrice(listPrice)}` : '';
+  return `${qty} × ${formatPrice(unitPrice)}${discount}${override}`;
+}
+
+/** A document as the server holds it, whichever route it belongs to. */
+export function OfficeDocumentScreen({ route }: ScreenProps<'OfficeDocument'>): ReactElement {
+  return (
+    <Page list>
+      <Loaded from={useOfficeDocument(route.params.documentId)}>
+        {(document) => (
+          <CardList
+            data={document.lines}
+            keyExtractor={(line) => String(line.lineNo)}
+            ListHeaderComponent={
+              <Panel>
+                <Row spread wrap>
+                  <Typography variant="title">{documentTitle(document)}</Typography>
+                  {document.status === 'voided' && <StatusTag label="Void" tone="danger" />}
+                </Row>
+                <Typography variant="strong">{document.customerName}</Typography>
+                <Typography variant="caption">{formatInstant(document.createdAt)}</Typography>
+                {document.note ? <Typography>{document.note}</Typography> : null}
+              </Panel>
+            }
+            renderItem={({ item: line }) => (
+              <EntryRow title={line.itemName} subtitle={describeLine(line)} value={formatCents(line.lineTotalCents)} />
+            )}
+            ListFooterComponent={
+              <Panel>
+                <FigureRow label="Subtotal" value={formatCents(document.subtotalCents)} />
+                <FigureRow label="Tax" value={formatCents(document.taxCents)} />
+                <FigureRow label="Total" value={formatCents(document.totalCents)} emphasized />
+              </Panel>
+            }
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}
