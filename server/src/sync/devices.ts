@@ -25,10 +25,18 @@ export async function issueSyncToken({ db, now }: Change, deviceId: string): Pro
   return token;
 }
 
-export async function registerDevice(change: Change, session: Session, request: RegisterRequest): Promise<RegisterReply> {
+export async function registerDevice(
+  change: Change,
+  session: Session,
+  request: RegisterRequest,
+): Promise<RegisterReply> {
   const { db, now } = change;
   const { installationId } = request;
-  const known = await db.selectFrom('devices').selectAll().where('installationId', '=', installationId).executeTakeFirst();
+  const known = await db
+    .selectFrom('devices')
+    .selectAll()
+    .where('installationId', '=', installationId)
+    .executeTakeFirst();
   if (known && !known.active) throw new Refusal('device_revoked', 'The office has revoked this device');
   const { id, prefix } = known ?? { id: randomUUID(), prefix: await freePrefix(db, request.prefix) };
   const userId = session.user.id;
@@ -44,7 +52,10 @@ export async function registerDevice(change: Change, session: Session, request: 
 
 /** A token that the server never issued means that the server was restored from a backup. */
 export async function requireDevice(db: Db, { deviceId }: Session, token: string): Promise<string> {
-  const issued = db.selectFrom('syncTokens').select('deviceId').where('deviceId', '=', deviceId ?? '');
+  const issued = db
+    .selectFrom('syncTokens')
+    .select('deviceId')
+    .where('deviceId', '=', deviceId ?? '');
   const found = await issued.where('token', '=', token).executeTakeFirst();
   if (!found) throw new Refusal('register_again', 'Register this device, then send all of its records again');
   return found.deviceId;

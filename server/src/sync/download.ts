@@ -7,12 +7,20 @@ const PAGE_ROWS = 2_000;
 const SOURCES = Object.keys(changesSchema.shape) as (keyof Changes)[];
 
 /** The next rows in stamp order, from one snapshot. A row that changes meanwhile gets a later stamp and comes again. */
-export async function readPage(db: Db, deviceId: string, since: number): Promise<Pick<DownloadReply, 'changes' | 'since' | 'more'>> {
+export async function readPage(
+  db: Db,
+  deviceId: string,
+  since: number,
+): Promise<Pick<DownloadReply, 'changes' | 'since' | 'more'>> {
   const { stamp: latest } = await db.selectFrom('host').select('stamp').executeTakeFirstOrThrow();
   const changed = (source: keyof Changes): ReturnType<typeof sql> =>
     sql`from ${sql.id(source)} where stamp > ${since} ${source === 'receipts' ? sql`and "deviceId" = ${deviceId}` : sql``}`;
-  const stamps = sql.join(SOURCES.map((source) => sql`select stamp ${changed(source)}`), sql` union all `);
-  const [last] = (await sql<{ stamp: number }>`${stamps} order by stamp limit 1 offset ${PAGE_ROWS - 1}`.execute(db)).rows;
+  const stamps = sql.join(
+    SOURCES.map((source) => sql`select stamp ${changed(source)}`),
+    sql` union all `,
+  );
+  const [last] = (await sql<{ stamp: number }>`${stamps} order by stamp limit 1 offset ${PAGE_ROWS - 1}`.execute(db))
+    .rows;
   const until = last?.stamp ?? latest;
 
   const changes: Record<string, unknown[]> = {};

@@ -1,6 +1,13 @@
 import {
-  ACTIVITY_SCHEMAS, type ActivityKind, type ActivityRecords, type LedgerChange, type UploadEntry, type UploadResult,
-  arithmeticFault, postingsOf, revisionFault,
+  ACTIVITY_SCHEMAS,
+  type ActivityKind,
+  type ActivityRecords,
+  type LedgerChange,
+  type UploadEntry,
+  type UploadResult,
+  arithmeticFault,
+  postingsOf,
+  revisionFault,
 } from '@route-sales/core';
 import { isAmong, upsertRows } from '@route-sales/sql';
 import { z } from 'zod';
@@ -24,14 +31,35 @@ function faultOf(sent: Activity, held: Held | undefined, deviceId: string, custo
 }
 
 /** Stores each new record or revision once, with its customer's account and what that account counts for it. */
-export async function receiveActivity(change: Change, deviceId: string, kind: ActivityKind, entries: UploadEntry[]): Promise<UploadResult[]> {
+export async function receiveActivity(
+  change: Change,
+  deviceId: string,
+  kind: ActivityKind,
+  entries: UploadEntry[],
+): Promise<UploadResult[]> {
   const { db } = change;
   const checked = entries.map((entry) => ({ entry, parsed: ACTIVITY_SCHEMAS[kind].safeParse(entry.record) }));
-  const heldRows = await db.selectFrom(kind).selectAll().where(isAmong(db, 'id', entries.map(({ id }) => id))).execute();
+  const heldRows = await db
+    .selectFrom(kind)
+    .selectAll()
+    .where(
+      isAmong(
+        db,
+        'id',
+        entries.map(({ id }) => id),
+      ),
+    )
+    .execute();
   const held = new Map((heldRows as Held[]).map((row) => [row.id, row]));
-  const customerIds = checked.flatMap(({ parsed: { data } }) => (data && 'customerId' in data ? [data.customerId] : []));
+  const customerIds = checked.flatMap(({ parsed: { data } }) =>
+    data && 'customerId' in data ? [data.customerId] : [],
+  );
   const customers = await loadMaster(db, 'customers', customerIds);
-  const [rows, receipts, posted] = [new Map<string, Held>(), new Map<string, object>(), new Map<string, LedgerChange[]>()];
+  const [rows, receipts, posted] = [
+    new Map<string, Held>(),
+    new Map<string, object>(),
+    new Map<string, LedgerChange[]>(),
+  ];
 
   const results = checked.map(({ entry, parsed }): UploadResult => {
     if (!parsed.success) return { status: 'rejected', message: z.prettifyError(parsed.error) };

@@ -1,6 +1,15 @@
 import {
-  ADMIN_ONLY, MASTER_SCHEMAS, type MasterKind, type MasterRecords, type UploadEntry, type UploadResult, type User,
-  changedFields, fieldLock, masterKey, mayCreate,
+  ADMIN_ONLY,
+  MASTER_SCHEMAS,
+  type MasterKind,
+  type MasterRecords,
+  type UploadEntry,
+  type UploadResult,
+  type User,
+  changedFields,
+  fieldLock,
+  masterKey,
+  mayCreate,
 } from '@route-sales/core';
 import { z } from 'zod';
 
@@ -14,25 +23,46 @@ export interface Sender {
 
 type Master = MasterRecords[MasterKind];
 
-function refusalOf(kind: MasterKind, sender: Sender, entry: UploadEntry, sent: Master | null, stored?: StoredMaster<MasterKind>): string | null {
+function refusalOf(
+  kind: MasterKind,
+  sender: Sender,
+  entry: UploadEntry,
+  sent: Master | null,
+  stored?: StoredMaster<MasterKind>,
+): string | null {
   if (!stored) return mayCreate(sender.role, kind) ? null : ADMIN_ONLY;
   if (stored.stamp > entry.editedSince && stored.editedBy !== sender.deviceId) return 'It was changed elsewhere first';
   if (!sent) return sender.role === 'admin' ? null : ADMIN_ONLY;
-  return changedFields(kind, stored, sent).map((field) => fieldLock(sender.role, kind, stored, field)).find(Boolean) ?? null;
+  return (
+    changedFields(kind, stored, sent)
+      .map((field) => fieldLock(sender.role, kind, stored, field))
+      .find(Boolean) ?? null
+  );
 }
 
 /** The server's master data wins: an edit is taken only if made on the current version by someone who may make it. */
-export async function receiveMaster(change: Change, sender: Sender, kind: MasterKind, entries: UploadEntry[]): Promise<UploadResult[]> {
-  const held = await loadMaster(change.db, kind, entries.map(({ id }) => id));
+export async function receiveMaster(
+  change: Change,
+  sender: Sender,
+  kind: MasterKind,
+  entries: UploadEntry[],
+): Promise<UploadResult[]> {
+  const held = await loadMaster(
+    change.db,
+    kind,
+    entries.map(({ id }) => id),
+  );
   const saved = new Map<number, Master[]>();
   const removed: string[] = [];
-  const save = (revision: number, record: Master): void => void saved.set(revision, [...(saved.get(revision) ?? []), record]);
+  const save = (revision: number, record: Master): void =>
+    void saved.set(revision, [...(saved.get(revision) ?? []), record]);
 
   const results = entries.map((entry): UploadResult => {
     const parsed = MASTER_SCHEMAS[kind].nullable().safeParse(entry.record);
     if (!parsed.success) return { status: 'rejected', message: z.prettifyError(parsed.error) };
     const [sent, stored] = [parsed.data, held.get(entry.id)];
-    if (sent && masterKey(kind, sent) !== entry.id) return { status: 'rejected', message: 'id differs from the record’s' };
+    if (sent && masterKey(kind, sent) !== entry.id)
+      return { status: 'rejected', message: 'id differs from the record’s' };
     const repeated = stored?.editedBy === sender.deviceId && entry.revision <= stored.editRevision;
     const unchanged = stored && sent ? changedFields(kind, stored, sent).length === 0 : !stored && !sent;
     if (repeated || unchanged) return { status: 'stored' };
@@ -49,7 +79,8 @@ export async function receiveMaster(change: Change, sender: Sender, kind: Master
     return { status: 'stored' };
   });
 
-  for (const [editRevision, records] of saved) await saveMaster(change, kind, records, { editedBy: sender.deviceId, editRevision });
+  for (const [editRevision, records] of saved)
+    await saveMaster(change, kind, records, { editedBy: sender.deviceId, editRevision });
   await removeMaster(change, kind, removed);
   return results;
 }

@@ -1,6 +1,12 @@
 import {
-  LICENSE_HEADER, SYNC_TOKEN_HEADER, downloadQuerySchema, downloadReplySchema, registerReplySchema, registerRequestSchema,
-  uploadReplySchema, uploadRequestSchema,
+  LICENSE_HEADER,
+  SYNC_TOKEN_HEADER,
+  downloadQuerySchema,
+  downloadReplySchema,
+  registerReplySchema,
+  registerRequestSchema,
+  uploadReplySchema,
+  uploadRequestSchema,
 } from '@route-sales/core';
 import type { FastifyRequest } from 'fastify';
 
@@ -15,27 +21,41 @@ import { receiveUpload } from './upload';
 const header = (request: Pick<FastifyRequest, 'headers'>, name: string): string => String(request.headers[name] ?? '');
 
 export function syncRoutes(app: Api, store: Store): void {
-  app.post('/sync/register', { schema: { body: registerRequestSchema, response: { 200: registerReplySchema } } }, async (request) => {
-    const session = await requireSession(store, request);
-    await requireLicense(store, header(request, LICENSE_HEADER));
-    return store.write((change) => registerDevice(change, session, request.body));
-  });
+  app.post(
+    '/sync/register',
+    { schema: { body: registerRequestSchema, response: { 200: registerReplySchema } } },
+    async (request) => {
+      const session = await requireSession(store, request);
+      await requireLicense(store, header(request, LICENSE_HEADER));
+      return store.write((change) => registerDevice(change, session, request.body));
+    },
+  );
 
-  app.post('/sync/upload', { schema: { body: uploadRequestSchema, response: { 200: uploadReplySchema } } }, async (request) => {
-    const session = await requireSession(store, request);
-    await requireLicense(store, header(request, LICENSE_HEADER));
-    const deviceId = await requireDevice(store.db, session, header(request, SYNC_TOKEN_HEADER));
-    return store.write((change) => receiveUpload(change, { deviceId, role: session.user.role }, request.body.records));
-  });
+  app.post(
+    '/sync/upload',
+    { schema: { body: uploadRequestSchema, response: { 200: uploadReplySchema } } },
+    async (request) => {
+      const session = await requireSession(store, request);
+      await requireLicense(store, header(request, LICENSE_HEADER));
+      const deviceId = await requireDevice(store.db, session, header(request, SYNC_TOKEN_HEADER));
+      return store.write((change) =>
+        receiveUpload(change, { deviceId, role: session.user.role }, request.body.records),
+      );
+    },
+  );
 
-  app.get('/sync/download', { schema: { querystring: downloadQuerySchema, response: { 200: downloadReplySchema } } }, async (request) => {
-    const session = await requireSession(store, request);
-    const license = await requireLicense(store, header(request, LICENSE_HEADER));
-    const presented = header(request, SYNC_TOKEN_HEADER);
-    const deviceId = await requireDevice(store.db, session, presented);
-    const page = await store.read((db) => readPage(db, deviceId, request.query.since));
-    const hasNews = Object.keys(page.changes).length > 0;
-    const syncToken = hasNews ? await store.write((change) => issueSyncToken(change, deviceId)) : presented;
-    return { ...page, syncToken, license, user: session.user };
-  });
+  app.get(
+    '/sync/download',
+    { schema: { querystring: downloadQuerySchema, response: { 200: downloadReplySchema } } },
+    async (request) => {
+      const session = await requireSession(store, request);
+      const license = await requireLicense(store, header(request, LICENSE_HEADER));
+      const presented = header(request, SYNC_TOKEN_HEADER);
+      const deviceId = await requireDevice(store.db, session, presented);
+      const page = await store.read((db) => readPage(db, deviceId, request.query.since));
+      const hasNews = Object.keys(page.changes).length > 0;
+      const syncToken = hasNews ? await store.write((change) => issueSyncToken(change, deviceId)) : presented;
+      return { ...page, syncToken, license, user: session.user };
+    },
+  );
 }

@@ -17,7 +17,11 @@ async function updateQuarantine({ db, now }: Change, deviceId: string, answers: 
     const kept = { sent: JSON.stringify(entry), reason: result.message, state: 'held', receivedAt: now.toISOString() };
     held.set(id, { kind, id, revision, deviceId, ...kept });
   }
-  const sent = isAmong(db, 'id', [...answers.keys()].map(({ id }) => id));
+  const sent = isAmong(
+    db,
+    'id',
+    [...answers.keys()].map(({ id }) => id),
+  );
   await db.deleteFrom('quarantine').where('deviceId', '=', deviceId).where(sent).execute();
   await upsertRows(db, 'quarantine', ['id', 'deviceId'], [...held.values()]);
 }
@@ -25,12 +29,20 @@ async function updateQuarantine({ db, now }: Change, deviceId: string, answers: 
 async function flagRepeatedNumbers(change: Change, ids: string[]): Promise<void> {
   const repeats = await change.db
     .selectFrom('documents as sent')
-    .innerJoin('documents as other', (join) => join.onRef('other.number', '=', 'sent.number').onRef('other.type', '=', 'sent.type').onRef('other.id', '!=', 'sent.id'))
+    .innerJoin('documents as other', (join) =>
+      join
+        .onRef('other.number', '=', 'sent.number')
+        .onRef('other.type', '=', 'sent.type')
+        .onRef('other.id', '!=', 'sent.id'),
+    )
     .select(['sent.id', 'other.id as otherId'])
     .where(isAmong(change.db, 'sent.id', ids))
     .execute();
   const flag = { kind: 'documents' as const, code: 'repeated_number', message: 'Another document has this number' };
-  await raiseFlags(change, repeats.flatMap(({ id, otherId }) => [id, otherId].map((recordId) => ({ ...flag, recordId }))));
+  await raiseFlags(
+    change,
+    repeats.flatMap(({ id, otherId }) => [id, otherId].map((recordId) => ({ ...flag, recordId }))),
+  );
 }
 
 export async function receiveUpload(change: Change, sender: Sender, records: UploadEntry[]): Promise<UploadReply> {
@@ -41,8 +53,12 @@ export async function receiveUpload(change: Change, sender: Sender, records: Upl
     entries.forEach((entry, position) => answers.set(entry, results[position]));
   }
   for (const kind of MASTER_KINDS) await receive(kind, (entries) => receiveMaster(change, sender, kind, entries));
-  for (const kind of ACTIVITY_KINDS) await receive(kind, (entries) => receiveActivity(change, sender.deviceId, kind, entries));
+  for (const kind of ACTIVITY_KINDS)
+    await receive(kind, (entries) => receiveActivity(change, sender.deviceId, kind, entries));
   await updateQuarantine(change, sender.deviceId, answers);
-  await flagRepeatedNumbers(change, records.filter(({ kind }) => kind === 'documents').map(({ id }) => id));
+  await flagRepeatedNumbers(
+    change,
+    records.filter(({ kind }) => kind === 'documents').map(({ id }) => id),
+  );
   return { results: [...answers.values()] as UploadResult[], syncToken: await issueSyncToken(change, sender.deviceId) };
 }

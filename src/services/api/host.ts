@@ -1,10 +1,21 @@
 import {
-  type DownloadReply, type HostInfo, type LoginReply, type LoginRequest, type RefusalCode, type RegisterReply,
-  type RegisterRequest, RuleError, type UploadEntry, type UploadReply,
+  type DownloadReply,
+  type HostInfo,
+  type LoginReply,
+  type LoginRequest,
+  type RefusalCode,
+  type RegisterReply,
+  type RegisterRequest,
+  RuleError,
+  type UploadEntry,
+  type UploadReply,
 } from '@route-sales/core';
 
 export class HostError extends RuleError {
-  constructor(readonly code: RefusalCode | 'unreachable', message: string) {
+  constructor(
+    readonly code: RefusalCode | 'unreachable',
+    message: string,
+  ) {
     super(message);
   }
 }

@@ -1,6 +1,14 @@
 import {
-  LICENSE_HEADER, PROTOCOL_HEADER, PROTOCOL_VERSION, SYNC_TOKEN_HEADER, downloadReplySchema, hostInfoSchema,
-  loginReplySchema, refusalSchema, registerReplySchema, uploadReplySchema,
+  LICENSE_HEADER,
+  PROTOCOL_HEADER,
+  PROTOCOL_VERSION,
+  SYNC_TOKEN_HEADER,
+  downloadReplySchema,
+  hostInfoSchema,
+  loginReplySchema,
+  refusalSchema,
+  registerReplySchema,
+  uploadReplySchema,
 } from '@route-sales/core';
 import { create } from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
@@ -11,12 +19,24 @@ import { type Credentials, type Host, HostError } from './host';
 const client = create({ timeout: 20_000, validateStatus: null, headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION } });
 
 /** A GET, or with a body a compressed POST. */
-export async function callHost<Reply>(url: string, schema: z.ZodType<Reply>, credentials: Partial<Credentials>, body?: unknown): Promise<Reply> {
+export async function callHost<Reply>(
+  url: string,
+  schema: z.ZodType<Reply>,
+  credentials: Partial<Credentials>,
+  body?: unknown,
+): Promise<Reply> {
   const { token, licenseKey, syncToken } = credentials;
-  const headers = { authorization: token && `Bearer ${token}`, [LICENSE_HEADER]: licenseKey, [SYNC_TOKEN_HEADER]: syncToken };
+  const headers = {
+    authorization: token && `Bearer ${token}`,
+    [LICENSE_HEADER]: licenseKey,
+    [SYNC_TOKEN_HEADER]: syncToken,
+  };
   const packed = { ...headers, 'content-type': 'application/json', 'content-encoding': 'gzip' };
   // axios sends a view's whole buffer, so the bytes are copied to one of their own.
-  const sent = body === undefined ? client.get(url, { headers }) : client.post(url, gzipSync(strToU8(JSON.stringify(body))).slice().buffer, { headers: packed });
+  const sent =
+    body === undefined
+      ? client.get(url, { headers })
+      : client.post(url, gzipSync(strToU8(JSON.stringify(body))).slice().buffer, { headers: packed });
   const { status, data } = await sent.catch(() => {
     throw new HostError('unreachable', 'The host did not answer. Check the signal and the host URL.');
   });
@@ -33,6 +53,7 @@ export function httpHost(hostUrl: string): Host {
     login: (request) => callHost(`${hostUrl}/auth/login`, loginReplySchema, {}, request),
     register: (credentials, request) => callHost(`${hostUrl}/sync/register`, registerReplySchema, credentials, request),
     upload: (credentials, records) => callHost(`${hostUrl}/sync/upload`, uploadReplySchema, credentials, { records }),
-    download: (credentials, since) => callHost(`${hostUrl}/sync/download?since=${since}`, downloadReplySchema, credentials),
+    download: (credentials, since) =>
+      callHost(`${hostUrl}/sync/download?since=${since}`, downloadReplySchema, credentials),
   };
 }

@@ -1,7 +1,6 @@
 import { type AccountingStatus, type UnpostedRecord, accountingStatusSchema } from '@route-sales/core';
 
-import { useHostApi } from '@/features/sync/hooks/useHostApi';
-import { useHostQuery } from '@/features/sync/hooks/useHostQuery';
+import { useHostApi, useHostQuery } from '@/features/sync/hooks/useHostApi';
 import { useAction } from '@/hooks/useAction';
 import type { Loadable } from '@/hooks/useStored';
 import { askToConfirm, showToast } from '@/store/feedback';

@@ -17,8 +17,20 @@ export function SignInForm({ device, onSignedIn }: SignInFormProps): ReactElemen
   const unencrypted = /^\s*http:/i.test(useWatch({ control, name: 'hostUrl' }));
   return (
     <>
-      <FormEntry control={control} name="hostUrl" label="Host URL" keypad="url" hint={unencrypted ? 'This link is not encrypted.' : null} />
-      <FormEntry control={control} name="licenseKey" label="License key" keypad="code" hint={device?.licenseValidUntil && `Valid through ${device.licenseValidUntil}`} />
+      <FormEntry
+        control={control}
+        name="hostUrl"
+        label="Host URL"
+        keypad="url"
+        hint={unencrypted ? 'This link is not encrypted.' : null}
+      />
+      <FormEntry
+        control={control}
+        name="licenseKey"
+        label="License key"
+        keypad="code"
+        hint={device?.licenseValidUntil && `Valid through ${device.licenseValidUntil}`}
+      />
       <FormEntry control={control} name="email" label="E-mail" keypad="email" />
       <FormEntry control={control} name="password" label="Password" keypad="password" onSubmitEditing={submit} />
       <FormFailure control={control} />

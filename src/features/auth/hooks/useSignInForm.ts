@@ -15,17 +15,27 @@ import { type SignInDetails, signIn } from '../data/signIn';
 
 const schema = z.object({
   hostUrl: hostUrlEntry,
-  licenseKey: z.string().trim().regex(/^[\w-]+$/, 'Enter the license key as the server printed it'),
+  licenseKey: z
+    .string()
+    .trim()
+    .regex(/^[\w-]+$/, 'Enter the license key as the server printed it'),
   email: emailEntry,
   password: z.string().min(1, 'Password is required'),
 });
 
 export const useHostSettings = (): Loadable<DeviceRow> => useStored(getDevice);
 
-export function useSignInForm(device: DeviceRow | null, onSignedIn?: () => void): EntryForm<z.input<typeof schema>, SignInDetails> {
+export function useSignInForm(
+  device: DeviceRow | null,
+  onSignedIn?: () => void,
+): EntryForm<z.input<typeof schema>, SignInDetails> {
   const context = useDataContext();
   const { syncInBackground } = useSync();
-  const known = { hostUrl: device?.hostUrl ?? '', licenseKey: device?.licenseKey ?? '', email: device?.user?.email ?? '' };
+  const known = {
+    hostUrl: device?.hostUrl ?? '',
+    licenseKey: device?.licenseKey ?? '',
+    email: device?.user?.email ?? '',
+  };
   return useEntryForm(schema, { ...known, password: '' }, async (details) => {
     await signIn({ ...context, host: httpHost(details.hostUrl), secrets }, details);
     if (device) syncInBackground();

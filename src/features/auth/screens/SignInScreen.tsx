@@ -10,7 +10,9 @@ import { useHostSettings } from '../hooks/useSignInForm';
 export function SignInScreen({ navigation }: ScreenProps<'SyncHost'>): ReactElement {
   return (
     <Page>
-      <Loaded from={useHostSettings()}>{(device) => <SignInForm device={device} onSignedIn={navigation.goBack} />}</Loaded>
+      <Loaded from={useHostSettings()}>
+        {(device) => <SignInForm device={device} onSignedIn={navigation.goBack} />}
+      </Loaded>
     </Page>
   );
 }

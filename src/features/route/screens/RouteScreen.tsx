@@ -82,7 +82,7 @@ function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
               />
             )}
             <SyncStatusBar />
-<PendingCards />
+            <PendingCards />
             <DayCard {...{ plan, today }} />
             {day && <DayFigures routeDayId={day.id} />}
           </>

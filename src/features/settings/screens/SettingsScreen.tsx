@@ -15,7 +15,7 @@ export function SettingsScreen(): ReactElement {
   const { navigate } = useRootNavigation();
   return (
     <Page>
-<SyncSettings />
+      <SyncSettings />
       {mode === 'sample' && (
         <Panel variant="rows">
           {link('trash-outline', 'Wipe sample data', 'Start with your own customers', () => navigate('SampleWipe'))}

@@ -21,7 +21,13 @@ export function SetupScreen(): ReactElement {
             subtitle="Everything stays on this device."
             leading={<Emblem icon="phone-portrait-outline" />}
             onPress={() => setChoice('standalone')}
-          /><EntryRow title="Synced" subtitle="Sales go to your company’s server." leading={<Emblem icon="cloud-outline" />} onPress={() => setChoice('synced')} />
+          />
+          <EntryRow
+            title="Synced"
+            subtitle="Sales go to your company’s server."
+            leading={<Emblem icon="cloud-outline" />}
+            onPress={() => setChoice('synced')}
+          />
           <EntryRow
             title="Try sample data"
             subtitle={sample.busy ? 'Opening the sample company…' : 'Practice on a sample company and route.'}

@@ -14,7 +14,12 @@ export function SyncSettings(): ReactElement | null {
   return (
     <Section title="Sync">
       <SyncStatusBar />
-      <EntryRow title="Host, license and user" subtitle={user?.email} leading={<Emblem icon="cloud-outline" />} onPress={() => navigation.navigate('SyncHost')} />
+      <EntryRow
+        title="Host, license and user"
+        subtitle={user?.email}
+        leading={<Emblem icon="cloud-outline" />}
+        onPress={() => navigation.navigate('SyncHost')}
+      />
     </Section>
   );
 }

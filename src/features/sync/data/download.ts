@@ -1,4 +1,13 @@
-import { type Changes, type DownloadReply, MASTER_KINDS, type MasterKind, type MasterRecords, balanceOf, masterKey, masterKeyColumns } from '@route-sales/core';
+import {
+  type Changes,
+  type DownloadReply,
+  MASTER_KINDS,
+  type MasterKind,
+  type MasterRecords,
+  balanceOf,
+  masterKey,
+  masterKeyColumns,
+} from '@route-sales/core';
 import { deleteRows, upsertRows } from '@route-sales/sql';
 import { sql } from 'kysely';
 
@@ -11,9 +20,18 @@ import type { Db } from '@/services/database/database';
 async function applyChanges(tx: Db, changes: Changes, unsent: ReadonlySet<string>): Promise<void> {
   for (const kind of MASTER_KINDS) {
     const records: MasterRecords[MasterKind][] = changes[kind];
-    await storeMaster(tx, kind, records.filter((record) => !unsent.has(kind + masterKey(kind, record))));
+    await storeMaster(
+      tx,
+      kind,
+      records.filter((record) => !unsent.has(kind + masterKey(kind, record))),
+    );
     const removed = changes.removals.filter((removal) => removal.kind === kind && !unsent.has(kind + removal.id));
-    await deleteRows(tx, kind, masterKeyColumns(kind), removed.map(({ id }) => id));
+    await deleteRows(
+      tx,
+      kind,
+      masterKeyColumns(kind),
+      removed.map(({ id }) => id),
+    );
   }
   await upsertRows(tx, 'accounts', ['customerId'], changes.accounts);
   const receipts = changes.receipts.map(({ id, counted }) => [id, counted, balanceOf(counted)]);
@@ -25,7 +43,10 @@ async function applyChanges(tx: Db, changes: Changes, unsent: ReadonlySet<string
 export async function takePage(tx: Db, page: DownloadReply): Promise<void> {
   const { changes, since, syncToken, license, user } = page;
   if (page.more) {
-    await tx.insertInto('stagedPages').values({ page: JSON.stringify(changes) }).execute();
+    await tx
+      .insertInto('stagedPages')
+      .values({ page: JSON.stringify(changes) })
+      .execute();
     return updateDevice(tx, { syncToken, downloadCursor: { after: since, routeIds: [] } });
   }
   if ((await getDevice(tx)).since === 0) {
@@ -40,5 +61,12 @@ export async function takePage(tx: Db, page: DownloadReply): Promise<void> {
   }
   await applyChanges(tx, changes, unsent);
   await tx.deleteFrom('stagedPages').execute();
-  await updateDevice(tx, { since, syncToken, user, downloadCursor: null, premium: license.premium, licenseValidUntil: license.validUntil });
+  await updateDevice(tx, {
+    since,
+    syncToken,
+    user,
+    downloadCursor: null,
+    premium: license.premium,
+    licenseValidUntil: license.validUntil,
+  });
 }

@@ -21,7 +21,7 @@ async function exchange(context: SyncContext, tally: UploadTally): Promise<void>
     const reply = await host.upload(await credentialsOf(context), batch);
     await database.write((tx) => acknowledge(tx, batch, reply, tally));
   }
-  for (let more = true; more; ) {
+  for (let more = true; more;) {
     const { since, downloadCursor } = await database.read(getDevice);
     const page = await host.download(await credentialsOf(context), downloadCursor?.after ?? since);
     await database.write((tx) => takePage(tx, page));
@@ -36,7 +36,10 @@ export async function runSync(context: SyncContext): Promise<void> {
   async function log(tx: Db, ok: boolean, message: string): Promise<void> {
     const direction = tally.sales > 0 ? 'up' : 'down';
     const finishedAt = context.now().toISOString();
-    await tx.insertInto('syncLog').values({ id: context.newId(), startedAt, finishedAt, direction, records: tally.sales, ok, message }).execute();
+    await tx
+      .insertInto('syncLog')
+      .values({ id: context.newId(), startedAt, finishedAt, direction, records: tally.sales, ok, message })
+      .execute();
   }
   try {
     await exchange(context, tally).catch(async (error: unknown) => {

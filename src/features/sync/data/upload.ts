@@ -1,6 +1,13 @@
 import {
-  ACTIVITY_SCHEMAS, MASTER_SCHEMAS, MAX_UPLOAD_RECORDS, type MasterKind, type RecordKind, UPLOAD_ORDER, type UploadEntry,
-  type UploadReply, masterKeyColumns,
+  ACTIVITY_SCHEMAS,
+  MASTER_SCHEMAS,
+  MAX_UPLOAD_RECORDS,
+  type MasterKind,
+  type RecordKind,
+  UPLOAD_ORDER,
+  type UploadEntry,
+  type UploadReply,
+  masterKeyColumns,
 } from '@route-sales/core';
 import { deleteRows, hasKey } from '@route-sales/sql';
 import { sql } from 'kysely';
@@ -32,8 +39,14 @@ export async function unsentBatches(db: Db): Promise<UploadEntry[][]> {
     if (waiting.length === 0) continue;
     const keyColumns = isMaster(kind) ? masterKeyColumns(kind) : ['id'];
     const columns = sql.join(Object.keys(SCHEMAS[kind].shape).map((column) => sql.id(column)));
-    const wanted = hasKey(db, keyColumns, waiting.map(({ id }) => id));
-    const { rows } = await sql<Record<string, unknown>>`select ${columns} from ${sql.id(kind)} where ${wanted}`.execute(db);
+    const wanted = hasKey(
+      db,
+      keyColumns,
+      waiting.map(({ id }) => id),
+    );
+    const { rows } = await sql<Record<string, unknown>>`select ${columns} from ${sql.id(kind)} where ${wanted}`.execute(
+      db,
+    );
     const records = new Map(rows.map((row) => [keyColumns.map((column) => row[column]).join(':'), row]));
     for (const { id, revision, editedSince, beforeJoin } of waiting) {
       const record = records.get(id) ?? null;

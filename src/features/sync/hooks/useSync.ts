@@ -38,7 +38,10 @@ export function useSync(): { syncInBackground: () => void } {
       useSyncStatus.setState({ running: true, failure: null });
       const failure = await runSync({ ...context, host: httpHost(hostUrl), secrets }).then(
         () => null,
-        (error: unknown) => ({ message: describeError(error), needsSignIn: error instanceof HostError && error.code === 'signed_out' }),
+        (error: unknown) => ({
+          message: describeError(error),
+          needsSignIn: error instanceof HostError && error.code === 'signed_out',
+        }),
       );
       useSyncStatus.setState({ running: false, failure });
     });

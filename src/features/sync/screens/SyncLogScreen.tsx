@@ -13,8 +13,20 @@ export function SyncLogScreen(): ReactElement {
         {(syncs) => (
           <CardList
             data={syncs}
-            renderItem={({ item }) => <EntryRow title={formatInstant(item.finishedAt)} subtitle={item.message} value={countOf(item.records, 'record')} />}
-            ListEmptyComponent={<BlankState icon="sync-outline" title="No syncs yet" message="Each successful sync with a host is listed here." />}
+            renderItem={({ item }) => (
+              <EntryRow
+                title={formatInstant(item.finishedAt)}
+                subtitle={item.message}
+                value={countOf(item.records, 'record')}
+              />
+            )}
+            ListEmptyComponent={
+              <BlankState
+                icon="sync-outline"
+                title="No syncs yet"
+                message="Each successful sync with a host is listed here."
+              />
+            }
           />
         )}
       </Loaded>
