@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useHostNeedsCompany } from '@/features/setup/hooks/useNewHost';
+import { NewHostScreen } from '@/features/setup/screens/NewHostScreen';
 import { SetupScreen } from '@/features/setup/screens/SetupScreen';
 import { useAutomaticSync } from '@/features/sync/hooks/useSync';
 import { useDevice } from '@/hooks/useDevice';
@@ -21,12 +23,13 @@ const NO_HEADER = { headerShown: false };
 
 export function RootNavigator(): ReactElement {
   const { mode } = useDevice();
+  const hostNeedsCompany = useHostNeedsCompany();
   useAutomaticSync();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ ...HEADER_LOOK, headerBackButtonDisplayMode: 'minimal' }}>
-        {mode === null ? (
-          <Stack.Screen name="Setup" component={SetupScreen} options={NO_HEADER} />
+        {mode === null || hostNeedsCompany ? (
+          <Stack.Screen name="Setup" component={hostNeedsCompany ? NewHostScreen : SetupScreen} options={NO_HEADER} />
         ) : (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} options={{ ...NO_HEADER, title: 'Home' }} />

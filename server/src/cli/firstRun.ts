@@ -1,4 +1,4 @@
-import { localDateOf, newCompany } from '@route-sales/core';
+import { UNNAMED_COMPANY, localDateOf, newCompany } from '@route-sales/core';
 import { addDays } from 'date-fns';
 
 import { randomPassword } from '../auth/secrets';
@@ -19,7 +19,7 @@ export function setUpFirstRun(store: Store): Promise<string[]> {
     const { db, now } = change;
     const lines: string[] = [];
     if (!(await db.selectFrom('company').select('id').executeTakeFirst())) {
-      await saveMaster(change, 'company', [newCompany({ name: 'My Company' })]);
+      await saveMaster(change, 'company', [newCompany({ name: UNNAMED_COMPANY })]);
       lines.push('Company:        My Company (set its name and tax rate in the app, under Settings)');
     }
     const admins = db

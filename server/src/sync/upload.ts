@@ -2,8 +2,8 @@ import { ACTIVITY_KINDS, MASTER_KINDS, type UploadEntry, type UploadReply, type 
 import { isAmong, upsertRows } from '@route-sales/sql';
 
 import type { Change } from '../database/store';
-import { raiseFlags } from '../records/flags';
 import { issueSyncToken } from './devices';
+import { flagDocuments } from './flagDocuments';
 import { receiveActivity } from './receiveActivity';
 import { type Sender, receiveMaster } from './receiveMaster';
 
@@ -26,25 +26,6 @@ async function updateQuarantine({ db, now }: Change, deviceId: string, answers: 
   await upsertRows(db, 'quarantine', ['id', 'deviceId'], [...held.values()]);
 }
 
-async function flagRepeatedNumbers(change: Change, ids: string[]): Promise<void> {
-  const repeats = await change.db
-    .selectFrom('documents as sent')
-    .innerJoin('documents as other', (join) =>
-      join
-        .onRef('other.number', '=', 'sent.number')
-        .onRef('other.type', '=', 'sent.type')
-        .onRef('other.id', '!=', 'sent.id'),
-    )
-    .select(['sent.id', 'other.id as otherId'])
-    .where(isAmong(change.db, 'sent.id', ids))
-    .execute();
-  const flag = { kind: 'documents' as const, code: 'repeated_number', message: 'Another document has this number' };
-  await raiseFlags(
-    change,
-    repeats.flatMap(({ id, otherId }) => [id, otherId].map((recordId) => ({ ...flag, recordId }))),
-  );
-}
-
 export async function receiveUpload(change: Change, sender: Sender, records: UploadEntry[]): Promise<UploadReply> {
   const answers: Answers = new Map(records.map((entry) => [entry, undefined]));
   async function receive(kind: string, work: (entries: UploadEntry[]) => Promise<UploadResult[]>): Promise<void> {
@@ -56,7 +37,7 @@ export async function receiveUpload(change: Change, sender: Sender, records: Upl
   for (const kind of ACTIVITY_KINDS)
     await receive(kind, (entries) => receiveActivity(change, sender.deviceId, kind, entries));
   await updateQuarantine(change, sender.deviceId, answers);
-  await flagRepeatedNumbers(
+  await flagDocuments(
     change,
     records.filter(({ kind }) => kind === 'documents').map(({ id }) => id),
   );

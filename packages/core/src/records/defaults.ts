@@ -39,3 +39,6 @@ export function newCustomer(fields: Pick<Customer, 'id' | 'name' | 'updatedAt'> 
 export function newItem(fields: Pick<Item, 'id' | 'code' | 'name' | 'basePrice' | 'updatedAt'> & Partial<Item>): Item {
   return { externalRef: null, barcode: null, category: null, taxable: true, active: true, ...fields };
 }
+
+/** A new server's company has this name until an admin gives the real one. */
+export const UNNAMED_COMPANY = 'My Company';

@@ -20,7 +20,10 @@ function blame(field: keyof SignInDetails, code?: HostError['code'], message?: s
 export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...login }: SignInDetails): Promise<void> {
   const { database, host, secrets } = context;
   const { mode, hostCompanyId } = await database.read(getDevice);
-  const { companyId } = await host.describe().catch(blame('hostUrl'));
+  const { companyId } = await host
+    .describe()
+    .catch(blame('hostUrl', 'not_found', 'No Route Sales host answers there. Check the host URL.'))
+    .catch(blame('hostUrl'));
   if (mode === 'synced' && companyId !== hostCompanyId) {
     throw new RuleError('That host belongs to another company than the work on this device.', 'hostUrl');
   }

@@ -6,7 +6,7 @@ import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
 
 import { type StandaloneSetup, setUpStandalone } from '../data/standalone';
 
-const schema = z.object({
+export const standaloneSchema = z.object({
   name: textField('name').trim().min(1, 'Company name is required'),
   taxRate: taxRateEntry,
   prefix: z
@@ -16,7 +16,9 @@ const schema = z.object({
     .refine((prefix) => prefixField.safeParse(prefix).success, 'Use three letters or digits, such as R01'),
 });
 
-export function useStandaloneForm(): EntryForm<z.input<typeof schema>, StandaloneSetup> {
+export function useStandaloneForm(): EntryForm<z.input<typeof standaloneSchema>, StandaloneSetup> {
   const context = useDataContext();
-  return useEntryForm(schema, { name: '', taxRate: '0', prefix: 'R01' }, (setup) => setUpStandalone(context, setup));
+  return useEntryForm(standaloneSchema, { name: '', taxRate: '0', prefix: 'R01' }, (setup) =>
+    setUpStandalone(context, setup),
+  );
 }

@@ -1,6 +1,6 @@
 import { balanceOf } from '@route-sales/core';
 import { memoryHost } from '@tests/memoryHost';
-import { addCustomer, addItem, addMaster, anItem } from '@tests/phone';
+import { aCustomer, addCustomer, addItem, addMaster, anItem } from '@tests/phone';
 import { sell } from '@tests/selling';
 import { DRIVER, startServer } from '@tests/server';
 import { syncedPhone } from '@tests/syncedPhone';
@@ -81,4 +81,21 @@ test.each(['unreachable', 'signed_out', 'license_required'])('%s leaves the sale
   host.failWith = null;
   await runSync({ ...phone, host });
   expect(await phone.database.read(unsyncedCount)).toBe(0);
+});
+
+test('a sale to a customer who has gone inactive and over the limit is accepted and flagged', async () => {
+  const { server, phone, invoice } = await aSale();
+  await server.save('customers', [aCustomer({ id: invoice.customerId, active: false, creditLimitCents: 500 })]);
+  await runSync(phone);
+  const flags = await server.store.db.selectFrom('flags').select('code').orderBy('code').execute();
+  expect(flags).toEqual([{ code: 'inactive_customer' }, { code: 'over_limit' }]);
+});
+
+test('wrong arithmetic is quarantined and blocks no other sale', async () => {
+  const { server, phone, item, invoice, held } = await aSale();
+  await phone.database.write((tx) => tx.updateTable('documents').set({ totalCents: 1 }).execute());
+  const good = await sell(phone, { customerId: invoice.customerId, lines: [{ itemId: item.id, qty: '2' }] });
+  await runSync(phone);
+  expect(await held()).toEqual([{ id: good.id, status: 'finalized' }]);
+  expect(await server.store.db.selectFrom('quarantine').select('id').execute()).toEqual([{ id: invoice.id }]);
 });

@@ -19,10 +19,18 @@ import { listSuccessfulSyncs, runSync } from '../data/runSync';
 interface SyncStatus {
   online: boolean;
   running: boolean;
+  failuresInRow: number;
   failure: { message: string; needsSignIn: boolean } | null;
 }
 
-export const useSyncStatus = create<SyncStatus>(() => ({ online: true, running: false, failure: null }));
+export const useSyncStatus = create<SyncStatus>(() => ({
+  online: true,
+  running: false,
+  failuresInRow: 0,
+  failure: null,
+}));
+const FIRST_RETRY_MS = 30_000;
+const LONGEST_RETRY_MS = 900_000;
 const oneAtATime = new Mutex();
 
 // The default probe would call a third party.
@@ -43,13 +51,17 @@ export function useSync(): { syncInBackground: () => void } {
           needsSignIn: error instanceof HostError && error.code === 'signed_out',
         }),
       );
-      useSyncStatus.setState({ running: false, failure });
+      useSyncStatus.setState(({ failuresInRow }) => ({
+        running: false,
+        failure,
+        failuresInRow: failure ? failuresInRow + 1 : 0,
+      }));
     });
   }, [context]);
   return { syncInBackground };
 }
 
-/** Follows the network state, and syncs at start and whenever the network returns. */
+/** Follows the network state, and syncs at start, when the network returns, and ever later after a failure. */
 export function useAutomaticSync(): void {
   const { syncInBackground } = useSync();
   const { mode } = useDevice();
@@ -61,6 +73,13 @@ export function useAutomaticSync(): void {
       useSyncStatus.setState({ online });
     });
   }, [mode, syncInBackground]);
+
+  const failures = useSyncStatus((status) => status.failuresInRow);
+  useEffect(() => {
+    if (failures === 0) return;
+    const retry = setTimeout(syncInBackground, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS));
+    return () => clearTimeout(retry);
+  }, [failures, syncInBackground]);
 }
 
 export const useUnsyncedCount = (): number => useStored(unsyncedCount).data ?? 0;
