@@ -24,6 +24,8 @@ const STATEMENTS = [
     ${columns.items})`,
   'create index items_by_name on items (search)',
   'create index items_by_code on items ("codeKey")',
+  'create index items_by_price on items (cast("basePrice" as real))',
+  'create index items_by_category on items (category)',
   'create index items_by_barcode on items ("barcodeKey") where "barcodeKey" is not null',
   'create index items_by_alt_barcode on items ("barcodeAltKey") where "barcodeAltKey" is not null',
   `create table "levelPrices" (${SAMPLED}, ${columns.levelPrices}) without rowid`,
