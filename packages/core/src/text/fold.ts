@@ -14,3 +14,12 @@ export function foldText(text: string): string {
 export function matchKey(text: string): string {
   return text.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
 }
+
+/** Sorts as people expect: case and accents do not count, and "Route 2" comes before "Route 10". */
+export function inNameOrder<Entry>(entries: readonly Entry[], nameOf: (entry: Entry) => string): Entry[] {
+  const keyOf = (entry: Entry): string => foldText(nameOf(entry)).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+  return entries
+    .map((entry) => ({ entry, key: keyOf(entry) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ entry }) => entry);
+}

@@ -1,5 +1,5 @@
-import { type Item, barcodeKeys, masterFields, matchKey } from '@route-sales/core';
-import { sql } from 'kysely';
+import { type Item, barcodeKeys, inNameOrder, masterFields, matchKey } from '@route-sales/core';
+import { type RawBuilder, sql } from 'kysely';
 
 import { FIRST_SLICE, type Slice, hasEveryWord } from '@/features/records/data/search';
 import type { Db } from '@/services/database/database';
@@ -23,44 +23,43 @@ export interface ItemSearch {
   sort?: ItemSort;
 }
 
-const COLUMNS = [...masterFields('items'), 'isSample'] as const;
+const COLUMNS = sql.raw([...masterFields('items'), 'isSample'].map((column) => `"${column}"`).join(', '));
 
-/** One page of the items that hold every word. An item whose code or barcode is the whole text comes first. */
+/** The rowids of the items whose code or barcode is the whole text, each found through its index. */
+function namedBy(text: string): RawBuilder<unknown> {
+  const [key = null, otherKey = key] = barcodeKeys(text);
+  return sql`select rowid from items where "codeKey" = ${matchKey(text)}
+    or "barcodeKey" in (${key}, ${otherKey}) or "barcodeAltKey" in (${key}, ${otherKey})`;
+}
+
+/**
+ * One page of the items that hold every word. An item whose code or barcode is the whole text comes first.
+ * The editor runs this on each keystroke, so it is a single statement.
+ */
 export async function searchItems(db: Db, search: ItemSearch, slice: Slice = FIRST_SLICE): Promise<ListedItem[]> {
   const { text, category, inactive = false, sort = 'name' } = search;
-  const filtered = db
-    .selectFrom('items')
-    .select(COLUMNS)
-    .where('active', '=', !inactive)
-    .$if(Boolean(category), (query) => query.where('category', '=', category ?? ''));
-
-  const keys = barcodeKeys(text);
-  const exact =
-    keys.length === 0
-      ? []
-      : await filtered
-          .where((eb) =>
-            eb.or([eb('codeKey', '=', matchKey(text)), eb('barcodeKey', 'in', keys), eb('barcodeAltKey', 'in', keys)]),
-          )
-          .limit(FIRST_SLICE.limit)
-          .execute();
-  const leading = exact.slice(slice.offset, slice.offset + slice.limit);
-
-  const others = await filtered
-    .where(hasEveryWord(text))
-    .where(
-      'id',
-      'not in',
-      exact.map(({ id }) => id),
-    )
-    .orderBy(ORDERS[sort])
-    .offset(Math.max(0, slice.offset - exact.length))
-    .limit(slice.limit - leading.length)
-    .execute();
-  return [...leading, ...others];
+  const { offset, limit } = slice;
+  const filters = sql`active = ${!inactive} ${category ? sql`and category = ${category}` : sql``}`;
+  // Few rows may match, and then reading the table straight through beats looking each row up from an index.
+  // The name index is spared that, since it holds the text itself.
+  const readThrough = !category && (inactive || (sort !== 'name' && text.trim() !== ''));
+  const { rows } = await sql<ListedItem>`
+    with exact as materialized (
+      select rowid as id from items not indexed where rowid in (${namedBy(text)}) and ${filters})
+    select * from (select ${COLUMNS} from items where rowid in exact order by rowid limit ${limit} offset ${offset})
+    union all
+    select * from (
+      select ${COLUMNS} from items ${sql.raw(readThrough ? 'not indexed' : '')}
+      where ${hasEveryWord(text)} and ${filters} and rowid not in exact
+      order by ${ORDERS[sort]} limit ${limit} offset max(0, ${offset} - (select count(*) from exact)))
+    limit ${limit}`.execute(db);
+  return rows;
 }
 
 export async function listCategories(db: Db): Promise<string[]> {
-  const rows = await db.selectFrom('items').select('category').distinct().orderBy('category').execute();
-  return rows.flatMap(({ category }) => category || []);
+  const rows = await db.selectFrom('items').select('category').distinct().execute();
+  return inNameOrder(
+    rows.flatMap(({ category }) => category || []),
+    (category) => category,
+  );
 }
