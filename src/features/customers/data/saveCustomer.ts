@@ -38,7 +38,8 @@ async function checked(tx: Db, before: Customer, changes: CustomerChanges): Prom
   if (changes.priceLevelId && !(await findRecord(tx, 'priceLevels', changes.priceLevelId))) {
     throw new RuleError('That price level has been deleted. Choose another.', 'priceLevelId');
   }
-  const { stopOrder = before.stopOrder } = changes;
+  // A customer who never had a stop number would otherwise join a route at its head.
+  const { stopOrder = routeId !== before.routeId && before.stopOrder === 0 ? null : before.stopOrder } = changes;
   return { ...changes, stopOrder: stopOrder ?? (routeId ? await nextStopOrder(tx, routeId, before.id) : 0) };
 }
 

@@ -1,8 +1,9 @@
-import type { Customer } from '@route-sales/core';
-import { sql } from 'kysely';
+import type { Customer, Route } from '@route-sales/core';
+import { type AliasedRawBuilder, sql } from 'kysely';
 
 import { customerBalanceCents } from '@/features/records/data/accounts';
 import { FIRST_SLICE, type Slice, hasEveryWord } from '@/features/records/data/search';
+import { listRoutes } from '@/features/routeSetup/data/routes';
 import type { Db } from '@/services/database/database';
 
 export interface ListedCustomer extends Pick<Customer, 'id' | 'name' | 'address' | 'routeId' | 'stopOrder' | 'active'> {
@@ -12,7 +13,7 @@ export interface ListedCustomer extends Pick<Customer, 'id' | 'name' | 'address'
 
 const ORDERS = {
   name: sql`search, customers.rowid`,
-  stop: sql`lower(routes.name) nulls last, "routeId", "stopOrder", search, customers.rowid`,
+  stop: sql`"stopOrder", search, customers.rowid`,
   balance: sql`"balanceCents" desc, search, customers.rowid`,
 };
 
@@ -30,23 +31,41 @@ export interface CustomerSearch {
 }
 
 /** A phone number is found however it is punctuated. */
-function withBareDigits(word: string): string[] {
+function bareDigits(word: string): string[] {
   const digits = word.replace(/[()+.-]/g, '');
-  return /^\d{3,}$/.test(digits) ? [word, digits] : [word];
+  return /^\d{3,}$/.test(digits) ? [digits] : [];
+}
+
+/** Each route's place in the list of routes, as a table. */
+function placesOf(routes: readonly Route[]): AliasedRawBuilder<{ route: string; place: number }, 'places'> {
+  const ids = routes.map(({ id }) => id);
+  // The limit makes SQLite build the table once, and not for each customer.
+  return sql<{
+    route: string;
+    place: number;
+  }>`(select value as route, key as place from json_each(${ids}) limit -1)`.as('places');
 }
 
 /** One page of the customers whose name, code, address or phone holds every word. */
-export function searchCustomers(db: Db, search: CustomerSearch, slice: Slice = FIRST_SLICE): Promise<ListedCustomer[]> {
+export async function searchCustomers(
+  db: Db,
+  search: CustomerSearch,
+  slice: Slice = FIRST_SLICE,
+): Promise<ListedCustomer[]> {
   const { text, routeId, hasBalance = false, inactive = false, sort = 'name' } = search;
+  const routes = sort === 'stop' && routeId === undefined ? await listRoutes(db) : [];
   return db
     .selectFrom('customers')
     .leftJoin('routes', 'routes.id', 'customers.routeId')
     .select(['customers.id', 'customers.name', 'address', 'routeId', 'stopOrder', 'customers.active'])
     .select(['routes.name as routeName', customerBalanceCents.as('balanceCents')])
     .where('customers.active', '=', !inactive)
-    .where(hasEveryWord(text, withBareDigits))
+    .where(hasEveryWord(text, bareDigits))
     .$if(routeId !== undefined, (query) => query.where('routeId', 'is', routeId ?? null))
     .$if(hasBalance, (query) => query.where(customerBalanceCents, '!=', 0))
+    .$if(routes.length > 0, (query) =>
+      query.leftJoin(placesOf(routes), 'places.route', 'customers.routeId').orderBy(sql`place nulls last`),
+    )
     .orderBy(ORDERS[sort])
     .offset(slice.offset)
     .limit(slice.limit)

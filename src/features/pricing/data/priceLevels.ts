@@ -1,21 +1,25 @@
 import type { PriceLevel } from '@route-sales/core';
 import { sql } from 'kysely';
 
-import { createRecord, requireFreeName, requireRecord, reviseRecord } from '@/features/records/data/masterEdits';
+import {
+  createRecord,
+  inListOrder,
+  requireFreeName,
+  requireRecord,
+  reviseRecord,
+} from '@/features/records/data/masterEdits';
 import type { DataContext, Db } from '@/services/database/database';
 
 export type ListedLevel = PriceLevel & { itemPrices: number };
 type LevelEntry = Pick<PriceLevel, 'name' | 'percentAdjust'>;
 
-/** By name, with the inactive ones last. */
-export function listPriceLevels(db: Db): Promise<ListedLevel[]> {
-  return db
+export async function listPriceLevels(db: Db): Promise<ListedLevel[]> {
+  const levels = await db
     .selectFrom('priceLevels')
     .select(['id', 'externalRef', 'name', 'percentAdjust', 'active'])
     .select(sql<number>`(select count(*) from "levelPrices" where "priceLevelId" = "priceLevels".id)`.as('itemPrices'))
-    .orderBy('active', 'desc')
-    .orderBy(sql`lower(name)`)
     .execute();
+  return inListOrder(levels);
 }
 
 /** Returns the new level's id. */

@@ -5,6 +5,7 @@ import {
   RuleError,
   changedFields,
   fieldLock,
+  inNameOrder,
   matchKey,
   mayCreate,
 } from '@route-sales/core';
@@ -19,6 +20,11 @@ export const RECORD_NOUNS = { customers: 'customer', items: 'item', routes: 'rou
 /** The records that have a name of their own and can be inactive. */
 export type NamedKind = keyof typeof RECORD_NOUNS;
 export type Stored<Kind extends MasterKind> = MasterRecords[Kind] & { isSample: boolean };
+
+/** By name, with the inactive ones last. */
+export function inListOrder<Entry extends { name: string; active: boolean }>(records: readonly Entry[]): Entry[] {
+  return inNameOrder(records, ({ name }) => name).sort((a, b) => Number(b.active) - Number(a.active));
+}
 
 /** Null for a record that is new or has been deleted. */
 export async function findRecord<Kind extends NamedKind>(

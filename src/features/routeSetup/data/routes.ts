@@ -1,20 +1,26 @@
 import type { Route } from '@route-sales/core';
 import { sql } from 'kysely';
 
-import { createRecord, requireFreeName, requireRecord, reviseRecord } from '@/features/records/data/masterEdits';
+import {
+  createRecord,
+  inListOrder,
+  requireFreeName,
+  requireRecord,
+  reviseRecord,
+} from '@/features/records/data/masterEdits';
 import type { DataContext, Db } from '@/services/database/database';
 
 export type ListedRoute = Route & { stops: number };
 
-/** By name, with the inactive ones last. */
-export function listRoutes(db: Db): Promise<ListedRoute[]> {
-  return db
-    .selectFrom('routes')
-    .select(['id', 'name', 'active'])
-    .select(sql<number>`(select count(*) from customers where "routeId" = routes.id and active)`.as('stops'))
-    .orderBy('active', 'desc')
-    .orderBy(sql`lower(name)`)
-    .execute();
+const ROUTE_COLUMNS = ['id', 'name', 'active'] as const;
+
+export async function listRoutes(db: Db): Promise<Route[]> {
+  return inListOrder(await db.selectFrom('routes').select(ROUTE_COLUMNS).execute());
+}
+
+export async function listRoutesWithStops(db: Db): Promise<ListedRoute[]> {
+  const stops = sql<number>`(select count(*) from customers where "routeId" = routes.id and active)`.as('stops');
+  return inListOrder(await db.selectFrom('routes').select(ROUTE_COLUMNS).select(stops).execute());
 }
 
 /** Returns the new route's id. */

@@ -1,3 +1,4 @@
+import type { Route } from '@route-sales/core';
 import { z } from 'zod';
 
 import type { Stored } from '@/features/records/data/masterEdits';
@@ -7,14 +8,18 @@ import { type BoundCommands, useCommands, useDataContext } from '@/hooks/useData
 import { type Loadable, useStored } from '@/hooks/useStored';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-import { type ListedRoute, createRoute, listRoutes, updateRoute } from '../data/routes';
+import { type ListedRoute, createRoute, listRoutes, listRoutesWithStops, updateRoute } from '../data/routes';
 import { assignRoute, moveStop } from '../data/stops';
 
 const STOP_COMMANDS = { assignRoute, moveStop };
 const rules = z.object({ name: requiredText('Name', 'name'), active: z.boolean() });
 
-export function useRoutes(): Loadable<ListedRoute[]> {
+export function useRoutes(): Loadable<Route[]> {
   return useStored(listRoutes);
+}
+
+export function useRoutesWithStops(): Loadable<ListedRoute[]> {
+  return useStored(listRoutesWithStops);
 }
 
 export function useStopCommands(): BoundCommands<typeof STOP_COMMANDS> {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { NamedListPage } from '@/features/records/components/NamedListPage';
 import type { ScreenProps } from '@/navigation/types';
 
-import { useRoutes } from '../hooks/useRoutes';
+import { useRoutesWithStops } from '../hooks/useRoutes';
 
 export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactElement {
   return (
@@ -13,7 +13,7 @@ export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactElemen
       noun="route"
       icon="navigate-outline"
       purpose="A route lists the customers that a driver visits, in order."
-      from={useRoutes()}
+      from={useRoutesWithStops()}
       subtitleOf={({ stops }) => countOf(stops, 'stop')}
       onOpen={({ id }) => navigation.navigate('RouteStops', { routeId: id })}
       onAdd={() => navigation.navigate('RouteEdit')}
