@@ -3,7 +3,7 @@ import { isAmong, upsertRows } from '@route-sales/sql';
 
 import type { Change } from '../database/store';
 import { issueSyncToken } from './devices';
-import { flagDocuments } from './flagDocuments';
+import { flagSales } from './flagSales';
 import { receiveActivity } from './receiveActivity';
 import { type Sender, receiveMaster } from './receiveMaster';
 
@@ -27,6 +27,7 @@ async function updateQuarantine({ db, now }: Change, deviceId: string, answers: 
 }
 
 export async function receiveUpload(change: Change, sender: Sender, records: UploadEntry[]): Promise<UploadReply> {
+  const startStamp = change.nextStamp();
   const answers: Answers = new Map(records.map((entry) => [entry, undefined]));
   async function receive(kind: string, work: (entries: UploadEntry[]) => Promise<UploadResult[]>): Promise<void> {
     const entries = records.filter((entry) => entry.kind === kind);
@@ -37,9 +38,6 @@ export async function receiveUpload(change: Change, sender: Sender, records: Upl
   for (const kind of ACTIVITY_KINDS)
     await receive(kind, (entries) => receiveActivity(change, sender.deviceId, kind, entries));
   await updateQuarantine(change, sender.deviceId, answers);
-  await flagDocuments(
-    change,
-    records.filter(({ kind }) => kind === 'documents').map(({ id }) => id),
-  );
+  await flagSales(change, startStamp);
   return { results: [...answers.values()] as UploadResult[], syncToken: await issueSyncToken(change, sender.deviceId) };
 }
