@@ -1,4 +1,6 @@
+import { XMLParser } from 'fast-xml-parser';
 import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
 import { exportFile } from '@/features/importing/data/exportFile';
@@ -40,4 +42,35 @@ test('Northwind’s own files import without being rewritten', async () => {
     code: 'ANATR',
     address: 'Avda. de la Constitución 2222, México D.F., 05021',
   });
+});
+
+test('QuickBooks’ sample customers import from a list laid out as its export is', async () => {
+  const response = new XMLParser({ parseTagValue: false }).parse(
+    readFileSync(outsidePath('quickbooks/responses/customer-query-rs.xml')),
+  );
+  const block = (title, lines = {}) => [1, 2, 3, 4, 5].map((n) => [`${title} ${n}`, lines[`Addr${n}`]]);
+  const list = response.QBXML.QBXMLMsgsRs.CustomerQueryRs.CustomerRet.map((customer) => ({
+    '': '',
+    'Active Status': customer.IsActive === 'true' ? 'Active' : 'Not-active',
+    Customer: customer.FullName,
+    Balance: customer.Balance,
+    Company: customer.CompanyName,
+    'Main Phone': customer.Phone,
+    'Main Email': customer.Email,
+    ...Object.fromEntries([
+      ...block('Bill to', customer.BillAddressBlock),
+      ...block('Ship to', customer.ShipAddressBlock),
+    ]),
+    Terms: customer.TermsRef?.FullName,
+    'Sales Tax Code': customer.SalesTaxCodeRef?.FullName,
+    'Account No.': customer.AccountNumber,
+    'Credit Limit': customer.CreditLimit,
+  }));
+  const phone = await sellingPhone();
+  const importList = () => importFile(phone, 'customers', Buffer.from(Papa.unparse(list)));
+  // Two of them share an account number with another.
+  const repeats = [11, 136].map((row) => ({ row, reason: expect.stringContaining('repeats the code') }));
+  expect(await importList()).toMatchObject({ created: 144, errors: repeats });
+  expect(await importList()).toMatchObject({ unchanged: 144 });
+  expect((await stored(phone, 'customers')).filter(({ termsDays }) => termsDays === 60)).toHaveLength(8);
 });

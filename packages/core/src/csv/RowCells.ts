@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { RuleError } from '../errors';
 import { TEXT_LIMITS } from '../records/fields';
-import { quoted, textOfCell } from './cellText';
+import { isShortenedNumber, quoted, textOfCell } from './cellText';
 import type { Header, Layout } from './headers';
 import { type NumberKind, type NumberStyle, readNumber } from './numbers';
 
@@ -11,7 +11,6 @@ export type Cell<Value> = Value | null | undefined;
 
 const YES = /^(y|yes|t|true|1|1\.0|x|✓|tax|taxable|active)$/i;
 const NO = /^(n|no|f|false|0|0\.0|non|non[- ]?tax(able)?|exempt|not[- ]?active|inactive)$/i;
-const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 
 /** Reads the cells of one row as values. A bad cell throws a `RuleError`, whose message is the row's reason. */
 export class RowCells<Column extends string> {
@@ -24,15 +23,18 @@ export class RowCells<Column extends string> {
     return this.file.layout.headers[column][0] ?? column;
   }
 
+  private written(column: Column): string {
+    return this.cells[this.file.header.positions.get(column) ?? -1] ?? '';
+  }
+
   /** The header that the file gives a column. */
   heading(column: Column): string {
     return this.file.header.cells[this.file.header.positions.get(column) ?? -1] ?? '';
   }
 
   text(column: Column, limit: keyof typeof TEXT_LIMITS = 'name'): Cell<string> {
-    const position = this.file.header.positions.get(column);
-    if (position === undefined) return undefined;
-    const text = textOfCell(this.cells[position] ?? '', this.label(column));
+    if (!this.file.header.positions.has(column)) return undefined;
+    const text = textOfCell(this.written(column), this.label(column));
     if (text.length > TEXT_LIMITS[limit]) {
       throw new RuleError(`${this.label(column)} is longer than ${TEXT_LIMITS[limit]} characters`);
     }
@@ -42,7 +44,7 @@ export class RowCells<Column extends string> {
   /** Digits that are a name and not an amount, so they stay text and keep their zeros. */
   code(column: Column, limit: keyof typeof TEXT_LIMITS = 'code'): Cell<string> {
     const text = this.text(column, limit);
-    if (!text || !SCIENTIFIC.test(text)) return text;
+    if (!text || !isShortenedNumber(this.written(column))) return text;
     throw new RuleError(
       `${this.label(column)} ${text} is in scientific notation: a spreadsheet dropped its digits. Format the column as Text and enter it again`,
     );

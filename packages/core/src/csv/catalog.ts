@@ -10,7 +10,7 @@ export type CatalogKind = 'routes' | 'priceLevels' | 'customers' | 'items' | 'cu
 /** The stored records that a file is matched against or written from. A kind that is left out counts as empty. */
 export type Catalog = { [Kind in CatalogKind]?: readonly MasterRecords[Kind][] };
 
-/** The kinds of record to load, in full, for the import or export of each kind of file. */
+/** The kinds of record to load for the import or export of each kind of file. */
 export const CATALOG_NEEDS: Record<ImportKind, readonly CatalogKind[]> = {
   customers: ['routes', 'priceLevels', 'customers'],
   items: ['items'],

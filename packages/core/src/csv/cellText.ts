@@ -2,12 +2,14 @@ import { RuleError } from '../errors';
 
 const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 const NO_VALUE = /^(null|n\/a)$/i;
+/** How a spreadsheet shortens a long number: 4.9E+10. */
+const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{2,})$/;
 
 /** Text that a spreadsheet or the import would take for something else, however many apostrophes lead it. */
 function isSpecial(text: string): boolean {
   const bare = text.replace(/^'+/, '');
-  return FORMULA.test(bare) || NO_VALUE.test(bare) || SPREADSHEET_ERROR.test(bare) || /^'+\d+$/.test(text);
+  return [FORMULA, NO_VALUE, SPREADSHEET_ERROR, SCIENTIFIC].some((form) => form.test(bare)) || /^'+\d+$/.test(text);
 }
 
 /** A leading apostrophe is the spreadsheets' own mark for "this is text". `textOfCell` takes it off again. */
@@ -23,6 +25,11 @@ export function textOfCell(cell: string, label: string): string {
   if (text.startsWith("'") && (isSpecial(text.slice(1)) || /^'\d+$/.test(text))) return text.slice(1);
   if (SPREADSHEET_ERROR.test(text)) throw new RuleError(`${label} holds the spreadsheet error ${text}`);
   return NO_VALUE.test(text) ? '' : (/^="([^"]*)"$/.exec(text)?.[1] ?? text);
+}
+
+/** Digits that a spreadsheet shortened, unless the cell is marked as text. */
+export function isShortenedNumber(cell: string): boolean {
+  return SCIENTIFIC.test(cell.trim());
 }
 
 /** A value as a message shows it. */

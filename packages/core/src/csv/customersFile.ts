@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { RuleError } from '../errors';
 import { amountEntry } from '../money/entry';
 import { TEXT_LIMITS } from '../records/fields';
-import type { StandardTerms } from '../records/terms';
 import { emailEntry } from '../records/user';
-import { matchKey } from '../text/fold';
+import { nameKey } from '../text/fold';
 import { quoted } from './cellText';
 import { CUSTOMER_LAYOUT, type CustomerColumn } from './customerColumns';
-import { type CsvContents, readRows } from './readRows';
+import { type CsvContents, codeOrName, readRows } from './readRows';
 import type { Cell, RowCells } from './RowCells';
+import { standardTermsOf } from './terms';
 
 export interface CustomerCsvRow {
   row: number;
@@ -32,11 +32,6 @@ export interface CustomerCsvRow {
 
 type Cells = RowCells<CustomerColumn>;
 
-const TERMS_SPELLINGS: [StandardTerms, RegExp][] = [
-  ['cod', /^(cod|cash|cashondelivery|due(up)?onreceipt|net0|0)$/],
-  ['net15', /^(net|n)?15(days)?$/],
-  ['net30', /^(net|n)?30(days)?$/],
-];
 const SHIP_TO = ['shipTo1', 'shipTo2', 'shipTo3', 'shipTo4', 'shipTo5'] as const;
 const BILL_TO = ['billTo1', 'billTo2', 'billTo3', 'billTo4', 'billTo5'] as const;
 
@@ -60,7 +55,7 @@ function readAddress(cells: Cells, name = ''): Cell<string> {
   const [street, street2, city, state, zip] = read(['address', 'address2', 'city', 'state', 'zip']);
   // QuickBooks' address blocks usually start with the customer's own name.
   const blocks = [SHIP_TO, BILL_TO].map((block) =>
-    read(block).map((line) => (line && matchKey(line) === matchKey(name) ? null : line)),
+    read(block).map((line) => (line && nameKey(line) === nameKey(name) ? null : line)),
   );
   if (street === undefined && blocks.flat().every((line) => line === undefined)) return undefined;
   const parts = [street, street2, city, [state, zip].filter(Boolean).join(' ')];
@@ -79,19 +74,11 @@ function readEmail(cells: Cells): Cell<string> {
   throw new RuleError(`email ${quoted(email)} is not an e-mail address`);
 }
 
-function readTerms(cells: Cells, otherTerms: ReadonlyMap<string, string>): Cell<string> {
-  const text = cells.text('terms');
-  if (!text) return text;
-  const spelling = text.toLowerCase().replace(/[\s._/-]/g, '');
-  const terms = otherTerms.get(matchKey(text)) ?? TERMS_SPELLINGS.find(([, form]) => form.test(spelling))?.[0];
-  if (!terms) throw new RuleError(`terms ${quoted(text)} must be COD, Net 15 or Net 30`);
-  return terms;
-}
-
-function readCustomer(cells: Cells, otherTerms: ReadonlyMap<string, string>): Omit<CustomerCsvRow, 'row'> {
+function readCustomer(cells: Cells, readTerms: (text: string) => string): Omit<CustomerCsvRow, 'row'> {
   const [name, code] = [cells.text('name'), cells.code('code')];
   if (name === null) throw new RuleError('name required');
   if (!name && !code) throw new RuleError('code required');
+  const terms = cells.text('terms', 'code');
   const unlimited = /^(no limit|unlimited)$/i.test(cells.text('creditLimit') ?? '');
   return {
     name,
@@ -99,7 +86,7 @@ function readCustomer(cells: Cells, otherTerms: ReadonlyMap<string, string>): Om
     email: readEmail(cells),
     phone: cells.code('phone'),
     route: cells.text('route'),
-    terms: readTerms(cells, otherTerms),
+    terms: terms && readTerms(terms),
     creditLimitCents: unlimited ? 0 : cells.number('creditLimit', 'amount', creditLimit),
     code,
     priceLevel: cells.text('priceLevel'),
@@ -113,13 +100,12 @@ function readCustomer(cells: Cells, otherTerms: ReadonlyMap<string, string>): Om
 }
 
 /**
- * Throws, with the cause in the message, when the whole file is refused. `otherTerms` are the accounting system's
- * own terms, which are accepted beside the standard three.
+ * Throws, with the cause in the message, when the whole file is refused. Terms are held to the standard three, unless
+ * the caller reads them itself.
  */
-export function readCustomersCsv(bytes: Uint8Array, otherTerms: readonly string[] = []): CsvContents<CustomerCsvRow> {
-  const termsByKey = new Map(otherTerms.map((terms) => [matchKey(terms), terms]));
-  return readRows(bytes, CUSTOMER_LAYOUT, {
-    read: (cells) => readCustomer(cells, termsByKey),
-    key: ({ code, name = '' }) => (code ? ['code', matchKey(code)] : ['name', matchKey(name)]),
-  });
+export function readCustomersCsv(
+  bytes: Uint8Array,
+  readTerms: (text: string) => string = standardTermsOf,
+): CsvContents<CustomerCsvRow> {
+  return readRows(bytes, CUSTOMER_LAYOUT, { read: (cells) => readCustomer(cells, readTerms), key: codeOrName });
 }

@@ -1,8 +1,8 @@
 import { RuleError } from '../errors';
 import { priceEntry } from '../money/entry';
-import { matchKey } from '../text/fold';
+import { joinedBarcode } from '../text/barcodeText';
 import { type Layout, headerKey } from './headers';
-import { type CsvContents, readRows } from './readRows';
+import { type CsvContents, codeOrName, readRows } from './readRows';
 import type { Cell, RowCells } from './RowCells';
 
 export interface ItemCsvRow {
@@ -14,9 +14,11 @@ export interface ItemCsvRow {
   price: string | undefined;
   taxable: Cell<boolean>;
   active: Cell<boolean>;
+  /** Set when the file has only an "Item" column, which may hold codes or names. */
+  codeMayBeName?: true;
 }
 
-type Column = Exclude<keyof ItemCsvRow, 'row'>;
+type Column = Exclude<keyof ItemCsvRow, 'row' | 'codeMayBeName'> | 'type';
 
 // prettier-ignore
 const LAYOUT: Layout<Column> = {
@@ -31,6 +33,7 @@ const LAYOUT: Layout<Column> = {
       'sales price / rate', 'price each', 'rate'],
     taxable: ['taxable', 'is taxable', 'sales tax code', 'tax code', 'taxed', 'tax'],
     active: ['active', 'is active', 'active status'],
+    type: ['type'],
   },
   required: [['code', 'name']],
   numbers: ['price'],
@@ -40,30 +43,35 @@ const LAYOUT: Layout<Column> = {
   ],
 };
 
+/** QuickBooks keeps these in its item list, beside the goods. */
+const NOT_GOODS = /^(subtotal|discount|payment|sales tax( item| group)?)$/i;
+
 function readItem(cells: RowCells<Column>): Omit<ItemCsvRow, 'row'> {
+  const type = cells.text('type');
+  if (type && NOT_GOODS.test(type)) throw new RuleError(`a ${type.toLowerCase()} line, which is not something to sell`);
   const code = cells.code('code', 'name');
   let name = cells.text('name');
   // In QuickBooks' list, "Item" is the item's own name and the description is optional.
-  if (name === null && headerKey(cells.heading('code')) === 'item') name = code ?? null;
+  const isItemColumn = !name && headerKey(cells.heading('code')) === 'item';
+  if (name === null && isItemColumn) name = code ?? null;
   if (name === null) throw new RuleError('name required');
   if (!code && !name) throw new RuleError('code required');
   const price = cells.number('price', 'price', priceEntry);
   if (price === null) throw new RuleError('price required');
+  const barcode = cells.code('barcode');
   return {
     code,
-    barcode: cells.code('barcode')?.replace(/^(\d{8,14})\.0+$/, '$1') ?? cells.code('barcode'),
+    barcode: barcode && joinedBarcode(barcode.replace(/^(\d{8,14})\.0+$/, '$1')),
     name,
     category: cells.text('category'),
     price,
     taxable: cells.flag('taxable'),
     active: cells.flag('active'),
+    ...(name === undefined && isItemColumn && { codeMayBeName: true }),
   };
 }
 
 /** Throws, with the cause in the message, when the whole file is refused. */
 export function readItemsCsv(bytes: Uint8Array): CsvContents<ItemCsvRow> {
-  return readRows(bytes, LAYOUT, {
-    read: readItem,
-    key: ({ code, name = '' }) => (code ? ['code', matchKey(code)] : ['name', matchKey(name)]),
-  });
+  return readRows(bytes, LAYOUT, { read: readItem, key: codeOrName });
 }

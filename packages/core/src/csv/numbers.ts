@@ -71,6 +71,9 @@ function isDecimalMark(mark: Mark, text: string, kind: NumberKind, style: Number
 export function readNumber(text: string, label: string, kind: NumberKind, style: NumberStyle): Decimal {
   const { digits, negative } = withoutSign(text.length > LONGEST_NUMBER ? '' : text);
   let marks = marksOf(digits);
+  if (!marks && /^[\d.,]+E[+-]?\d+$/i.test(digits)) {
+    throw new RuleError(`${label} ${text} is in scientific notation, which drops digits. Format the column as Number`);
+  }
   if (!marks) throw new RuleError(`${label} ${quoted(text)} is not a number`);
   const doubtful = TWO_WAYS.exec(digits)?.[1] as Mark | undefined;
   if (doubtful) {

@@ -1,13 +1,15 @@
 import { RuleError } from '../errors';
 import { newCustomer } from '../records/defaults';
 import type { Customer, Route } from '../records/master';
-import { STANDARD_TERMS } from '../records/terms';
-import { matchKey } from '../text/fold';
+import { nameKey } from '../text/fold';
 import type { Catalog, ImportPlan, Importer } from './catalog';
 import { quoted } from './cellText';
-import { type CustomerCsvRow, readCustomersCsv } from './customersFile';
+import type { CustomerCsvRow } from './customersFile';
+import { droppedZerosCheck } from './droppedZeros';
 import { PlanBuilder, givenFields, onlyMatch } from './PlanBuilder';
+import type { CsvContents } from './readRows';
 import { RecordIndex } from './RecordIndex';
+import { termsReader } from './terms';
 
 /** Finds a route or a price level by name. The one that the customer has already wins over a namesake. */
 class NamedRecords {
@@ -18,12 +20,12 @@ class NamedRecords {
     records: readonly Route[] = [],
     private readonly noun: string,
   ) {
-    this.byName = new RecordIndex(records, ({ name }) => name);
-    this.nameKeys = new Map(records.map(({ id, name }) => [id, matchKey(name)]));
+    this.byName = RecordIndex.byName(records);
+    this.nameKeys = new Map(records.map(({ id, name }) => [id, nameKey(name)]));
   }
 
   idOf(name: string, currentId: string | null): string | undefined {
-    if (currentId && this.nameKeys.get(currentId) === matchKey(name)) return currentId;
+    if (currentId && this.nameKeys.get(currentId) === nameKey(name)) return currentId;
     return onlyMatch(this.byName.find(name), this.noun, name)?.id;
   }
 }
@@ -44,14 +46,15 @@ function plainFields(row: CustomerCsvRow): Partial<Customer> {
   });
 }
 
-export function planCustomers(bytes: Uint8Array, catalog: Catalog, importer: Importer): ImportPlan {
+/** The rows' terms are as the file wrote them. */
+export function planCustomers(contents: CsvContents<CustomerCsvRow>, catalog: Catalog, importer: Importer): ImportPlan {
   const { customers = [] } = catalog;
-  const termsDays = new Map(customers.map((customer) => [customer.terms, customer.termsDays]));
-  for (const [terms, { days }] of Object.entries(STANDARD_TERMS)) termsDays.set(terms, days);
-  const builder = new PlanBuilder(readCustomersCsv(bytes, [...termsDays.keys()]), importer);
-  const byCode = new RecordIndex(customers, ({ code }) => code);
-  const byName = new RecordIndex(customers, ({ name }) => name);
-  const uncodedByName = new RecordIndex(customers, ({ code, name }) => (code ? null : name));
+  const builder = new PlanBuilder(contents, importer);
+  const readTerms = termsReader(customers);
+  const checkZeros = droppedZerosCheck(customers);
+  const byCode = RecordIndex.byCode(customers);
+  const byName = RecordIndex.byName(customers);
+  const uncodedByName = RecordIndex.byName(customers, ({ code, name }) => (code ? null : name));
   const routes = new NamedRecords(catalog.routes, 'route');
   const levels = new NamedRecords(catalog.priceLevels, 'price level');
   const updatedAt = importer.now.toISOString();
@@ -70,8 +73,9 @@ export function planCustomers(bytes: Uint8Array, catalog: Catalog, importer: Imp
     return [onlyMatch((code ? uncodedByName : byName).find(name), 'customer', name), code ? { code, name } : {}];
   }
 
-  function create({ name }: CustomerCsvRow): Customer {
+  function create({ code, name }: CustomerCsvRow): Customer {
     if (!name) throw new RuleError('name required for a new customer');
+    checkZeros(code, name);
     return newCustomer({ id: importer.newId(), name, updatedAt });
   }
 
@@ -84,9 +88,8 @@ export function planCustomers(bytes: Uint8Array, catalog: Catalog, importer: Imp
   return builder.eachRow((row) => {
     const [before, identity] = identify(row);
     const after: Customer = { ...(before ?? create(row)), ...identity, ...plainFields(row), updatedAt };
-    if (row.terms && row.terms !== after.terms) {
-      Object.assign(after, { terms: row.terms, termsDays: termsDays.get(row.terms) });
-    }
+    const terms = row.terms && row.terms !== after.terms ? readTerms(row.terms) : null;
+    if (terms && terms.terms !== after.terms) Object.assign(after, terms);
     if ((after.lat === null) !== (after.lng === null)) throw new RuleError('lat and lng must be given together');
     if (row.priceLevel !== undefined)
       after.priceLevelId = row.priceLevel && levelId(row.priceLevel, after.priceLevelId);
@@ -98,7 +101,8 @@ export function planCustomers(bytes: Uint8Array, catalog: Catalog, importer: Imp
       newRoute = { id: importer.newId(), name: row.route, active: true };
       after.routeId = newRoute.id;
     }
-    if (!before && after.routeId && row.stopOrder == null) after.stopOrder = (lastStops.get(after.routeId) ?? 0) + 1;
+    const joinsRoute = after.routeId && after.routeId !== before?.routeId;
+    if (joinsRoute && row.stopOrder == null) after.stopOrder = (lastStops.get(after.routeId) ?? 0) + 1;
 
     builder.accept(row, 'customers', before, after);
     for (const index of [byCode, byName, uncodedByName]) index.put(after, before);

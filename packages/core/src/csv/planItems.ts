@@ -4,8 +4,10 @@ import { newItem } from '../records/defaults';
 import type { Item } from '../records/master';
 import type { Catalog, ImportPlan, Importer } from './catalog';
 import { quoted } from './cellText';
-import { type ItemCsvRow, readItemsCsv } from './itemsFile';
+import { droppedZerosCheck, withoutZeros } from './droppedZeros';
+import type { ItemCsvRow } from './itemsFile';
 import { PlanBuilder, givenFields, onlyMatch } from './PlanBuilder';
+import type { CsvContents } from './readRows';
 import { RecordIndex } from './RecordIndex';
 
 /** Keeps the stored spelling of an equal price, so that "2.50" against "2.5" is no change. */
@@ -13,10 +15,11 @@ export function keptIfEqual(stored: string | undefined, price: string): string {
   return stored !== undefined && Decimal(stored).eq(price) ? stored : price;
 }
 
-export function planItems(bytes: Uint8Array, { items }: Catalog, importer: Importer): ImportPlan {
-  const builder = new PlanBuilder(readItemsCsv(bytes), importer);
-  const byCode = new RecordIndex(items, (item) => item.code);
-  const byName = new RecordIndex(items, (item) => item.name);
+export function planItems(contents: CsvContents<ItemCsvRow>, { items }: Catalog, importer: Importer): ImportPlan {
+  const builder = new PlanBuilder(contents, importer);
+  const byCode = RecordIndex.byCode(items);
+  const byName = RecordIndex.byName(items);
+  const checkZeros = droppedZerosCheck(items);
   const updatedAt = importer.now.toISOString();
 
   function create({ code, name, price }: ItemCsvRow): Item {
@@ -26,17 +29,25 @@ export function planItems(bytes: Uint8Array, { items }: Catalog, importer: Impor
     if (!code && byCode.find(name).length > 0) {
       throw new RuleError(`code required, because another item has ${quoted(name)} as its code`);
     }
+    checkZeros(code, name);
     return newItem({ id: importer.newId(), code: code ?? name, name, basePrice: price, updatedAt });
   }
 
-  return builder.eachRow((row) => {
+  /** A lone "Item" cell is a code if an item has that code, and otherwise a name. */
+  function settled(row: ItemCsvRow): ItemCsvRow {
+    const isName = row.codeMayBeName && row.code && byCode.find(row.code).length === 0;
+    return isName ? { ...row, code: null, name: row.code ?? undefined } : row;
+  }
+
+  return builder.eachRow((written) => {
+    const row = settled(written);
     const key = row.code ?? row.name ?? '';
     const before = onlyMatch((row.code ? byCode : byName).find(key), 'item', key);
     const after: Item = {
       ...(before ?? create(row)),
       ...givenFields({
         name: row.code ? row.name : undefined,
-        barcode: row.barcode,
+        barcode: before?.barcode && withoutZeros(before.barcode) === row.barcode ? undefined : row.barcode,
         category: row.category,
         basePrice: row.price && keptIfEqual(before?.basePrice, row.price),
         taxable: row.taxable ?? undefined,

@@ -4,14 +4,15 @@ import type { Catalog, ImportPlan, Importer } from './catalog';
 import { quoted } from './cellText';
 import { PlanBuilder, onlyMatch } from './PlanBuilder';
 import { keptIfEqual } from './planItems';
-import { type PriceCsvRow, readPricesCsv } from './pricesFile';
+import type { PriceCsvRow } from './pricesFile';
+import type { CsvContents } from './readRows';
 import { RecordIndex } from './RecordIndex';
 
-export function planPrices(bytes: Uint8Array, catalog: Catalog, importer: Importer): ImportPlan {
-  const builder = new PlanBuilder(readPricesCsv(bytes), importer);
-  const customersByCode = new RecordIndex(catalog.customers, ({ code }) => code);
-  const customersByName = new RecordIndex(catalog.customers, ({ name }) => name);
-  const items = new RecordIndex(catalog.items, ({ code }) => code);
+export function planPrices(contents: CsvContents<PriceCsvRow>, catalog: Catalog, importer: Importer): ImportPlan {
+  const builder = new PlanBuilder(contents, importer);
+  const customersByCode = RecordIndex.byCode(catalog.customers);
+  const customersByName = RecordIndex.byName(catalog.customers);
+  const items = RecordIndex.byCode(catalog.items);
   const stored = new Map(catalog.customerPrices?.map((price) => [masterKey('customerPrices', price), price]));
 
   function customerOf({ customer, customerCode }: PriceCsvRow): Customer {

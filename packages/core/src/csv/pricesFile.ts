@@ -1,6 +1,6 @@
 import { RuleError } from '../errors';
 import { priceEntry } from '../money/entry';
-import { matchKey } from '../text/fold';
+import { matchKey, nameKey } from '../text/fold';
 import type { Layout } from './headers';
 import { type CsvContents, readRows } from './readRows';
 import type { Cell, RowCells } from './RowCells';
@@ -44,7 +44,7 @@ export function readPricesCsv(bytes: Uint8Array): CsvContents<PriceCsvRow> {
     read: readPrice,
     key: ({ customer, customerCode, itemCode }) => [
       'customer and item',
-      `${matchKey(customerCode ?? customer ?? '')}\n${matchKey(itemCode)}`,
+      `${nameKey(customerCode ?? customer ?? '')}\n${matchKey(itemCode)}`,
     ],
   });
 }

@@ -1,4 +1,5 @@
 import { RuleError } from '../errors';
+import { matchKey, nameKey } from '../text/fold';
 import { type Layout, ignoredHeaders } from './headers';
 import { numberStyleOf } from './numbers';
 import { RowCells } from './RowCells';
@@ -21,6 +22,11 @@ interface RowReader<Column extends string, Fields> {
   read: (cells: RowCells<Column>) => Fields;
   /** What the row is matched on, in words, and its value. */
   key: (fields: Fields) => [what: string, key: string];
+}
+
+/** The key of a customer's or an item's row. */
+export function codeOrName({ code, name = '' }: { code?: string | null; name?: string }): [string, string] {
+  return code ? ['code', matchKey(code)] : ['name', nameKey(name)];
 }
 
 /** Runs one row's work, and lists a refusal against the row in place of throwing it. */

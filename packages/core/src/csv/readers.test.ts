@@ -56,6 +56,7 @@ test.each([
   ['TRUE and FALSE', CLEAN.replace('yes', 'TRUE').replace(',no', ',FALSE')],
   ['1 and 0', CLEAN.replace('yes', '1').replace(',no', ',0')],
   ['codes marked as text', CLEAN.replace('001', "'001").replace('012345678905', '"=""012345678905"""')],
+  ['a barcode spaced as it is printed', CLEAN.replace('012345678905', '0 12345-67890 5')],
   ['NULL for nothing', CLEAN.replace('002,,', '002,NULL,')],
 ])('a file with %s reads as the clean one', (_, text) => expect(items(text)).toEqual(items(CLEAN)));
 
@@ -111,6 +112,15 @@ test('QuickBooks’ own list exports are understood', () => {
   ]);
 });
 
+test('the discounts, subtotals and taxes in QuickBooks’ item list do not become goods', () => {
+  const { rows, errors } = items('Type,Item,Price\nSubtotal,Sum,0\nSales Tax Item,State,6%\nService,Delivery,5');
+  expect(rows).toMatchObject([{ code: 'Delivery' }]);
+  expect(errors.map(({ reason }) => reason)).toEqual([
+    'a subtotal line, which is not something to sell',
+    'a sales tax item line, which is not something to sell',
+  ]);
+});
+
 describe('a number with three digits after its mark', () => {
   const firstPrice = (delimiter, ...prices) => {
     const { rows, errors } = items(
@@ -148,6 +158,7 @@ test.each([
   ['A,,,,1,', /^name required$/],
   ['A,,Tea,,,', /^price required$/],
   ['A,,Tea,,free,', /price "free" is not a number/],
+  ['A,,Tea,,1.23E+03,', /price 1\.23E\+03 is in scientific notation/],
   ['A,,Tea,,1.2.3,', /is not a number/],
   ['A,,Tea,,-1,', /price must be 0 or more/],
   ['A,,Tea,,0.123456,', /at most 5 decimals/],

@@ -15,6 +15,13 @@ export function matchKey(text: string): string {
   return text.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
+/** `matchKey` for a name, which a phone's keyboard or a word processor may have given curly quotes and long dashes. */
+export function nameKey(name: string): string {
+  const key = matchKey(name);
+  if (/^[ -~]*$/.test(key)) return key;
+  return key.normalize('NFKC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[‐-—]/g, '-');
+}
+
 /** Sorts as people expect: case and accents do not count, and "Route 2" comes before "Route 10". */
 export function inNameOrder<Entry>(entries: readonly Entry[], nameOf: (entry: Entry) => string): Entry[] {
   const keyOf = (entry: Entry): string => foldText(nameOf(entry)).replace(/\d+/g, (digits) => digits.padStart(12, '0'));

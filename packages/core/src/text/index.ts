@@ -1,3 +1,4 @@
+export * from './barcodeText';
 export * from './dates';
 export * from './fold';
 export * from './plural';

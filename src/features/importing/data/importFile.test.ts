@@ -59,6 +59,15 @@ test('the same file again, or a name-only file, changes nothing at all', async (
   expect(await tablesOf(phone)).toEqual(before);
 });
 
+test('an export that a spreadsheet saved without its zeros is reported, not added again', async () => {
+  const phone = await importedPhone();
+  const saved = (await exportFile(phone, 'items')).replace('001,0', '1,');
+  expect(await importText(phone, 'items', saved)).toMatchObject({
+    created: 0,
+    errors: [{ row: 1, reason: expect.stringContaining('code 1 looks like 001') }],
+  });
+});
+
 test('10,000 rows import with progress, and one more is refused with nothing changed', async () => {
   const phone = await sellingPhone();
   await expect(importText(phone, 'items', manyItems(MAX_CSV_ROWS + 1))).rejects.toThrow('more than 10,000 rows');
@@ -104,7 +113,7 @@ test('the sample company exports and imports again unchanged, and stays sample w
 });
 
 test('any text survives an export and an import on another device, and none of it is a formula', async () => {
-  const pieces = fc.constantFrom(...`= + - @ ' " , ; \t \n 0 1 é 🥐 a NULL #REF! SUM(A1)`.split(' '), ' ');
+  const pieces = fc.constantFrom(...`= + - @ ' " , ; \t \n 0 1 é 🥐 a NULL 1E+5 #REF! SUM(A1)`.split(' '), ' ');
   const text = fc.array(pieces, { minLength: 1, maxLength: 5 }).map((parts) => parts.join('').trim() || 'x');
   const texts = fc.sample(text, 600);
   const [from, to] = [await sellingPhone(), await sellingPhone()];

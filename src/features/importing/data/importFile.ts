@@ -4,7 +4,7 @@ import {
   type ImportOutcome,
   type ImportedKind,
   type MasterRecords,
-  planImport,
+  readImport,
 } from '@route-sales/core';
 import { chunksOf } from '@route-sales/sql';
 
@@ -30,16 +30,17 @@ function sampleTest({ customers = [], items = [] }: StoredCatalog): (record: Imp
 }
 
 /** Saves every good row in one transaction. Throws, with nothing changed, when the whole file is refused. */
-export function importFile(
+export async function importFile(
   context: DataContext,
   kind: ImportKind,
   bytes: Uint8Array,
   onProgress?: (progress: ImportProgress) => void,
 ): Promise<ImportOutcome> {
+  const file = readImport(kind, bytes);
   return context.database.write(async (tx) => {
-    const catalog = await loadCatalog(tx, kind);
+    const catalog = await loadCatalog(tx, kind, file.itemCodes);
     const importer = { role: (await currentUser(tx)).role, now: context.now(), newId: context.newId };
-    const { save, ...outcome } = planImport(kind, bytes, catalog, importer);
+    const { save, ...outcome } = file.plan(catalog, importer);
     const isSample = sampleTest(catalog);
     const total = IMPORTED_KINDS.reduce((count, recordKind) => count + save[recordKind].length, 0);
     let saved = 0;

@@ -1,4 +1,4 @@
-import { priceEntry } from '@route-sales/core';
+import { joinedBarcode, priceEntry } from '@route-sales/core';
 import { z } from 'zod';
 
 import type { Stored } from '@/features/records/data/masterEdits';
@@ -12,7 +12,7 @@ import { createItem, updateItem } from '../data/saveItem';
 const rules = z.object({
   name: requiredText('Name', 'name'),
   code: requiredText('Code', 'name'),
-  barcode: optionalText('code'),
+  barcode: optionalText('code').transform((typed) => typed && joinedBarcode(typed)),
   category: optionalText('name'),
   basePrice: priceEntry,
   taxable: z.boolean(),

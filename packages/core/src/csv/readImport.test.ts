@@ -126,6 +126,49 @@ test('a linked customer keeps the accounting system’s fields, and its own term
   ]);
 });
 
+test('a name matches whichever apostrophes and dashes the keyboard gave it', () => {
+  const catalog = { customers: [customer({ name: 'Joe’s Deli – East' })], items: [item({})] };
+  expect(plan('customers', "name\nJOE'S DELI - East", catalog)).toMatchObject({ created: 0, unchanged: 1 });
+  expect(plan('prices', "customer,item,price\nJoe's Deli - East,A1,1", catalog).created).toBe(1);
+  expect(reasons(plan('customers', "name\nJoe's\nJoe’s"))).toEqual(['2: duplicate: repeats the name of row 1']);
+});
+
+test('a code that lost its zeros in a spreadsheet adds no second record, and a barcode keeps them', () => {
+  const catalog = { customers: [customer({ code: '007' })], items: [item({ code: '007', barcode: '012345678905' })] };
+  const dropped = [expect.stringMatching(/^1: code 7 looks like 007 after a spreadsheet dropped its zeros/)];
+  expect(reasons(plan('customers', 'code,name\n7,Deli', catalog))).toEqual(dropped);
+  expect(reasons(plan('items', 'code,name,price\n7,Cola,2', catalog))).toEqual(dropped);
+  expect(plan('items', 'code,name,price\n7,Tea,2', catalog).created).toBe(1);
+  expect(plan('items', 'code,barcode\n007,12345678905', catalog).unchanged).toBe(1);
+});
+
+test('a list of only "Item" and "Price" finds each item by code, else by name, else adds it', () => {
+  const items = [item({}), item({ code: 'T', name: 'Tea' })];
+  expect(plan('items', 'Item,Price\nA1,2\ntea,3\nRye,4', { items }).save.items).toMatchObject([
+    { id: items[0].id, name: 'Cola', basePrice: '2' },
+    { id: items[1].id, code: 'T', name: 'Tea', basePrice: '3' },
+    { code: 'Rye', name: 'Rye', basePrice: '4' },
+  ]);
+});
+
+test('terms may be any that state their days, and no others', () => {
+  const result = plan('customers', 'name,terms\nA,NET60\nB,2% 10 Net 30\nC,Net 15\nD,Due on receipt\nE,Whenever');
+  expect(result.save.customers.map(({ terms, termsDays }) => [terms, termsDays])).toEqual([
+    ['Net 60', 60],
+    ['2% 10 Net 30', 30],
+    ['net15', 15],
+    ['cod', 0],
+  ]);
+  expect(reasons(result)).toEqual(['5: terms "Whenever" must be COD, or Net and the days to pay, such as Net 30']);
+});
+
+test('a customer moved to another route goes to its end, and one that stays keeps its stop', () => {
+  const north = { id: randomUUID(), name: 'North', active: true };
+  const customers = [customer({ routeId: north.id, stopOrder: 7 }), customer({ name: 'Bar' })];
+  const result = plan('customers', 'name,route\nBar,North\nDeli,North', { routes: [north], customers });
+  expect(result).toMatchObject({ unchanged: 1, save: { customers: [{ name: 'Bar', stopOrder: 8 }] } });
+});
+
 function applied(catalog, { save }) {
   const merged = (kind) => new Map([...(catalog[kind] ?? []), ...save[kind]].map((one) => [masterKey(kind, one), one]));
   return Object.fromEntries(IMPORTED_KINDS.map((kind) => [kind, [...merged(kind).values()]]));
