@@ -1,3 +1,5 @@
+import { File, Paths } from 'expo-file-system';
+
 import { probeDevice, scanDevices, sendBytes } from './bleTransport';
 import type * as Encoding from './encoding/encodePrintout';
 import type { PrinterPort } from './port';
@@ -9,6 +11,7 @@ export const printers: PrinterPort = {
   async print(printer, printout, onProgress) {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the encoders' tables out of start-up
     const { encodePrintout } = require('./encoding/encodePrintout') as typeof Encoding;
-    await sendBytes(printer.id, () => encodePrintout(printout, printer), onProgress);
+    const logoCache = new File(Paths.cache, 'logo-dots.json');
+    await sendBytes(printer.id, () => encodePrintout(printout, printer, logoCache), onProgress);
   },
 };

@@ -11,6 +11,7 @@ import {
   sumCents,
 } from '@route-sales/core';
 
+import { getLogo } from '@/features/company/data/logo';
 import { amountDueCents, paymentsOfDocument } from '@/features/payments/data/documentPayments';
 import { getPayment } from '@/features/payments/data/paymentRecords';
 import { accountOf } from '@/features/records/data/accounts';
@@ -34,8 +35,7 @@ export interface Handover {
 }
 
 export async function letterhead(db: Db): Promise<PrintSetting> {
-  const logo = await db.selectFrom('logo').select('image').executeTakeFirst();
-  return { company: await getCompany(db), logo: logo?.image ?? null, isCopy: false, isPractice: false };
+  return { company: await getCompany(db), logo: await getLogo(db), isCopy: false, isPractice: false };
 }
 
 /** A record with no outbox row came from another device, which printed the original. */

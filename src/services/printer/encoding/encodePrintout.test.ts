@@ -1,17 +1,18 @@
 import { formatCents, formatPrice } from '@route-sales/core';
 import { DECODERS } from '@tests/printing/decoders';
-import { aLine, aLogo, aPng, aSignature, anInvoice, printoutOf } from '@tests/printing/samples';
+import { aCacheFile, aLine, aLogo, aPng, aSignature, anInvoice, printoutOf } from '@tests/printing/samples';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { encodePrintout } from './encodePrintout';
-import { rasterize } from './rasterize';
+import { rasterizeLogo, rasterizeSignature } from './rasterize';
 
 const squeezed = (text) => text.replace(/\s+/g, '');
 const [logo, signature] = [aLogo(), aSignature()];
 
 describe.each(['zpl', 'cpcl', 'escp'])('%s', (language) => {
-  const onPaper = (printout, widthDots = 384) => DECODERS[language](encodePrintout(printout, { language, widthDots }));
+  const onPaper = (printout, widthDots = 384) =>
+    DECODERS[language](encodePrintout(printout, { language, widthDots }, aCacheFile()));
 
   test('a one-line invoice reads back row for row', () => {
     expect(onPaper(printoutOf(anInvoice(), { isCopy: true })).rows).toEqual([
@@ -51,7 +52,7 @@ describe.each(['zpl', 'cpcl', 'escp'])('%s', (language) => {
     expect(Math.max(...rows.map((row) => row.length))).toBe(
       { 384: 32, 576: 48, 832: language === 'escp' ? 48 : 69 }[widthDots],
     );
-    expect(images).toEqual([logo, signature].map((png) => Buffer.from(rasterize(png).bits)));
+    expect(images).toEqual([rasterizeLogo(logo), rasterizeSignature(signature)].map(({ bits }) => Buffer.from(bits)));
     if (language === 'escp') return;
     expect(heights.length).toBeGreaterThan(2);
     expect(Math.max(...heights)).toBeLessThanOrEqual(2400);
@@ -96,7 +97,7 @@ describe.each(['zpl', 'cpcl', 'escp'])('%s', (language) => {
 });
 
 test('every ZPL label is complete, and states its paper and size before its first field', () => {
-  const bytes = encodePrintout(printoutOf(anInvoice(120)), { language: 'zpl', widthDots: 576 });
+  const bytes = encodePrintout(printoutOf(anInvoice(120)), { language: 'zpl', widthDots: 576 }, aCacheFile());
   const labels = Buffer.from(bytes).toString().trimEnd().split('\r\n');
   expect(labels.length).toBeGreaterThan(2);
   for (const label of labels) expect(label).toMatch(/^\^XA\^CI28\^MNN\^PON\^PW576\^LL\d+\^LH0,0.*\^FS\^XZ$/);
@@ -108,11 +109,16 @@ test('dark prints black, while white and clear stay blank', () => {
     [250, 250, 245, 255],
     [0, 0, 0, 0],
   ];
-  const { bits } = rasterize(aPng(24, 40, (x) => colours[x >> 3]));
+  const { bits } = rasterizeLogo(aPng(24, 40, (x) => colours[x >> 3]));
   expect([...bits]).toEqual(Array(40).fill([0xff, 0, 0]).flat());
+});
+
+test.each([100, 101, 102, 191])('a hairline stroke of a signature prints whole at row %i', (row) => {
+  const { bits } = rasterizeSignature(aPng(384, 192, (_, y) => (y === row ? [0, 0, 0, 255] : [255, 255, 255, 255])));
+  expect([...bits].filter(Boolean)).toEqual(Array(24).fill(0xff));
 });
 
 test('a picture of more than a million pixels is not decoded', () => {
   const black = [0, 0, 0, 255];
-  expect(rasterize(aPng(1001, 1000, () => black))).toBeNull();
+  expect(rasterizeLogo(aPng(1001, 1000, () => black))).toBeNull();
 });

@@ -1,5 +1,4 @@
 import {
-  type Bitmap,
   DOTS_PER_COLUMN,
   type Printer,
   type PrinterLanguage,
@@ -11,7 +10,8 @@ import {
 import anyAscii from 'any-ascii';
 
 import { ESC_POS_MAX_COLUMNS, encodeEscPos } from './escPos';
-import { rasterize } from './rasterize';
+import { type CacheFile, logoDots } from './logoDots';
+import { rasterizeSignature } from './rasterize';
 
 /** The characters that each language's resident font lacks. They print as their nearest ASCII spelling. */
 const MISSING: Record<PrinterLanguage, RegExp> = {
@@ -20,17 +20,10 @@ const MISSING: Record<PrinterLanguage, RegExp> = {
   escp: /[^\x00-\x7fÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜáíóúñÑß]+/g,
 };
 
-let lastLogo: { png: string | null; dots: Bitmap | null } = { png: null, dots: null };
-
-/** Decoding the logo takes longer than all the rest, and it is the same on every document. */
-function logoDots(png: string | null): Bitmap | null {
-  if (png !== lastLogo.png) lastLogo = { png, dots: rasterize(png) };
-  return lastLogo.dots;
-}
-
 export function encodePrintout(
   printout: Printout,
   { language, widthDots }: Pick<Printer, 'language' | 'widthDots'>,
+  logoCache: CacheFile,
 ): Uint8Array {
   const columns = Math.min(
     Math.floor(widthDots / DOTS_PER_COLUMN),
@@ -40,8 +33,8 @@ export function encodePrintout(
   const rows = layOutRoll(printout, {
     columns,
     spell,
-    logo: logoDots(printout.logo),
-    signature: rasterize(printout.signature),
+    logo: logoDots(printout.logo, logoCache),
+    signature: printout.signature ? rasterizeSignature(printout.signature) : null,
   });
   if (language === 'escp') return encodeEscPos(rows, columns);
   return new TextEncoder().encode((language === 'zpl' ? encodeZpl : encodeCpcl)(rows, widthDots));
