@@ -41,7 +41,13 @@ function query(file, type, request, iterators) {
     const field = type.replace('Deleted', 'DelType');
     const gone = file.deleted.filter((record) => many(request[field]).includes(record.type));
     return {
-      [`${type}Ret`]: gone.map(({ type, ListID, TxnID, RefNumber }) => ({ [field]: type, ListID, TxnID, RefNumber })),
+      [`${type}Ret`]: gone.map(({ type, ListID, TxnID, TimeCreated, RefNumber }) => ({
+        [field]: type,
+        ListID,
+        TxnID,
+        TimeCreated,
+        RefNumber,
+      })),
     };
   }
   const since = (request.ModifiedDateRangeFilter ?? request).FromModifiedDate ?? '';

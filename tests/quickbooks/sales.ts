@@ -2,7 +2,7 @@ import { documentTotals, lineTotalCents, newCustomer, newItem, postingsOf } from
 import { upsertRows } from '@route-sales/sql';
 import { randomUUID } from 'node:crypto';
 
-import { postToAccounts } from '../../server/src/records/accounts';
+import { postArrivals } from '../../server/src/accounting/arrivals';
 
 let count = 0;
 const made = () => {
@@ -82,7 +82,7 @@ export function arrive(store, ...records) {
       };
       await upsertRows(change.db, kind, ['id'], [{ ...received, ...record, stamp: change.nextStamp() }]);
       const counted = before ? postingsOf(before) : [];
-      await postToAccounts(change, new Map([[record.customerId, [{ postings: postingsOf(record), counted }]]]));
+      await postArrivals(change, [{ record: { ...received, ...record }, counted }]);
     }
   });
 }

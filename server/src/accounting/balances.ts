@@ -10,7 +10,9 @@ import { chunksOf } from '@route-sales/sql';
 
 import type { Change } from '../database/store';
 import { replaceAccounts } from '../records/accounts';
-import { UNPOSTED, discoverWork } from './queue';
+import { discoverWork } from './discovery';
+import { addMarks, clearMarks } from './marks';
+import { UNPOSTED } from './queue';
 import { type Transaction, loadTransactions } from './records';
 
 const RECORDS_AT_ONCE = 1_000;
@@ -24,11 +26,14 @@ export interface BookAccount {
   awaited: LedgerEntry[];
 }
 
-/** Of the records with work outstanding, those that the books hold: as written, or voided or deleted since. */
-export type Presence = (ids: readonly string[]) => Promise<Map<string, 'live' | 'gone'>>;
+/**
+ * Of the records with work outstanding, those that the books know. A "live" one is there as the link wrote it. On a
+ * "final" one the books have the last word: they have voided, deleted or moved it, or hold the office's own copy.
+ */
+export type Presence = (records: readonly Transaction[]) => Promise<Map<string, 'live' | 'final'>>;
 
-function countedInBooks(record: Transaction, presence: 'live' | 'gone' | undefined): LedgerEntry[] {
-  if (!presence || (presence === 'gone' && record.status === 'voided')) return [];
+function countedInBooks(record: Transaction, presence: 'live' | 'final' | undefined): LedgerEntry[] {
+  if (!presence || (presence === 'final' && record.status === 'voided')) return [];
   return postingsOf('method' in record ? { ...record, status: 'approved' } : { ...record, status: 'finalized' });
 }
 
@@ -48,12 +53,25 @@ export async function publishBalances(
   const changes = new Map([...books.keys()].map((id) => [id, [] as LedgerChange[]]));
   for (const chunk of chunksOf(unposted, RECORDS_AT_ONCE)) {
     const ids = chunk.map(({ id }) => id);
-    const presence = await presenceOf(ids);
-    for (const record of await loadTransactions(change.db, ids)) {
+    const records = await loadTransactions(change.db, ids);
+    const presence = await presenceOf(records);
+    await clearMarks(change.db, 'final', ids);
+    await addMarks(
+      change.db,
+      'final',
+      ids.filter((id) => presence.get(id) === 'final'),
+    );
+    for (const record of records) {
       const counted = countedInBooks(record, presence.get(record.id));
       changes.get(record.customerId)?.push({ postings: postingsOf(record), counted });
     }
   }
+  await clearMarks(change.db, 'awaited');
+  await addMarks(
+    change.db,
+    'awaited',
+    [...books.values()].flatMap(({ awaited }) => awaited.map(({ id }) => id)),
+  );
   const accounts = [...books].map(([id, { balanceCents, open, awaited }]): [string, LedgerEntry[]] => {
     const rest = openingPostings({ id, openingBalanceCents: balanceCents - balanceOf(open) });
     return [id, accountWith([...rest, ...open], [...(changes.get(id) ?? []), { postings: [], counted: awaited }])];

@@ -2,8 +2,8 @@ import { type AccountingLink, RuleError, type UnpostedRecord, countOf } from '@r
 import type { Command } from 'commander';
 
 import type { WithStore } from '../cli/withStore';
-import { markEntered, retryPostings } from './queue';
-import { accountingStatus, chooseSetting } from './status';
+import { retryPostings } from './queue';
+import { accountingStatus, chooseSetting, markEntered } from './status';
 import type { AccountingSystem } from './system';
 import { ACCOUNTING_SYSTEMS } from './systems';
 

@@ -1,5 +1,6 @@
 import type { Change, Db } from '../database/store';
 import { isCurrent } from '../licenses/licenses';
+import type { Transaction } from './records';
 import type { LinkRow } from './tables';
 
 export const LICENSE_NEEDED = 'Nothing posts until the server has a current license.';
@@ -15,8 +16,17 @@ export async function openLink({ db, now }: Change, system: string, startsFrom?:
     await db.insertInto('accountingLink').values(link).execute();
   } else if (startsFrom) {
     await db.updateTable('accountingLink').set({ startsFrom, scannedStamp: 0 }).execute();
-    await db.deleteFrom('postings').where('state', 'in', ['earlier', 'waiting', 'held']).execute();
+    const undecided = db.deleteFrom('postings').where('state', 'in', ['earlier', 'waiting', 'held']);
+    await undecided.where('sent', '=', 0).execute();
   }
+}
+
+/** Such a record counts as posted, and is never sent. */
+export function predatesLink({ startsFrom }: LinkRow, record: Transaction & { beforeJoin: boolean }): boolean {
+  const { beforeJoin, createdAt, localDate } = record;
+  return (
+    beforeJoin || (startsFrom.includes('T') ? Date.parse(createdAt) < Date.parse(startsFrom) : localDate < startsFrom)
+  );
 }
 
 export async function loadChoices(db: Db): Promise<Record<string, string>> {

@@ -13,8 +13,8 @@ import { requireAdmin } from '../auth/sessions';
 import type { Change, Store } from '../database/store';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
-import { markEntered, retryPostings } from './queue';
-import { accountingStatus, chooseSetting, dismissFlag } from './status';
+import { retryPostings } from './queue';
+import { accountingStatus, chooseSetting, dismissFlag, markEntered } from './status';
 import { ACCOUNTING_SYSTEMS } from './systems';
 
 export function accountingRoutes(app: Api, store: Store): void {

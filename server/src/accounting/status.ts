@@ -2,9 +2,10 @@ import { type AccountingStatus, RuleError, type UnpostedRecord } from '@route-sa
 import { isAmong } from '@route-sales/sql';
 
 import type { Change, Db, Store } from '../database/store';
+import { discoverWork } from './discovery';
 import { FLAG_PREFIX } from './flags';
 import { LICENSE_NEEDED, loadChoices, loadLink, mayPost } from './link';
-import { discoverWork } from './queue';
+import { UNPOSTED, loadPostings, updatePosting } from './queue';
 import { loadTransactions, transactionTitle } from './records';
 import type { AccountingSystem } from './system';
 import { ACCOUNTING_SYSTEMS } from './systems';
@@ -93,6 +94,17 @@ export async function chooseSetting({ db, now }: Change, key: string, wanted: st
   if (!option) throw new RuleError(`Choose one of: ${setting.options.map(({ label }) => label).join('; ')}`);
   const choices = JSON.stringify({ ...(await loadChoices(db)), [key]: option.value });
   await db.updateTable('accountingLink').set({ choices }).execute();
+}
+
+export async function markEntered(change: Change, id: string): Promise<void> {
+  await discoverWork(change);
+  const row = (await loadPostings(change.db, [id])).get(id);
+  if (row?.state === 'entered') return;
+  if (!row || !UNPOSTED.includes(row.state)) throw new RuleError('That record is not waiting to be posted');
+  if (row.kind === 'customers' || row.kind === 'items') {
+    throw new RuleError('Give it the same name in the accounting system; the next run then pairs the two');
+  }
+  await updatePosting(change.db, id, { state: 'entered', problem: null });
 }
 
 export async function dismissFlag({ db }: Change, recordId: string, code: string): Promise<void> {

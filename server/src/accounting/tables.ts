@@ -23,19 +23,33 @@ export interface PostingRow {
   /** Sorts a record after those that it can depend on. */
   position: string;
   /**
-   * "needless" has nothing to send, as with a sale voided first. "earlier" (before the start date) and "entered"
-   * (by hand, says an admin) count as posted and are never sent.
+   * "needless" has nothing to send, as with a sale voided first. "earlier" (before the start date), "carried"
+   * (earlier, and sent as part of a new customer's opening balance) and "entered" (by hand, says an admin) count as
+   * posted and are never sent.
    */
-  state: 'waiting' | 'held' | 'posted' | 'needless' | 'earlier' | 'entered';
+  state: 'waiting' | 'held' | 'posted' | 'needless' | 'earlier' | 'carried' | 'entered';
   problem: string | null;
   failures: number;
-  /** 1 once an admin has asked for another try. */
+  /** 1 while it is held because the books have something that may be this record. */
+  suspected: number;
+  /** 1 once an admin has asked for it to be sent all the same. */
   retried: number;
+  /** 1 once a write for it may have reached the books. */
+  sent: number;
   /** The write that is about to be sent, kept until it is answered. */
   request: string | null;
 }
 
+/**
+ * What the published balances assume about an id.
+ * - "awaited": the books hold the record and this server has lost it, so the balance leaves it out until it is back.
+ * - "final": the balance has the books' last word on the record, as when they have voided it.
+ * - "added": the link added this customer, so the books cannot have its earlier history.
+ */
+export type BookMark = 'awaited' | 'final' | 'added';
+
 export interface AccountingTables extends QuickBooksTables {
   accountingLink: LinkRow;
   postings: PostingRow;
+  bookMarks: { mark: BookMark; id: string };
 }

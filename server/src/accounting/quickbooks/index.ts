@@ -10,7 +10,7 @@ import type { AccountingSystem, SystemDetails } from '../system';
 import { SYSTEM_ID, connect, expectMove } from './connect';
 import { connectorEndpoint } from './endpoint';
 import { loadSetup } from './lists';
-import { listAwaited } from './reading/publishAccounts';
+import { listLost } from './reading/publishAccounts';
 import { listSettings } from './settings';
 
 const QWC_FILE = 'route-sales.qwc';
@@ -43,7 +43,7 @@ function commands(parent: Command, withStore: WithStore): void {
 async function describe(db: Db, now: Date): Promise<SystemDetails> {
   const link = await db.selectFrom('quickbooksLink').select('companyName').executeTakeFirst();
   const setup = await loadSetup(db);
-  const awaited = (await listAwaited(db, now)).length;
+  const awaited = (await listLost(db, now)).awaited.length;
   const warnings = [
     setup?.roundsPricesUp && 'QuickBooks rounds level prices up to whole dollars. Phones charge the exact percentage.',
     awaited > 0 &&

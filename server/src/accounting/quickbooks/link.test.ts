@@ -7,8 +7,8 @@ import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { loadAccounts } from '../../records/accounts';
-import { markEntered, retryPostings } from '../queue';
-import { accountingStatus } from '../status';
+import { retryPostings } from '../queue';
+import { accountingStatus, markEntered } from '../status';
 import { connect } from './connect';
 
 let server, books, file;

@@ -41,7 +41,8 @@ export interface ListedLevel extends Listed {
 export interface CompanySetup {
   accounts: (Listed & { type: string })[];
   paymentMethods: (Listed & { type: string })[];
-  terms: (Listed & { days: number })[];
+  /** Terms with a `dueDay` fall due on that day of the month, the first that is more than `days` away. */
+  terms: (Listed & { days: number; dueDay?: number })[];
   taxCodes: (Listed & { taxable: boolean })[];
   /** Tax items and groups, with their rates as fractions. */
   taxItems: (Listed & { rates: string[] })[];
@@ -61,8 +62,8 @@ export interface Lists {
   balances: Record<string, number>;
   /** By query: the newest TimeModified that a complete read has seen, as QuickBooks' own clock showed it. */
   watermarks: string;
-  /** By type and number: a transaction in QuickBooks that may be one of ours under no GUID. */
-  namesakes: { txnId: string; deleted: boolean };
+  /** By type and number: a deleted transaction whose GUID was never seen, and the date on which it was made. */
+  namesakes: { txnId: string; created?: string };
 }
 
 export async function loadList<Kind extends keyof Lists>(

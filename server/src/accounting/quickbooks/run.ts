@@ -105,7 +105,7 @@ async function takePage(
   for (const { name, code, message } of replies.filter(({ failed }) => failed)) {
     const bearable = step.optional?.includes(name) || (step.featuresMayBeOff && code === STATUS.unavailable);
     if (!bearable) throw new RunStopped(`QuickBooks refused a request (${name}). It said: ${message} (${code})`);
-    run.refused[name] = code;
+    if (stage in CHANGE_STEPS) run.refused[name] = code;
   }
   const { paging } = run;
   await step.take(change, replies, paging.page);

@@ -17,9 +17,9 @@ export interface ConnectorRow {
   session: string | null;
 }
 
-/** What QuickBooks last said about a transaction that carries an ExternalGUID. */
+/** What QuickBooks last said about a transaction that carries an ExternalGUID or may be a hand-entered copy of ours. */
 export interface TransactionRow {
-  /** The id of the record that the GUID stands for. */
+  /** The id of the record that the GUID stands for, or else one derived from the TxnID. */
   id: string;
   type: TxnType;
   txnId: string;

@@ -1,6 +1,5 @@
 import {
   type DocumentLine,
-  type DocumentType,
   Decimal,
   RETURN_REASON_LABELS,
   type SalesDocument,
@@ -13,20 +12,19 @@ import type { Db } from '../../../database/store';
 import { loadMaster } from '../../../records/master';
 import { reopenDeliveredOrder } from '../../queue';
 import { loadDocuments, resolveAliases } from '../../records';
+import type { Expected } from '../expected';
 import { loadList, loadListed } from '../lists';
-import type { TransactionRow, TxnType } from '../tables';
+import type { TransactionRow } from '../tables';
 import { isGone, loadKnown } from '../transactions';
 import { externalGuid } from '../wire/ids';
 import { ref } from '../wire/qbxml';
 import { LIMITS, fitText } from '../wire/text';
-import { type Expected, awaitRecords, compare, customerOf, obstacleToAdding, planVoid } from './guards';
+import { awaitRecords, compare, loadExpected, obstacleToAdding, planUnsentVoid, planVoid } from './guards';
 import { termsRefOf } from './listEntries';
 import { NEEDLESS, POSTED, type Plan, type PlanContext, waitFor } from './plan';
 import { STATUS } from './refusals';
 import { lookAt } from './snapshots';
 import { taxCodeFor, taxItemCharging } from './tax';
-
-const TYPES: Record<DocumentType, TxnType> = { order: 'SalesOrder', invoice: 'Invoice', return: 'CreditMemo' };
 
 /** The ListID for each item id, or the name of an item that has none yet. */
 async function itemRefsOf(db: Db, { lines }: SalesDocument): Promise<Map<string, string> | string> {
@@ -146,23 +144,16 @@ export async function planDocument(context: PlanContext): Promise<Plan> {
   const { change, row, refused } = context;
   const [document] = await loadDocuments(change.db, [row.id]);
   if (!document) return NEEDLESS;
-  const { number, type, status, sourceDocumentId } = document;
-  const expected: Expected = {
-    ...(await customerOf(context, document.customerId)),
-    type: TYPES[type],
-    title: documentTitle(document),
-    refNumber: number.length > LIMITS.refNumber ? number.slice(0, 4) + number.slice(4 - LIMITS.refNumber) : number,
-    date: document.localDate,
-    cents: document.totalCents,
-  };
+  const { type, status, sourceDocumentId } = document;
+  const expected = await loadExpected(context, document);
   const known = (await loadKnown(change.db, [row.id])).get(row.id);
   if (!known) {
     const noOrders = type === 'order' && refused.SalesOrderQuery === STATUS.unavailable;
-    return status === 'voided' || noOrders ? NEEDLESS : planAdd(context, document, expected);
+    if (noOrders) return NEEDLESS;
+    return status === 'voided' ? planUnsentVoid(context, expected) : planAdd(context, document, expected);
   }
   if (status === 'voided' && type !== 'order') return planVoid(context, known, expected);
   const edited = await compare(context, known, expected);
-  if (edited) return POSTED;
   if (type === 'invoice' && sourceDocumentId) await reopenDeliveredOrder(change.db, sourceDocumentId);
-  return type === 'order' ? planClosing(context, document, known) : POSTED;
+  return type === 'order' && !edited ? planClosing(context, document, known) : POSTED;
 }

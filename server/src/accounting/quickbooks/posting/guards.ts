@@ -1,28 +1,19 @@
 import { formatCents } from '@route-sales/core';
+import { isAmong } from '@route-sales/sql';
 
-import { flagPosting } from '../../flags';
+import { clearFlags, flagPosting } from '../../flags';
 import { UNPOSTED, loadPostings } from '../../queue';
-import { loadTransactions, transactionTitle } from '../../records';
-import { loadListed } from '../lists';
-import { namesakeKey } from '../reading/sweep';
+import { type Transaction, loadTransactions, transactionTitle } from '../../records';
+import { type Expected, expectedOf } from '../expected';
+import { findHandEntered, hasDeletedNamesake } from '../namesakes';
 import type { TransactionRow, TxnType } from '../tables';
 import { isGone, loadKnown } from '../transactions';
-import { POSTED, type Plan, type PlanContext, hold, waitFor } from './plan';
+import { NEEDLESS, POSTED, type Plan, type PlanContext, hold, waitFor } from './plan';
+import { STATUS } from './refusals';
 
-/** What a record should look like in QuickBooks. */
-export interface Expected extends Pick<TransactionRow, 'type' | 'refNumber' | 'date' | 'cents'> {
-  title: string;
-  /** Null until the customer is linked. */
-  customerRef: string | null;
-  customerName: string;
-}
-
-export async function customerOf(
-  { change }: PlanContext,
-  id: string,
-): Promise<Pick<Expected, 'customerRef' | 'customerName'>> {
-  const customers = change.db.selectFrom('customers').select(['externalRef as customerRef', 'name as customerName']);
-  return customers.where('id', '=', id).executeTakeFirstOrThrow();
+export async function loadExpected({ change }: PlanContext, record: Transaction): Promise<Expected> {
+  const customers = change.db.selectFrom('customers').select(['externalRef', 'name']);
+  return expectedOf(record, await customers.where('id', '=', record.customerId).executeTakeFirstOrThrow());
 }
 
 /** QuickBooks bumps a transaction's EditSequence whenever a payment touches it, so edits are told by content. */
@@ -52,8 +43,20 @@ export async function compare(
   return edit !== null;
 }
 
-export function planVoid({ work }: PlanContext, known: TransactionRow, expected: Expected): Plan {
-  if (isGone(known) || work.done.includes('removed')) return POSTED;
+/** A record that was voided before it posted is not sent, but the office may have entered it from the paper. */
+export async function planUnsentVoid({ change, row }: PlanContext, expected: Expected): Promise<Plan> {
+  if (!row.retried && (await findHandEntered(change.db, [expected])).has(row.id)) {
+    const message = `${expected.title} for ${expected.customerName} was voided on the phone, but QuickBooks has ${describe(expected)}. Void it there if it is the same.`;
+    await flagPosting(change, row, 'unsent', message);
+  }
+  return NEEDLESS;
+}
+
+export async function planVoid(context: PlanContext, known: TransactionRow, expected: Expected): Promise<Plan> {
+  if (isGone(known) || context.work.done.includes('removed')) {
+    await clearFlags(context.change.db, [known.id], ['changed', 'total']);
+    return POSTED;
+  }
   // Without the answer to the add, a different total may as well be the office's edit as QuickBooks' tax.
   const edit = officeChange({ ...known, addedCents: known.addedCents ?? expected.cents }, expected);
   if (edit) return hold(`It was voided on the phone, but it ${edit} in QuickBooks. Void it there if that is right.`);
@@ -71,7 +74,11 @@ export async function awaitRecords({ change: { db }, row }: PlanContext, ids: re
     ({ id, state }) => id !== row.id && UNPOSTED.includes(state) && !known.has(id),
   );
   const [record] = late[0] ? await loadTransactions(db, [late[0].id]) : [];
-  return record ? waitFor(transactionTitle(record)) : null;
+  if (record) return waitFor(transactionTitle(record));
+  const refused = db.selectFrom('quarantine').select('id').where('state', '=', 'held');
+  const missing = ids.filter((id) => !rows.has(id) && !known.has(id));
+  const quarantined = missing.length > 0 && (await refused.where(isAmong(db, 'id', missing)).executeTakeFirst());
+  return quarantined ? waitFor('a record in quarantine to be accepted or dismissed') : null;
 }
 
 const TYPE_NAMES: Record<TxnType, string> = {
@@ -82,19 +89,33 @@ const TYPE_NAMES: Record<TxnType, string> = {
   Check: 'check',
 };
 
+function describe({ type, refNumber }: Expected): string {
+  return `${TYPE_NAMES[type]} ${refNumber}`;
+}
+
+function holdAsDuplicate(finding: string): Plan {
+  const problem = `${finding}, which may be this one. Retry this record to send it anyway, or mark it as already in QuickBooks.`;
+  return { state: 'held', problem, suspected: 1 };
+}
+
 /** Why a transaction cannot safely be added yet, if there is a reason. */
-export async function obstacleToAdding(context: PlanContext, expected: Expected): Promise<Plan | null> {
-  const { type, refNumber, customerRef, customerName } = expected;
+export async function obstacleToAdding(
+  { change, row, refused }: PlanContext,
+  expected: Expected,
+): Promise<Plan | null> {
+  const { type, customerRef, customerName } = expected;
   if (!customerRef) return waitFor(`the customer ${customerName}`);
-  if (context.refused[`${type}Query`]) {
+  const unread = refused[`${type}Query`];
+  if (unread === STATUS.noPermission) {
     return hold(
       `QuickBooks does not let the link read ${TYPE_NAMES[type]}s. Give its user that permission, then retry.`,
     );
   }
-  const namesake = await loadListed(context.change.db, 'namesakes', namesakeKey(type, refNumber));
-  if (!namesake || context.row.retried) return null;
-  const found = `${TYPE_NAMES[type]} ${refNumber}`;
-  return hold(
-    `${namesake.deleted ? `The office has deleted ${found} in QuickBooks` : `QuickBooks already has ${found}`}, which may be this one. Retry this record to send it anyway, or mark it as already in QuickBooks.`,
-  );
+  if (unread) return waitFor(`QuickBooks to list its ${TYPE_NAMES[type]}s, which it refused to do (${unread})`);
+  if (row.retried) return null;
+  if ((await findHandEntered(change.db, [expected])).has(row.id)) {
+    return holdAsDuplicate(`QuickBooks already has ${describe(expected)}`);
+  }
+  const deleted = await hasDeletedNamesake(change.db, expected);
+  return deleted ? holdAsDuplicate(`The office has deleted ${describe(expected)} in QuickBooks`) : null;
 }

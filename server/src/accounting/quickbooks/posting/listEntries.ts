@@ -1,10 +1,9 @@
-import { Decimal, balanceOf, centsToDecimal, formatCents, postingsOf } from '@route-sales/core';
+import { Decimal, centsToDecimal } from '@route-sales/core';
 
-import type { Change } from '../../../database/store';
 import { loadMaster, saveMaster } from '../../../records/master';
+import { carryHistory } from '../../history';
 import { flagPosting } from '../../flags';
 import { loadLink } from '../../link';
-import { loadTransactions } from '../../records';
 import { type CompanySetup, stage } from '../lists';
 import { readCustomer, readItem } from '../reading/listRecords';
 import { termsOf } from '../reading/masterRecords';
@@ -18,8 +17,8 @@ import { taxCodeFor, taxItemCharging } from './tax';
 
 export function termsRefOf(setup: CompanySetup, terms: string, days?: number): string | undefined {
   const active = setup.terms.filter((entry) => entry.active);
-  const named = active.find((entry) => termsOf(entry.name, entry.days).terms === terms);
-  return (named ?? active.find((entry) => entry.days === days))?.listId;
+  const named = active.find((entry) => termsOf(entry).terms === terms);
+  return (named ?? active.find((entry) => entry.days === days && !entry.dueDay))?.listId;
 }
 
 export async function planCustomer({ change: { db }, row, work, setup }: PlanContext): Promise<Plan> {
@@ -29,7 +28,8 @@ export async function planCustomer({ change: { db }, row, work, setup }: PlanCon
   const level = (await loadMaster(db, 'priceLevels', [levelId])).get(levelId);
   const company = await db.selectFrom('company').select('taxRate').executeTakeFirst();
   const address = Object.fromEntries(addressLines(customer.address).map((line, n) => [`Addr${n + 1}`, line]));
-  const owing = customer.openingBalanceCents !== 0;
+  const openingCents = customer.openingBalanceCents + (await carryHistory(db, customer.id));
+  const owing = openingCents !== 0;
   const CustomerAdd = {
     Name: fitName(customer.name, LIMITS.customerName, work.plain ? nameSuffix(customer.id) : ''),
     IsActive: customer.active,
@@ -37,7 +37,7 @@ export async function planCustomer({ change: { db }, row, work, setup }: PlanCon
     Phone: fitText(customer.phone, LIMITS.phone) || undefined,
     Email: fitText(customer.email, LIMITS.email) || undefined,
     TermsRef: ref(termsRefOf(setup, customer.terms, customer.termsDays)),
-    OpenBalance: owing ? centsToDecimal(customer.openingBalanceCents) : undefined,
+    OpenBalance: owing ? centsToDecimal(openingCents) : undefined,
     OpenBalanceDate: owing ? (await loadLink(db))?.startsFrom.slice(0, 10) : undefined,
     SalesTaxCodeRef: ref(taxCodeFor(setup, customer.taxable)),
     ItemSalesTaxRef: ref(taxItemCharging(setup, customer.taxRates ?? [company?.taxRate ?? '0'])),
@@ -71,20 +71,6 @@ export async function planItem({ change: { db }, row, work, setup, setting }: Pl
   };
 }
 
-/** What a customer's transactions from before the start date add up to, none of which QuickBooks will have. */
-async function earlierCents({ db }: Change, customerId: string): Promise<number> {
-  const documents = db.selectFrom('documents').select('id').where('customerId', '=', customerId);
-  const payments = db.selectFrom('payments').select('id').where('customerId', '=', customerId);
-  const earlier = await db
-    .selectFrom('postings')
-    .select('id')
-    .where('id', 'in', documents.unionAll(payments))
-    .where('state', '=', 'earlier')
-    .execute();
-  const ids = earlier.map(({ id }) => id);
-  return ids.length === 0 ? 0 : balanceOf((await loadTransactions(db, ids)).flatMap(postingsOf));
-}
-
 export async function linkAdded({ change, row, work }: PlanContext, added: XmlNode): Promise<void> {
   const kind = row.kind === 'items' ? 'items' : 'customers';
   const listed = kind === 'items' ? readItem(added) : readCustomer(added);
@@ -95,10 +81,5 @@ export async function linkAdded({ change, row, work }: PlanContext, added: XmlNo
   if (work.plain) {
     const message = `QuickBooks already has that name, so ${record.name} was added as "${listed.name}". Merge the two there if they are the same.`;
     await flagPosting(change, row, 'renamed', message);
-  }
-  const unsent = kind === 'customers' ? await earlierCents(change, row.id) : 0;
-  if (unsent !== 0) {
-    const message = `${record.name} is new to QuickBooks and has ${formatCents(unsent)} open from before the start date, which was not sent. Enter it in QuickBooks.`;
-    await flagPosting(change, row, 'unsent', message);
   }
 }

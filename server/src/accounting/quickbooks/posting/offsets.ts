@@ -1,8 +1,8 @@
 import { centsToDecimal } from '@route-sales/core';
 
+import type { Expected } from '../expected';
 import { type Requests, ref } from '../wire/qbxml';
 import type { Offset } from './allocations';
-import type { Expected } from './guards';
 import { POSTED, type Plan, type PlanContext } from './plan';
 import { type Snapshot, type TxnRef, lookAt } from './snapshots';
 

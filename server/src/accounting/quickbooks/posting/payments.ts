@@ -1,32 +1,26 @@
 import { type Payment, centsToDecimal, negated } from '@route-sales/core';
 
 import { flagPosting } from '../../flags';
-import { loadPayments, transactionTitle } from '../../records';
+import { loadPayments } from '../../records';
+import type { Expected } from '../expected';
 import type { TransactionRow } from '../tables';
 import { loadKnown } from '../transactions';
 import { externalGuid } from '../wire/ids';
 import { ref } from '../wire/qbxml';
-import { LIMITS, fitText } from '../wire/text';
 import { type Share, offsetsOf, sharesOf } from './allocations';
-import { type Expected, awaitRecords, compare, customerOf, obstacleToAdding, officeChange, planVoid } from './guards';
+import {
+  awaitRecords,
+  compare,
+  loadExpected,
+  obstacleToAdding,
+  officeChange,
+  planUnsentVoid,
+  planVoid,
+} from './guards';
 import { planOffsets, planReopening } from './offsets';
 import { NEEDLESS, POSTED, type Plan, type PlanContext, hold, waitFor } from './plan';
 import { STATUS } from './refusals';
 import { lookAt } from './snapshots';
-
-/** Money that goes back to the customer is a check against receivables, which raises the balance again. */
-async function expectedOf(context: PlanContext, payment: Payment): Promise<Expected> {
-  const paidOut = payment.amountCents < 0;
-  const ownNumber = paidOut ? '' : fitText(payment.checkNo ?? payment.cardRef, LIMITS.paymentRefNumber);
-  return {
-    ...(await customerOf(context, payment.customerId)),
-    type: paidOut ? 'Check' : 'ReceivePayment',
-    title: transactionTitle(payment),
-    refNumber: ownNumber || `RS-${payment.id.slice(-8).toUpperCase()}`,
-    date: payment.localDate,
-    cents: Math.abs(payment.amountCents),
-  };
-}
 
 function planCheck({ setting }: PlanContext, payment: Payment, expected: Expected): Plan {
   if (!setting('refunds')) return hold('QuickBooks has no bank account to pay a refund from. Add one, then retry.');
@@ -104,7 +98,7 @@ async function planAfterReversal(
   const [original] = await loadPayments(context.change.db, [originalId]);
   const known = (await loadKnown(context.change.db, [originalId])).get(originalId);
   if (!original || known?.type !== 'ReceivePayment' || known.cents !== check.cents) return POSTED;
-  return officeChange(known, await expectedOf(context, original))
+  return officeChange(known, await loadExpected(context, original))
     ? POSTED
     : planReopening(context, known, check, expected);
 }
@@ -114,11 +108,11 @@ export async function planPayment(context: PlanContext): Promise<Plan> {
   const [payment] = await loadPayments(db, [context.row.id]);
   if (!payment) return NEEDLESS;
   const { id, status, reversesPaymentId, allocations } = payment;
-  const expected = await expectedOf(context, payment);
+  const expected = await loadExpected(context, payment);
   const known = (await loadKnown(db, [id])).get(id);
   const isMoney = payment.method !== 'credit' && expected.cents > 0;
   if (!isMoney && (status === 'voided' || reversesPaymentId)) return planUndoneCredit(context, payment, expected);
-  if (status === 'voided') return known ? planVoid(context, known, expected) : NEEDLESS;
+  if (status === 'voided') return known ? planVoid(context, known, expected) : planUnsentVoid(context, expected);
   if (known && (await compare(context, known, expected))) return POSTED;
   if (!expected.customerRef) return waitFor(`the customer ${expected.customerName}`);
 

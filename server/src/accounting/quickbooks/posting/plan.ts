@@ -39,7 +39,7 @@ export type Effect =
  */
 export type Plan =
   | { state: 'posted' | 'needless' }
-  | { state: 'held' | 'waiting'; problem: string }
+  | { state: 'held' | 'waiting'; problem: string; suspected?: 1 }
   | { look: Requests }
   | { write: Requests; effect: Effect };
 

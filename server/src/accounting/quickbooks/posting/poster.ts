@@ -15,7 +15,7 @@ import { planDocument } from './documents';
 import { linkAdded, planCustomer, planItem } from './listEntries';
 import { planPayment } from './payments';
 import type { Effect, Plan, PlanContext, Work } from './plan';
-import { STATUS, describeRefusal, natureOf } from './refusals';
+import { STATUS, describeRefusal, meansAbsent, natureOf } from './refusals';
 import { readSnapshots } from './snapshots';
 
 const TRIES = 5;
@@ -29,7 +29,7 @@ export interface Posting {
   effect: Effect | null;
   /** The last write whose answer QuickBooks still keeps. */
   messageSetId?: string;
-  /** QuickBooks' balances may now differ from what the printed totals give. */
+  /** Something was written or settled, so balances and open invoices need reading again. */
   balancesMoved: boolean;
 }
 
@@ -53,7 +53,7 @@ async function leave({ db }: Change, posting: Posting, row: PostingRow, fields: 
   if (row.state !== 'waiting') return;
   const listEntryDone = fields.state === 'needless' && (row.kind === 'customers' || row.kind === 'items');
   if (listEntryDone) await db.deleteFrom('postings').where('id', '=', row.id).execute();
-  else await updatePosting(db, row.id, { problem: null, ...fields });
+  else await updatePosting(db, row.id, { problem: null, suspected: 0, ...fields });
 }
 
 /** A write is stored first. One that was never answered goes out again byte for byte, under its old id. */
@@ -66,7 +66,8 @@ async function storeWrite(
   const unanswered = row.request?.includes(writeRequests(plan.write)) ? row.request : null;
   const add = randomBytes(11).toString('hex');
   const request = unanswered ?? writeMessage(plan.write, { add, clear: posting.messageSetId });
-  await updatePosting(change.db, row.id, { request });
+  await updatePosting(change.db, row.id, { request, sent: 1 });
+  posting.balancesMoved = true;
   posting.messageSetId = /newMessageSetID="(\w+)"/.exec(request)?.[1];
   posting.effect = plan.effect;
   return request;
@@ -87,11 +88,12 @@ export async function nextPost(change: Change, posting: Posting, refused: Refuse
     if ('write' in plan) return storeWrite(change, posting, row, plan);
     posting.effect = null;
     if ('look' in plan) return writeMessage(plan.look);
+    posting.balancesMoved ||= row.sent === 1 && (plan.state === 'posted' || plan.state === 'needless');
     await leave(change, posting, row, { ...plan, request: null });
   }
 }
 
-async function noteSuccess(context: PlanContext, posting: Posting, effect: Effect, reply: Reply): Promise<void> {
+async function noteSuccess(context: PlanContext, effect: Effect, reply: Reply): Promise<void> {
   const { change, row, work } = context;
   if ('followUp' in effect) return void work.done.push(effect.followUp);
   if ('removes' in effect) {
@@ -106,32 +108,23 @@ async function noteSuccess(context: PlanContext, posting: Posting, effect: Effec
   if (!added || (idInGuid(textAt(added, 'ExternalGUID')) ?? row.id) !== row.id) {
     throw new BadMessage('The response is not about the record that was sent.');
   }
-  if (effect.adds === 'Customer' || effect.adds === 'ItemNonInventory') {
-    posting.balancesMoved ||= effect.adds === 'Customer';
-    return linkAdded(context, added);
-  }
+  if (effect.adds === 'Customer' || effect.adds === 'ItemNonInventory') return linkAdded(context, added);
   const facts = readTransaction(effect.adds, added);
   await saveKnown(change.db, [{ id: row.id, ...facts, addedCents: facts.cents, foundAt: null }]);
   await saveOpen(change.db, effect.adds, [added]);
-  const printed = await change.db
-    .selectFrom('documents')
-    .select('totalCents')
-    .where('id', '=', row.id)
-    .executeTakeFirst();
-  posting.balancesMoved ||= printed !== undefined && printed.totalCents !== facts.cents;
 }
 
-async function noteRefusal(context: PlanContext, posting: Posting, effect: Effect, reply: Reply): Promise<void> {
+async function noteRefusal(context: PlanContext, posting: Posting, effect: Effect | null, reply: Reply): Promise<void> {
   const { change, row, work } = context;
   const nature = natureOf(reply);
   const failures = row.failures + Number(nature !== 'locked');
   const problem = describeRefusal(reply);
   if (nature !== 'lasting' && failures < TRIES) return leave(change, posting, row, { problem, failures });
-  if ('followUp' in effect) {
+  if (effect && 'followUp' in effect) {
     work.done.push(effect.followUp);
     return flagPosting(change, row, 'unapplied', `${effect.otherwise} QuickBooks said: ${reply.message}`);
   }
-  if ('adds' in effect) {
+  if (effect && 'adds' in effect) {
     if (effect.adds === 'SalesOrder' && reply.code === STATUS.unavailable) {
       return leave(change, posting, row, { state: 'needless' });
     }
@@ -150,10 +143,13 @@ export async function takePostReplies(
   const [row, reply] = [await rowInHand(change, posting), replies[0]];
   if (!work || !row || !reply) return;
   work.snapshots = effect ? null : readSnapshots(replies);
-  if (!effect) return;
+  // A look that failed says nothing, whereas one that found nothing says that the transaction is gone.
+  const refusal = replies.find(({ failed, code }) => failed && (effect || !meansAbsent(code)));
+  if (!effect && !refusal) return;
   await updatePosting(change.db, row.id, { request: null });
   const context = { ...(await sharedContext(change, refused)), row, work };
-  await (reply.failed ? noteRefusal : noteSuccess)(context, posting, effect, reply);
+  if (refusal) await noteRefusal(context, posting, effect, refusal);
+  else if (effect) await noteSuccess(context, effect, reply);
 }
 
 /**

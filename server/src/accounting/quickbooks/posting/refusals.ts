@@ -13,6 +13,7 @@ export const STATUS = {
 } as const;
 
 const LOCKED = [3175, 3176];
+const NAMED_RECORD_ABSENT = 500;
 
 const ADVICE: Record<number, string> = {
   [STATUS.nameTaken]: 'QuickBooks already has that name. Rename one of the two, then retry.',
@@ -22,6 +23,11 @@ const ADVICE: Record<number, string> = {
   [STATUS.unavailable]: 'It needs a feature that is switched off in QuickBooks. Switch it on, then retry.',
   [STATUS.noPermission]: 'The QuickBooks user that the link runs as may not do this. Give it permission, then retry.',
 };
+
+/** For a query by id: the record is not there, or its kind no longer is. */
+export function meansAbsent(code: number): boolean {
+  return [NAMED_RECORD_ABSENT, STATUS.notFound, STATUS.unavailable].includes(code);
+}
 
 /** "locked" passes by itself; "doubtful" may, and gets a few tries; "lasting" needs a person. */
 export function natureOf({ code, message }: Reply): 'locked' | 'doubtful' | 'lasting' {

@@ -25,8 +25,6 @@ export const SELLABLE_TYPES = [
   'ItemInventoryAssembly',
 ];
 
-const DAYS_IN_MONTH = 30;
-
 function listed(node: XmlNode): Listed {
   const [listId, name] = [textAt(node, 'ListID'), textAt(node, 'FullName') || textAt(node, 'Name')];
   if (!/^[\w-]{1,64}$/.test(listId)) throw new BadMessage('A list entry in the response has no usable ListID.');
@@ -128,8 +126,11 @@ export function readSetup(replies: readonly Reply[]): CompanySetup {
         ...listed(node),
         days: Number(decimalAt(node, 'StdDueDays')),
       })),
-      // A phone counts days, so terms that fall due on a day of the month get a month.
-      ...returned(replies, 'DateDrivenTerms').map((node) => ({ ...listed(node), days: DAYS_IN_MONTH })),
+      ...returned(replies, 'DateDrivenTerms').map((node) => ({
+        ...listed(node),
+        days: Number(decimalAt(node, 'DueNextMonthDays')),
+        dueDay: Number(decimalAt(node, 'DayOfMonthDue')),
+      })),
     ],
     taxCodes,
     taxItems,

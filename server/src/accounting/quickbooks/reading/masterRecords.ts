@@ -6,6 +6,7 @@ import {
   type PriceLevel,
   STANDARD_TERMS,
   TEXT_LIMITS,
+  monthlyTerms,
   newCustomer,
   newItem,
   taxRatesField,
@@ -33,15 +34,16 @@ function keptName(ours: string | undefined, id: string, theirs: string, limit: n
   return same ? ours : cut(theirs, 'name');
 }
 
-export function termsOf(name: string, days: number): Pick<Customer, 'terms' | 'termsDays'> {
+type Terms = Pick<CompanySetup['terms'][number], 'name' | 'days' | 'dueDay'>;
+
+export function termsOf({ name, days, dueDay }: Terms): Pick<Customer, 'terms' | 'termsDays'> {
+  const termsDays = Math.min(Math.max(Math.trunc(days), 0), MAX_TERMS_DAYS);
+  if (dueDay) return { terms: monthlyTerms(name, dueDay), termsDays };
   const plain = name.toLowerCase().replace(/\W/g, '');
   if (days === 0 && ['', 'cod', 'dueonreceipt', 'cashondelivery'].includes(plain))
     return { terms: 'cod', termsDays: 0 };
   const standard = Object.entries(STANDARD_TERMS).some(([key, terms]) => key === plain && terms.days === days);
-  return {
-    terms: standard ? plain : cut(name, 'code'),
-    termsDays: Math.min(Math.max(Math.trunc(days), 0), MAX_TERMS_DAYS),
-  };
+  return { terms: standard ? plain : cut(name, 'code'), termsDays };
 }
 
 function isTaxable(setup: CompanySetup, taxCodeRef: string): boolean | undefined {
@@ -61,14 +63,13 @@ export function customerOf(
   levelIds: ReadonlyMap<string, string>,
 ): Customer {
   const terms = setup.terms.find(({ listId }) => listId === theirs.termsRef);
-  const termsName = terms?.name ?? theirs.termsName;
   const sameAddress = ours && addressLines(ours.address).join('\n') === theirs.address;
   // A level that exists only in the app is a price set there, and QuickBooks has nothing to say against it.
   const appLevelId =
     ours?.priceLevelId && ![...levelIds.values()].includes(ours.priceLevelId) ? ours.priceLevelId : null;
   return {
     ...(ours ?? newCustomer({ id, name: theirs.name, updatedAt })),
-    ...termsOf(termsName, terms?.days ?? Number(/net ?(\d+)/i.exec(termsName)?.[1] ?? 0)),
+    ...termsOf(terms ?? { name: theirs.termsName, days: Number(/net ?(\d+)/i.exec(theirs.termsName)?.[1] ?? 0) }),
     externalRef: theirs.listId,
     code: ours?.code ?? (cut(theirs.accountNumber, 'code') || null),
     name: keptName(ours?.name, id, theirs.name, LIMITS.customerName),

@@ -1,9 +1,14 @@
 import { subDays } from 'date-fns';
 
 import type { Change, Db } from '../../../database/store';
-import { type BookAccount, publishBalances } from '../../balances';
-import { discoverWork } from '../../queue';
+import { loadMaster } from '../../../records/master';
+import { type BookAccount, type Presence, publishBalances } from '../../balances';
+import { discoverWork } from '../../discovery';
+import { addMarks } from '../../marks';
+import { loadPostings } from '../../queue';
+import { expectedOf } from '../expected';
 import { loadList } from '../lists';
+import { findHandEntered } from '../namesakes';
 import type { TransactionRow } from '../tables';
 import { TXN_TYPES, dateOf, isGone, loadKnown } from '../transactions';
 import { linkedIds } from './publishLists';
@@ -12,15 +17,35 @@ import { linkedIds } from './publishLists';
 const AWAITED_DAYS = 30;
 
 /** What this server posted before it was restored from a backup, and no phone has sent again yet. */
-export function listAwaited(db: Db, now: Date): Promise<TransactionRow[]> {
-  return db
+export async function listLost(db: Db, now: Date): Promise<Record<'awaited' | 'givenUp', TransactionRow[]>> {
+  const lost = await db
     .selectFrom('quickbooksTransactions')
     .leftJoin('postings', 'postings.id', 'quickbooksTransactions.id')
     .selectAll('quickbooksTransactions')
-    .where('foundAt', '>', subDays(now, AWAITED_DAYS).toISOString())
+    .where('foundAt', 'is not', null)
     .where('postings.id', 'is', null)
-    .where('deleted', '=', 0)
     .execute();
+  const since = subDays(now, AWAITED_DAYS).toISOString();
+  const isAwaited = (row: TransactionRow): boolean => (row.foundAt ?? '') > since && !isGone(row);
+  return { awaited: lost.filter(isAwaited), givenUp: lost.filter((row) => !isAwaited(row)) };
+}
+
+/** A copy that the office entered by hand stands for the record too, unless an admin has said that it is another. */
+function presenceIn(db: Db): Presence {
+  return async (records) => {
+    const [ids, customerIds] = [records.map(({ id }) => id), records.map(({ customerId }) => customerId)];
+    const customers = await loadMaster(db, 'customers', customerIds);
+    const expected = records.map((record) => expectedOf(record, customers.get(record.customerId)));
+    const [known, postings] = [await loadKnown(db, ids), await loadPostings(db, ids)];
+    const copies = await findHandEntered(db, expected);
+    const presence = new Map<string, 'live' | 'final'>();
+    for (const { id, customerRef } of expected) {
+      const ours = known.get(id);
+      if (ours) presence.set(id, isGone(ours) || ours.customerRef !== customerRef ? 'final' : 'live');
+      else if (copies.get(id)?.customerRef === customerRef && !postings.get(id)?.retried) presence.set(id, 'final');
+    }
+    return presence;
+  };
 }
 
 export async function publishAccounts(change: Change): Promise<void> {
@@ -38,14 +63,17 @@ export async function publishAccounts(change: Change): Promise<void> {
     accountOf(customerRef)?.open.push({ id, kind, number, date, dueDate, cents });
   }
   await discoverWork(change);
-  for (const { id, type, customerRef, refNumber, date, cents } of await listAwaited(db, now)) {
+  const { awaited, givenUp } = await listLost(db, now);
+  await addMarks(
+    db,
+    'final',
+    givenUp.map(({ id }) => id),
+  );
+  for (const { id, type, customerRef, refNumber, date, cents } of awaited) {
     const { ledger } = TXN_TYPES[type];
     if (!ledger) continue;
     const entry = { id, kind: ledger.kind, number: ledger.kind === 'payment' ? '' : refNumber, date: dateOf(date) };
     accountOf(customerRef)?.awaited.push({ ...entry, dueDate: null, cents: ledger.sign * cents });
   }
-  await publishBalances(change, books, async (ids) => {
-    const known = [...(await loadKnown(db, ids)).values()];
-    return new Map(known.map((row) => [row.id, isGone(row) ? 'gone' : 'live']));
-  });
+  await publishBalances(change, books, presenceIn(db));
 }

@@ -1,6 +1,7 @@
 import type { Change, Db } from '../../../database/store';
 import { loadLink } from '../../link';
 import { type Lists, clearList, loadList, stage } from '../lists';
+import { meansAbsent } from '../posting/refusals';
 import type { TxnType } from '../tables';
 import { TXN_TYPES, fieldsOf, saveOpen } from '../transactions';
 import { type Reply, type Requests, centsAt, returned } from '../wire/qbxml';
@@ -172,7 +173,10 @@ const openCredits: ReadStep = {
     return open.length > 0 ? requests : null;
   },
   async take({ db }, replies) {
-    await db.deleteFrom('quickbooksOpen').where('kind', '!=', 'invoice').execute();
+    // After a refusal the credits stay listed, or they would never be asked after again.
+    if (replies.every(({ failed, code }) => !failed || meansAbsent(code))) {
+      await db.deleteFrom('quickbooksOpen').where('kind', '!=', 'invoice').execute();
+    }
     for (const type of CREDIT_TYPES) await saveOpen(db, type, returned(replies, type));
   },
   optional: ['CreditMemoQuery', 'ReceivePaymentQuery'],

@@ -3,18 +3,12 @@ import { deleteRows, isAmong } from '@route-sales/sql';
 import type { Change } from '../../../database/store';
 import { loadLink } from '../../link';
 import { reopenPostings } from '../../queue';
-import { type Lists, stage } from '../lists';
+import { stage } from '../lists';
+import { mayBeEnteredByHand, namesakeKey } from '../namesakes';
 import type { TransactionRow, TxnType } from '../tables';
 import { type TransactionFacts, loadKnown, readTransaction, saveKnown, saveOpen } from '../transactions';
-import { idInGuid, isOurs } from '../wire/ids';
+import { derivedId, idInGuid, isOurs } from '../wire/ids';
 import { type XmlNode, textAt } from '../wire/xml';
-
-/** The numbers that phones give documents, and that the link gives payments. */
-const OUR_NUMBER = /^([A-Z0-9]{3}-R?\d+|RS-[\dA-F]{8})$/;
-
-export function namesakeKey(type: string, refNumber: string): string {
-  return `${type} ${refNumber}`;
-}
 
 function differs(known: TransactionRow, facts: TransactionFacts): boolean {
   return (Object.keys(facts) as (keyof TransactionFacts)[]).some((field) => known[field] !== facts[field]);
@@ -27,35 +21,38 @@ function differs(known: TransactionRow, facts: TransactionFacts): boolean {
 export async function noteTransactions(change: Change, type: TxnType, nodes: readonly XmlNode[]): Promise<void> {
   if (nodes.length === 0) return;
   const { db, now } = change;
-  const seen = nodes.map((node) => ({
-    id: idInGuid(textAt(node, 'ExternalGUID')),
-    facts: readTransaction(type, node),
-  }));
+  const seen = nodes.map((node) => {
+    const facts = readTransaction(type, node);
+    return { guidId: idInGuid(textAt(node, 'ExternalGUID')), ownId: derivedId('transactions', facts.txnId), facts };
+  });
   const known = await loadKnown(
     db,
-    seen.flatMap(({ id }) => id ?? []),
+    seen.flatMap(({ guidId, ownId }) => [guidId ?? ownId, ownId]),
   );
   const startDate = (await loadLink(db))?.startsFrom.slice(0, 10) ?? '';
   const rows: TransactionRow[] = [];
-  const namesakes: [string, Lists['namesakes']][] = [];
-  for (const { id, facts } of seen) {
-    const before = id ? known.get(id) : undefined;
-    if (!id) {
-      if (OUR_NUMBER.test(facts.refNumber)) {
-        namesakes.push([namesakeKey(type, facts.refNumber), { txnId: facts.txnId, deleted: false }]);
-      }
-    } else if (!before) {
-      // The start is in UTC and the transaction's date is local, so it can fall a day before.
-      const sinceStart = Date.parse(facts.date) >= Date.parse(startDate) - 86_400_000;
-      rows.push({ id, ...facts, addedCents: null, foundAt: isOurs(id) && sinceStart ? now.toISOString() : null });
-    } else if (differs(before, facts)) rows.push({ ...before, ...facts });
+  for (const { guidId, ownId, facts } of seen) {
+    // A copy that the office made of one of ours may carry its GUID, and is the office's own.
+    const id = guidId && (known.get(guidId)?.txnId ?? facts.txnId) === facts.txnId ? guidId : ownId;
+    const before = known.get(id);
+    if (before ? !differs(before, facts) : id === ownId && !mayBeEnteredByHand(facts)) continue;
+    // The start is in UTC and the transaction's date is local, so it can fall a day before.
+    const sinceStart = Date.parse(facts.date) >= Date.parse(startDate) - 86_400_000;
+    const row = {
+      id,
+      addedCents: null,
+      foundAt: isOurs(id) && sinceStart ? now.toISOString() : null,
+      ...before,
+      ...facts,
+    };
+    known.set(id, row);
+    rows.push(row);
   }
   await saveKnown(db, rows);
   await reopenPostings(
     db,
     rows.map(({ id }) => id),
   );
-  await stage(db, 'namesakes', namesakes);
   if (type !== 'Invoice') await saveOpen(db, type, nodes);
 }
 
@@ -82,7 +79,7 @@ export async function noteDeletions({ db }: Change, nodes: readonly XmlNode[]): 
     'namesakes',
     unknown.map((node) => [
       namesakeKey(textAt(node, 'TxnDelType'), textAt(node, 'RefNumber')),
-      { txnId: textAt(node, 'TxnID'), deleted: true },
+      { txnId: textAt(node, 'TxnID'), created: textAt(node, 'TimeCreated').slice(0, 10) },
     ]),
   );
 }

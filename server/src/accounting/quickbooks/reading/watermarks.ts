@@ -1,4 +1,5 @@
 import type { Db } from '../../../database/store';
+import { hasUnsettledWrite } from '../../queue';
 import { loadList, loadListed, stage } from '../lists';
 import { type XmlNode, textAt } from '../wire/xml';
 
@@ -6,6 +7,8 @@ const HOUR = 3_600_000;
 /** Covers the hour that repeats when daylight saving ends, and edits made while a read was being paged. */
 const OVERLAP = 2 * HOUR;
 const WIDEST_TIME_ZONE = 14 * HOUR;
+/** As far as a PC's clock can have run ahead unnoticed. A write made after it was put right must still be found. */
+const CAUTIOUS_OVERLAP = 2 * WIDEST_TIME_ZONE;
 
 /** QuickBooks gives its PC's clock with an offset that ignores daylight saving, so only the clock reading is kept. */
 function clockReading(time: number): string {
@@ -28,7 +31,7 @@ export function newestOf(nodes: readonly XmlNode[], newest: string, now: Date): 
 /** Undefined until a read has completed. */
 export async function modifiedSince(db: Db, query: string): Promise<string | undefined> {
   const watermark = await loadListed(db, 'watermarks', query);
-  return watermark && shifted(watermark, -OVERLAP);
+  return watermark && shifted(watermark, (await hasUnsettledWrite(db)) ? -CAUTIOUS_OVERLAP : -OVERLAP);
 }
 
 export async function advanceWatermark(db: Db, query: string, newest: string): Promise<void> {

@@ -1,0 +1,109 @@
+import { dueDateOf } from '@route-sales/core';
+import { refTo } from '@tests/quickbooks';
+import { linkedOffice } from '@tests/quickbooks/office';
+import { aCustomer, aDocument, aPayment } from '@tests/quickbooks/sales';
+import { expect, test } from 'vitest';
+
+const office = linkedOffice();
+const { run, arrive, invoice, account, posted, flags } = office;
+
+test('a write whose answer was lost is found although the PC clock had run twelve hours fast', async () => {
+  const { file } = office;
+  const ahead = new Date(Date.parse(`${file.clock()}Z`) + 12 * 3_600_000).toISOString().slice(0, 19);
+  for (const record of [office.shop, file.enter('Invoice', office.shop, 100)]) record.TimeModified = `${ahead}-06:00`;
+  await run();
+  await office.server.save('customers', [aCustomer('New', { openingBalanceCents: 500 })]);
+  await arrive(invoice());
+  await office.runLosing('CustomerAdd');
+  await office.runLosing('InvoiceAdd');
+  await run();
+  expect(posted()).toEqual(['Invoice 100', 'Invoice 500', 'Invoice 1080']);
+});
+
+test('a check that is reversed and replaced before the run leaves its invoice paid', async () => {
+  const sale = invoice();
+  const check = aPayment('check', office.customer, 1_080, [[sale, 1_080]]);
+  const reversal = aPayment('check', office.customer, -1_080, [[sale, -1_080]], { reversesPaymentId: check.id });
+  await arrive(sale, check, reversal, aPayment('cash', office.customer, 1_080, [[sale, 1_080]]));
+  await run();
+  expect(await account()).toEqual([]);
+});
+
+test('a payment waits while its invoice is locked, and then is applied to it', async () => {
+  const sale = invoice();
+  await arrive(sale, aPayment('cash', office.customer, 1_080, [[sale, 1_080]]));
+  office.refuse('InvoiceQuery', 3175, 'In use.', ({ TxnID }) => TxnID);
+  await run();
+  expect(await office.status()).toMatchObject({ counts: { waiting: 1, held: 0 } });
+  office.file.intercept = null;
+  await run();
+  expect(await account()).toEqual([]);
+});
+
+test('a credit whose answer was lost is applied once, in QuickBooks and on the phones', async () => {
+  const [sale, back] = [invoice('3'), aDocument('return', office.customer, office.item, '1')];
+  const shares = [
+    [sale, 500],
+    [back, -500],
+  ];
+  await arrive(sale, back, aPayment('credit', office.customer, 0, shares));
+  await office.runLosing('ReceivePaymentAdd');
+  await run();
+  expect((await account()).map(({ cents }) => cents)).toEqual([2_740, -580]);
+});
+
+test('a query that fails in passing holds nothing and forgets no credit', async () => {
+  const credit = office.file.enter('ReceivePayment', office.shop, 250);
+  await run();
+  office.refuse('ReceivePaymentQuery', 3175, 'In use.', ({ TxnID }) => TxnID);
+  credit.TimeModified = '2001-01-01T00:00:00-06:00';
+  await arrive(aPayment('cash', office.customer, 100));
+  await run();
+  office.refuse('CheckQuery', 3175);
+  await arrive(aPayment('cash', office.customer, -50));
+  await run();
+  office.file.intercept = null;
+  await run();
+  expect(posted()).toEqual(['ReceivePayment 250', 'ReceivePayment 100', 'Check 50']);
+  expect(await account()).toContainEqual(expect.objectContaining({ kind: 'payment', cents: -250 }));
+});
+
+test("another customer's check of the same number, live or long deleted, holds nothing", async () => {
+  const { file } = office;
+  file.enter('ReceivePayment', file.add('Customer', 'Other'), 500, { RefNumber: '1001' });
+  file.remove(
+    file.enter('ReceivePayment', office.shop, 500, { RefNumber: '1001', TimeCreated: '2020-01-01T09:00:00' }),
+  );
+  await arrive(aPayment('check', office.customer, 500, [], { checkNo: '1001' }));
+  await run();
+  expect(office.books.balanceOf('Shop')).toBe(-500);
+});
+
+test('a copy that the office makes of an invoice is not mistaken for it', async () => {
+  const sale = invoice();
+  await arrive(sale);
+  await run();
+  office.file.enter('Invoice', office.shop, 5_000, {
+    RefNumber: '9',
+    ExternalGUID: office.txn(sale.number).ExternalGUID,
+  });
+  await run();
+  await arrive({ ...sale, status: 'voided' });
+  await run();
+  expect([posted(), await flags()]).toEqual([['Invoice 0', 'Invoice 5000'], []]);
+});
+
+test('terms that fall due on a day of the month give that day, and go back to QuickBooks by name', async () => {
+  const terms = office.file.add('DateDrivenTerms', 'Monthly', { DayOfMonthDue: '15', DueNextMonthDays: '5' });
+  office.file.touch(office.shop, { TermsRef: refTo(terms) });
+  await run();
+  const customer = await office.server.store.db.selectFrom('customers').selectAll().executeTakeFirstOrThrow();
+  expect(['2027-03-02', '2027-03-12'].map((date) => dueDateOf(date, customer.termsDays, customer.terms))).toEqual([
+    '2027-03-15',
+    '2027-04-15',
+  ]);
+  const sale = invoice('1', { terms: customer.terms });
+  await arrive(sale);
+  await run();
+  expect(office.txn(sale.number).TermsRef.ListID).toBe(terms.ListID);
+});
