@@ -12,6 +12,7 @@ import type { Store } from '../database/store';
 import { officeRoutes } from '../office/routes';
 import { syncRoutes } from '../sync/routes';
 import type { Api } from './api';
+import { limitBodyShape } from './bodyShape';
 import { browserApp } from './browserApp';
 import { refuseConnection, sendError } from './errors';
 import { type LogOptions, logReply, loggerOptions } from './logging';
@@ -74,6 +75,7 @@ export async function buildApp(store: Store, options: AppOptions = {}): Promise<
   // Any page may call the API: it uses no cookies, so a page has only the token that its user signed in for.
   await app.register(cors, { origin: '*', methods: ['GET', 'POST'], maxAge: 7_200, strictPreflight: false });
   app.addHook('onRequest', addSafetyHeaders).addHook('onRequest', requireOurProtocol).addHook('onResponse', logReply);
+  app.addHook('preValidation', limitBodyShape);
   if (webRoot) await app.register(browserApp, { root: webRoot });
 
   await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip', 'identity'] });
