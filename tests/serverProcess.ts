@@ -16,11 +16,11 @@ export async function installedServer() {
   const main = path.resolve(build, 'cli/main.js');
   bundleServer(main);
   const { postgresUrl } = await emptyDatabase();
-  const env = { PATH: process.env.PATH, PORT: '0', ROUTE_SALES_DATA: folder, DATABASE_URL: postgresUrl ?? '' };
+  const env = { ...process.env, PORT: '0', ROUTE_SALES_DATA: folder, DATABASE_URL: postgresUrl ?? '' };
   const kills = [];
 
-  function serve(nodeOptions = []) {
-    const child = spawn(process.execPath, [...nodeOptions, main, 'serve', '--log-level', 'error'], {
+  function serve() {
+    const child = spawn(process.execPath, [main, 'serve', '--log-level', 'error'], {
       env,
       stdio: ['ignore', 'pipe', 'inherit'],
     });

@@ -1,5 +1,12 @@
 // Records as a phone would upload them, and a device that speaks the API without a phone's database.
-import { documentPostings, documentTotals, lineTotalCents, masterKey } from '@route-sales/core';
+import {
+  LICENSE_HEADER,
+  SYNC_TOKEN_HEADER,
+  documentPostings,
+  documentTotals,
+  lineTotalCents,
+  masterKey,
+} from '@route-sales/core';
 import { randomUUID } from 'node:crypto';
 
 import { httpHost } from '@/services/api/httpHost';
@@ -66,6 +73,10 @@ export function entryOf(kind, record) {
 }
 
 export const saleEntry = (record) => entryOf('method' in record ? 'payments' : 'documents', record);
+
+export function headersOf({ token, licenseKey, syncToken }) {
+  return { authorization: `Bearer ${token}`, [LICENSE_HEADER]: licenseKey, [SYNC_TOKEN_HEADER]: syncToken };
+}
 
 /** Signed in and registered. Set `url` to move it to another server on the same database. */
 export async function aDevice({ url, licenseKey }, email = DRIVER) {

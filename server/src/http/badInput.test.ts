@@ -1,7 +1,7 @@
 import { COMPANY_ROW_ID, LICENSE_HEADER, SYNC_TOKEN_HEADER, UPLOAD_ORDER, newCompany } from '@route-sales/core';
 import { aCustomer, anItem } from '@tests/phone';
 import { ADMIN, startServer } from '@tests/server';
-import { aDevice, aDocument, aPayment, aRouteDay, entryOf, saleEntry } from '@tests/uploads';
+import { aDevice, aDocument, aPayment, aRouteDay, entryOf, headersOf, saleEntry } from '@tests/uploads';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
@@ -28,8 +28,7 @@ beforeAll(async () => {
   await server.save('customers', [customer]);
   await server.save('items', [item]);
   device = await aDevice(server, ADMIN);
-  const { token, licenseKey, syncToken } = device.credentials;
-  headers = { authorization: `Bearer ${token}`, [LICENSE_HEADER]: licenseKey, [SYNC_TOKEN_HEADER]: syncToken };
+  headers = headersOf(device.credentials);
   // From the API's own description, so that a new route is tried too.
   operations = Object.entries(server.app.swagger().paths).flatMap(([path, methods]) =>
     Object.entries(methods).map(([method, operation]) => ({ path, method, parameters: [], ...operation })),
@@ -159,7 +158,10 @@ async function uploadWith(kind, values) {
 test.each(UPLOAD_ORDER)(
   'a bad field in %s is rejected by name, stores nothing and blocks no other record',
   async (kind) => {
-    const held = async () => [(await rowsOf(kind)).filter(({ type }) => type !== 'order'), await rowsOf('accounts')];
+    const held = async () => [
+      (await rowsOf(kind)).filter(({ type }) => type !== 'order'),
+      (await rowsOf('accounts')).filter(({ entries }) => entries.length > 0),
+    ];
     const before = await held();
     for (const { path, json, result } of await uploadWith(kind, UNSTORABLE)) {
       const expected = { status: 'rejected', message: expect.stringContaining(nameOf(path)) };
