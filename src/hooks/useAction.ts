@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 import { describeError } from '@/services/errors/describeError';
 import { tell } from '@/store/feedback';
 
+import { useSteady } from './useLatest';
+
 export interface Action<Args extends unknown[]> {
   run: (...args: Args) => void;
   busy: boolean;
@@ -24,14 +26,12 @@ export function useAction<Args extends unknown[]>(
     running.current = value;
     setBusy(value);
   }
-  return {
-    busy,
-    run(...args) {
-      if (running.current) return;
-      setRunning(true);
-      void work(...args)
-        .catch(reportFailure(failureTitle))
-        .finally(() => setRunning(false));
-    },
-  };
+  const run = useSteady((...args: Args) => {
+    if (running.current) return;
+    setRunning(true);
+    void work(...args)
+      .catch(reportFailure(failureTitle))
+      .finally(() => setRunning(false));
+  });
+  return { busy, run };
 }

@@ -11,6 +11,8 @@ import { type DeviceProfile, DeviceScope } from '@/hooks/useDevice';
 import { useStored } from '@/hooks/useStored';
 import type { DataContext, Db } from '@/services/database/database';
 
+import './pageStyles';
+
 // As text, so that a change to a counter or a sync cursor re-renders nothing.
 async function profileJson(db: Db): Promise<string> {
   const { mode, user, premium, cardReader } = await getDevice(db);

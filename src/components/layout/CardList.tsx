@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/config/tokens';
@@ -7,9 +7,13 @@ import { space } from '@/config/tokens';
 // A new search or sort should show its first row, not follow the row that was on top before.
 const FOLLOW_NOTHING = { disabled: true };
 
-function Gap(): ReactElement {
-  return <View style={styles.gap} />;
-}
+// The list hands it the rows on either side, which change nothing.
+const Gap = memo(
+  function Gap(): ReactElement {
+    return <View style={styles.gap} />;
+  },
+  () => true,
+);
 
 /** A recycling list of cards, for `<Page list>`. */
 export function CardList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {

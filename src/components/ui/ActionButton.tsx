@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type PaletteColor, TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
+import { useSteady } from '@/hooks/useLatest';
 
 import { Glyph, type GlyphName } from './Glyph';
 import { Typography } from './Typography';
@@ -33,9 +34,9 @@ interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ActionButton(props: ActionButtonProps): ReactElement {
+const Face = memo(function Face(props: ActionButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', size = 'regular', icon, iconOnly, busy, disabled, grow, style } = props;
-  const { fill, edge, ink } = VARIANTS[variant];
+  const { ink } = VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -46,7 +47,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       style={({ pressed }) => [
         styles.button,
         iconOnly ? styles.square : styles[size],
-        { backgroundColor: palette[fill], borderColor: palette[edge] },
+        colors[variant],
         grow && styles.grow,
         pressed && styles.pressed,
         disabled && styles.disabled,
@@ -62,7 +63,20 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       )}
     </Pressable>
   );
+});
+
+export function ActionButton(props: ActionButtonProps): ReactElement {
+  return <Face {...props} onPress={useSteady(props.onPress)} />;
 }
+
+const colors = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(VARIANTS).map(([variant, { fill, edge }]) => [
+      variant,
+      { backgroundColor: palette[fill], borderColor: palette[edge] },
+    ]),
+  ),
+);
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, tones } from '@/config/tokens';
@@ -9,7 +9,7 @@ import { Typography } from './Typography';
 type EmblemProps = { tone?: Tone } & ({ icon: GlyphName } | { text: string });
 
 /** The tinted square at the start of a row: an icon, or a stop's number. */
-export function Emblem(props: EmblemProps): ReactElement {
+export const Emblem = memo(function Emblem(props: EmblemProps): ReactElement {
   const { ink, fill } = tones[props.tone ?? 'success'];
   return (
     <View style={[styles.emblem, { backgroundColor: fill }]}>
@@ -22,7 +22,7 @@ export function Emblem(props: EmblemProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   emblem: {

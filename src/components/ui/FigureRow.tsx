@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type PaletteColor, space } from '@/config/tokens';
@@ -14,7 +14,7 @@ interface FigureRowProps {
 }
 
 /** A label and its amount or fact. Tests find the value by the id `figure-<label>`. */
-export function FigureRow({ label, value, emphasized, color }: FigureRowProps): ReactElement {
+export const FigureRow = memo(function FigureRow({ label, value, emphasized, color }: FigureRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <Typography
@@ -35,7 +35,7 @@ export function FigureRow({ label, value, emphasized, color }: FigureRowProps): 
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.gap },

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 
 import { palette } from '@/config/tokens';
 
@@ -12,6 +12,6 @@ interface GlyphProps {
 }
 
 /** A decorative icon: the control around it carries the accessible name. */
-export function Glyph({ name, size = 20, color = palette.accent }: GlyphProps): ReactElement {
+export const Glyph = memo(function Glyph({ name, size = 20, color = palette.accent }: GlyphProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { palette, space } from '@/config/tokens';
@@ -7,6 +7,18 @@ import { describeError } from '@/services/errors/describeError';
 
 import { ActionButton } from './ActionButton';
 import { BlankState } from './BlankState';
+
+/** Most queries answer sooner, and a spinner would only flash. */
+const PATIENCE_MS = 300;
+
+function Waiting(): ReactElement | null {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow ? <ActivityIndicator aria-label="Loading" color={palette.accent} style={styles.frame} /> : null;
+}
 
 interface LoadedProps<T> {
   from: Loadable<T>;
@@ -24,7 +36,7 @@ export function Loaded<T>({ from: { data, error, reload }, children }: LoadedPro
       </View>
     );
   }
-  if (data === undefined) return <ActivityIndicator aria-label="Loading" color={palette.accent} style={styles.frame} />;
+  if (data === undefined) return <Waiting />;
   return <>{children(data)}</>;
 }
 

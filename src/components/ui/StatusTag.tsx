@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, corner, space, tones } from '@/config/tokens';
@@ -12,7 +12,7 @@ export interface StatusTagProps {
   icon?: GlyphName;
 }
 
-export function StatusTag({ label, tone = 'neutral', icon }: StatusTagProps): ReactElement {
+export const StatusTag = memo(function StatusTag({ label, tone = 'neutral', icon }: StatusTagProps): ReactElement {
   const { ink, fill } = tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: fill }]}>
@@ -22,7 +22,7 @@ export function StatusTag({ label, tone = 'neutral', icon }: StatusTagProps): Re
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

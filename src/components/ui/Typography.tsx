@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type PaletteColor, palette, typeScale } from '@/config/tokens';
@@ -19,7 +19,7 @@ const DEFAULT_COLORS: Partial<Record<keyof typeof typeScale, PaletteColor>> = {
   overline: 'textSoft',
 };
 
-export function Typography({
+export const Typography = memo(function Typography({
   variant = 'body',
   color,
   amount,
@@ -27,9 +27,11 @@ export function Typography({
   style,
   ...text
 }: TypographyProps): ReactElement {
-  const ink = { color: palette[color ?? DEFAULT_COLORS[variant] ?? 'text'] };
+  const ink = inks[color ?? DEFAULT_COLORS[variant] ?? 'text'];
   return <Text {...text} style={[styles[variant], ink, amount && styles.amount, centered && styles.centered, style]} />;
-}
+});
+
+const inks = StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])));
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,6 +1,6 @@
 import { RECORD_COLUMNS, type SqliteFile, decodeColumnsPlugin, migrate, sqliteDialect } from '@route-sales/sql';
 import { Mutex } from 'async-mutex';
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 
 import { firstRelease } from './migrations/001-first-release';
 import type { Tables } from './tables';
@@ -38,6 +38,14 @@ const decodeColumns = decodeColumnsPlugin({
 const TABLES_READ = /\b(?:from|join) "?(\w+)/g;
 const TABLES_WRITTEN = /\b(?:into|update|delete from) "?(\w+)/g;
 
+/** Spares every start but the first the migrator's two inspections of the whole schema. */
+async function isUpToDate(db: Db): Promise<boolean> {
+  const started = await sql`select 1 from sqlite_master where name = 'kysely_migration'`.execute(db);
+  if (started.rows.length === 0) return false;
+  const done = await sql<{ name: string }>`select name from kysely_migration order by name`.execute(db);
+  return done.rows.map(({ name }) => name).join() === Object.keys(MIGRATIONS).join();
+}
+
 export async function openDatabase(file: SqliteFile): Promise<Database> {
   const queue = new Mutex();
   const listeners = new Set<(tables: ReadonlySet<string>) => void>();
@@ -45,13 +53,13 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
 
   const watchedFile: SqliteFile = {
     close: () => file.close(),
-    run(sql, parameters) {
-      for (const [, table = ''] of sql.matchAll(watch.pattern)) watch.onTable?.(table);
-      return file.run(sql, parameters);
+    run(statement, parameters) {
+      for (const [, table = ''] of statement.matchAll(watch.pattern)) watch.onTable?.(table);
+      return file.run(statement, parameters);
     },
   };
   const db: Db = new Kysely({ dialect: sqliteDialect(watchedFile), plugins: [decodeColumns] });
-  await migrate(db, MIGRATIONS);
+  if (!(await isUpToDate(db))) await migrate(db, MIGRATIONS);
 
   return {
     read: (work, onTable) =>
