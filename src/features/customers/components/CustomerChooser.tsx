@@ -8,9 +8,9 @@ import { NoMatch, NothingYet } from '@/features/records/components/listParts';
 import type { ListedCustomer } from '../data/searchCustomers';
 import type { CustomerList } from '../hooks/useCustomerList';
 
-interface CustomerChooserProps {
-  list: CustomerList;
-  renderItem: ListRenderItem<ListedCustomer>;
+interface CustomerChooserProps<Customer> {
+  list: CustomerList<Customer>;
+  renderItem: ListRenderItem<Customer>;
   onAdd: () => void;
   /** Goes under the search field. */
   filters?: ReactNode;
@@ -18,7 +18,8 @@ interface CustomerChooserProps {
 }
 
 /** A searchable page of customers, with its empty states. */
-export function CustomerChooser({ list, renderItem, onAdd, filters, footer }: CustomerChooserProps): ReactElement {
+export function CustomerChooser<Customer extends ListedCustomer>(props: CustomerChooserProps<Customer>): ReactElement {
+  const { list, renderItem, onAdd, filters, footer } = props;
   const { search, refine, narrowed, clear, rows } = list;
   const toolbar = (
     <>

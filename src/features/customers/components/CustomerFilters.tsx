@@ -19,10 +19,12 @@ const NO_ROUTE = { value: 'none', label: 'No route' };
 export function CustomerFilters({ search, refine }: Pick<CustomerList, 'search' | 'refine'>): ReactElement {
   const { sort = 'name', routeId, hasBalance = false, inactive = false } = search;
   const routes = useRoutes().data;
-  const routeOptions = useMemo(
-    () => [ANY_ROUTE, ...(routes ?? []).map(({ id, name }) => ({ value: id, label: name })), NO_ROUTE],
-    [routes],
-  );
+  const routeOptions = useMemo(() => {
+    const options = (routes ?? []).map(({ id, name }) => ({ value: id, label: name }));
+    if (routeId && !options.some(({ value }) => value === routeId))
+      options.push({ value: routeId, label: 'Deleted route' });
+    return [ANY_ROUTE, ...options, NO_ROUTE];
+  }, [routes, routeId]);
   function chooseRoute(value: string): void {
     if (value === ANY_ROUTE.value) refine({ routeId: undefined });
     else refine({ routeId: value === NO_ROUTE.value ? null : value });

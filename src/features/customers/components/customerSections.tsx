@@ -121,7 +121,7 @@ export function AccountSection({ form, lock, customer, levels }: SectionProps): 
             label="Opening balance"
             keypad="signed"
             placeholder="0.00"
-            hint="What they owe today, or a minus for credit. It cannot be changed later."
+            hint="What they owe today, or a minus for credit. Sales and payments move it from then on."
           />
         )}
         <FormSwitch control={control} name="taxable" label="Taxable" {...lock('taxable')} />

@@ -4,7 +4,7 @@ import { type CustomerSearch, type ListedCustomer, searchCustomers } from '../da
 
 const EVERY_CUSTOMER: CustomerSearch = { text: '', hasBalance: false, inactive: false };
 
-export type CustomerList = ListSearch<CustomerSearch, ListedCustomer>;
+export type CustomerList<Customer = ListedCustomer> = ListSearch<CustomerSearch, Customer>;
 
 export function useCustomerList(fixed: Partial<CustomerSearch> = {}): CustomerList {
   return useListSearch(searchCustomers, { ...EVERY_CUSTOMER, ...fixed });

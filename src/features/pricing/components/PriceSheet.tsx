@@ -33,6 +33,7 @@ export function PriceSheet({ item, setPrice, onClose }: PriceSheetProps): ReactE
         name="price"
         label="Special price"
         keypad="decimal"
+        autoFocus
         hint={`Without it, the price is ${formatPrice(item.usualPrice)}.`}
       />
       <FormFailure control={form.control} />

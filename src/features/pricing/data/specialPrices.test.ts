@@ -7,6 +7,7 @@ import { updateDevice } from '@/features/records/data/device';
 import { FIRST_SLICE } from '@/features/records/data/search';
 import { LOCAL_ADMIN } from '@/features/setup/data/standalone';
 
+import { searchPricedCustomers } from './pricedCustomers';
 import { createPriceLevel, listPriceLevels, updatePriceLevel } from './priceLevels';
 import { searchSpecialPrices, setSpecialPrice } from './specialPrices';
 
@@ -48,6 +49,8 @@ test('the lists show each special price beside what it replaces', async () => {
     { name: 'Tea', specialPrice: null, usualPrice: '2.189' },
   ]);
   expect(await read(listPriceLevels)).toMatchObject([{ name: 'Retail', itemPrices: 1 }]);
+  await setSpecialPrice(phone, own, item.id, '9');
+  expect(await read(searchPricedCustomers, { text: '' }, FIRST_SLICE)).toMatchObject([{ specialPrices: 1 }]);
 });
 
 test('a linked level’s prices belong to the accounting system, and a driver sets none', async () => {

@@ -1,17 +1,25 @@
+import { countOf } from '@route-sales/core';
 import type { ReactElement } from 'react';
 
+import { EntryRow, StatusTag } from '@/components/ui';
 import { CustomerChooser } from '@/features/customers/components/CustomerChooser';
-import { CustomerRow } from '@/features/customers/components/CustomerRow';
-import { useCustomerList } from '@/features/customers/hooks/useCustomerList';
+import { oneLineAddress } from '@/features/customers/components/CustomerRow';
 import type { ScreenProps } from '@/navigation/types';
+
+import { usePricedCustomers } from '../hooks/useSpecialPrices';
 
 export function PriceCustomersScreen({ navigation }: ScreenProps<'PriceCustomers'>): ReactElement {
   return (
     <CustomerChooser
-      list={useCustomerList()}
+      list={usePricedCustomers()}
       onAdd={() => navigation.navigate('CustomerEdit')}
-      renderItem={({ item }) => (
-        <CustomerRow customer={item} onPress={() => navigation.navigate('CustomerPrices', { customerId: item.id })} />
+      renderItem={({ item: { id, name, address, specialPrices } }) => (
+        <EntryRow
+          title={name}
+          subtitle={oneLineAddress(address)}
+          status={specialPrices > 0 && <StatusTag label={countOf(specialPrices, 'price')} tone="success" />}
+          onPress={() => navigation.navigate('CustomerPrices', { customerId: id })}
+        />
       )}
     />
   );

@@ -39,7 +39,7 @@ function SpecialPrices({ owner }: { owner: PriceOwner }): ReactElement {
   ) : (
     <BlankState
       icon="pricetag-outline"
-      title="No special prices"
+      title={rows.search?.text ? 'No special prices match' : 'No special prices yet'}
       message="Choose an item under All items to give it one."
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton, StatusTag } from '@/components/ui';
+import { ChipStrip } from '@/components/layout';
+import { ActionButton, ChoiceChip, StatusTag } from '@/components/ui';
 import { CustomerChooser } from '@/features/customers/components/CustomerChooser';
 import { CustomerRow } from '@/features/customers/components/CustomerRow';
 import type { ListedCustomer } from '@/features/customers/data/searchCustomers';
@@ -13,13 +14,25 @@ import { useStopCommands } from '../hooks/useRoutes';
 
 export function RouteAddStopsScreen({ navigation, route: { params } }: ScreenProps<'RouteAddStops'>): ReactElement {
   const { assignRoute } = useStopCommands();
+  const list = useCustomerList();
+  const unroutedOnly = list.search.routeId === null;
   const add = useAction('Could not add the stop', async ({ id, name, routeName }: ListedCustomer) => {
     const question = { title: `Move ${name}?`, message: `It will leave ${routeName}.`, confirmLabel: 'Move here' };
     if (routeName === null || (await askToConfirm(question))) await assignRoute(id, params.routeId);
   });
   return (
     <CustomerChooser
-      list={useCustomerList()}
+      list={list}
+      filters={
+        <ChipStrip>
+          <ChoiceChip
+            label="All customers"
+            selected={!unroutedOnly}
+            onPress={() => list.refine({ routeId: undefined })}
+          />
+          <ChoiceChip label="No route" selected={unroutedOnly} onPress={() => list.refine({ routeId: null })} />
+        </ChipStrip>
+      }
       onAdd={() => navigation.navigate('CustomerEdit', params)}
       footer={<ActionButton label="Done" onPress={navigation.goBack} />}
       renderItem={({ item }) => (
