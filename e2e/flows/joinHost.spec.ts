@@ -1,7 +1,7 @@
 import { UNNAMED_COMPANY, newCompany } from '@route-sales/core';
 
-import { ADMIN, PASSWORD } from '../../tests/server';
 import { expect, fill, screenshot, tap, test, text } from '../support/app';
+import { hostDetails } from '../support/sync';
 
 test('a wrong host URL, password or license key each says which, and a new server asks for the company', async ({
   page,
@@ -9,7 +9,7 @@ test('a wrong host URL, password or license key each says which, and a new serve
 }) => {
   await server.save('company', [newCompany({ name: UNNAMED_COMPANY })]);
   await tap(page, /^Synced/);
-  const right = { 'Host URL': server.url, 'License key': server.licenseKey, 'E-mail': ADMIN, Password: PASSWORD };
+  const right = hostDetails(server);
   for (const [wrong, message] of [
     [{ 'Host URL': `${server.url}/elsewhere` }, /Check the host URL/],
     [{ Password: 'not the password' }, /password is wrong/],

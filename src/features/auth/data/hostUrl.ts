@@ -1,12 +1,38 @@
 import { z } from 'zod';
 
-const ADDRESS = /^https?:\/\/(\[::1\]|[\w.-]+)(:\d+)?(\/[^\s?#]*)?$/i;
-const LOCAL_HTTP =
-  /^http:\/\/(localhost|\[::1\]|[\w.-]+\.local|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})([:/]|$)/i;
+const ADDRESS = /^https?:\/\/(\[[\da-f:]+\]|[\w.-]+)(:\d{1,5})?(\/[^\s?#]*)?$/i;
+const LOCAL_HOSTS = [
+  /^(localhost|[\w.-]+\.local)$/,
+  /^(127|10)(\.\d+){3}$/,
+  // 169.254 is what two ends of a cable give themselves when nothing hands out addresses.
+  /^(192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}$/,
+  /^\[(::1|f[cd][\da-f]{2}:[\da-f:]*)\]$/,
+];
 
-export const hostUrlEntry = z
+export const isUnencrypted = (url: string): boolean => /^\s*http:/i.test(url);
+
+function isLocal(url: string): boolean {
+  const name = ADDRESS.exec(url)?.[1]?.toLowerCase() ?? '';
+  return LOCAL_HOSTS.some((pattern) => pattern.test(name));
+}
+
+function addressEntry(advice: string): z.ZodType<string, string> {
+  return z
+    .string()
+    .trim()
+    .regex(ADDRESS, advice)
+    .refine((url) => !isUnencrypted(url) || isLocal(url), 'A host on the internet needs https://')
+    .transform((url) => url.replace(/\/+$/, ''));
+}
+
+export const hostUrlEntry = addressEntry('Enter the host URL, such as https://sales.example.com');
+
+export const cableUrlEntry = z
+  .string()
+  .transform((typed) => typed.trim() || null)
+  .pipe(addressEntry('Enter an address such as http://192.168.42.10:8080').nullable());
+
+export const licenseKeyEntry = z
   .string()
   .trim()
-  .regex(ADDRESS, 'Enter the host URL, such as https://sales.example.com')
-  .refine((url) => /^https/i.test(url) || LOCAL_HTTP.test(url), 'A host on the internet needs https://')
-  .transform((url) => url.replace(/\/+$/, ''));
+  .regex(/^[\w-]+$/, 'Enter the license key as the server printed it');

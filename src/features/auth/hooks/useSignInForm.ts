@@ -1,44 +1,49 @@
 import { emailEntry } from '@route-sales/core';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { getDevice } from '@/features/records/data/device';
 import { useSync } from '@/features/sync/hooks/useSync';
-import { useDataContext } from '@/hooks/useDataContext';
 import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
-import { type Loadable, useStored } from '@/hooks/useStored';
-import { httpHost } from '@/services/api/httpHost';
 import type { DeviceRow } from '@/services/database/tables';
-import { secrets } from '@/services/secrets/secrets';
+import { askToConfirm } from '@/store/feedback';
 
-import { hostUrlEntry } from '../data/hostUrl';
-import { type SignInDetails, signIn } from '../data/signIn';
+import { hostUrlEntry, licenseKeyEntry } from '../data/hostUrl';
+import type { SignInDetails } from '../data/signIn';
+import { signInAt } from '../data/signInAt';
+import { useHostContext } from './useHostContext';
 
 const schema = z.object({
   hostUrl: hostUrlEntry,
-  licenseKey: z
-    .string()
-    .trim()
-    .regex(/^[\w-]+$/, 'Enter the license key as the server printed it'),
+  licenseKey: licenseKeyEntry,
   email: emailEntry,
   password: z.string().min(1, 'Password is required'),
 });
 
-export const useHostSettings = (): Loadable<DeviceRow> => useStored(getDevice);
+function askToChangeCompany(): Promise<boolean> {
+  return askToConfirm({
+    title: 'Change to another company?',
+    message:
+      'That host is not the one this device has been using. Changing erases the customers, items, drafts and sales ' +
+      'kept on this device, and downloads the new company’s. The old host keeps everything that has synced.',
+    confirmLabel: 'Erase and change',
+    destructive: true,
+  });
+}
 
+/** `device` is null when there is no host to remember. */
 export function useSignInForm(
   device: DeviceRow | null,
   onSignedIn?: () => void,
 ): EntryForm<z.input<typeof schema>, SignInDetails> {
-  const context = useDataContext();
-  const { syncInBackground } = useSync();
+  const context = useHostContext();
+  const { betweenSyncs } = useSync();
   const known = {
-    hostUrl: device?.hostUrl ?? '',
+    // In a browser, the host is usually the server that the page came from.
+    hostUrl: device?.hostUrl ?? (Platform.OS === 'web' ? window.location.origin : ''),
     licenseKey: device?.licenseKey ?? '',
     email: device?.user?.email ?? '',
   };
   return useEntryForm(schema, { ...known, password: '' }, async (details) => {
-    await signIn({ ...context, host: httpHost(details.hostUrl), secrets }, details);
-    if (device) syncInBackground();
-    onSignedIn?.();
+    if (await betweenSyncs(() => signInAt(context, details, askToChangeCompany))) onSignedIn?.();
   });
 }

@@ -1,18 +1,36 @@
+import { countOf } from '@route-sales/core';
 import type { ReactElement } from 'react';
 
-import { Page } from '@/components/layout';
-import { Loaded } from '@/components/ui';
-import type { ScreenProps } from '@/navigation/types';
+import { BrandPage } from '@/components/layout';
+import { ActionButton, Loaded, Typography } from '@/components/ui';
+import { useUnsyncedCount } from '@/features/sync/hooks/useQueue';
+import { useDevice } from '@/hooks/useDevice';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { SignInForm } from '../components/SignInForm';
-import { useHostSettings } from '../hooks/useSignInForm';
+import { useBackToStart } from '../hooks/useBackToStart';
+import { useHostSettings } from '../hooks/useHostSettings';
 
-export function SignInScreen({ navigation }: ScreenProps<'SyncHost'>): ReactElement {
+/** After a sign-out it is the only screen. After the host has ended a session, the last user can put it off. */
+export function SignInScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const backToStart = useBackToStart();
+  const { user } = useDevice();
+  const unsynced = useUnsyncedCount();
   return (
-    <Page>
+    <BrandPage tagline={user ? 'Your session has ended. Sign in to sync.' : 'Sign in to start your route.'}>
+      {!!unsynced && (
+        <Typography variant="caption">
+          {countOf(unsynced, 'transaction')} saved on this device will sync once you sign in.
+        </Typography>
+      )}
       <Loaded from={useHostSettings()}>
-        {(device) => <SignInForm device={device} onSignedIn={navigation.goBack} />}
+        {(device) => (
+          <SignInForm device={device} onSignedIn={backToStart}>
+            {user && <ActionButton label="Keep working offline" variant="secondary" onPress={navigation.goBack} />}
+          </SignInForm>
+        )}
       </Loaded>
-    </Page>
+    </BrandPage>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { ActionButton, FormEntry, FormFailure } from '@/components/ui';
 
 import { useStandaloneForm } from '../hooks/useStandaloneForm';
+import { CompanyFields } from './CompanyFields';
 
 export function StandaloneForm(): ReactElement {
   const { control, submit, submitting } = useStandaloneForm();
   return (
     <>
-      <FormEntry control={control} name="name" label="Company name" hint="Printed on every invoice." />
-      <FormEntry control={control} name="taxRate" label="Sales tax rate (%)" keypad="decimal" />
+      <CompanyFields control={control} />
       <FormEntry
         control={control}
         name="prefix"

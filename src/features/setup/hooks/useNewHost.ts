@@ -3,22 +3,14 @@ import type { z } from 'zod';
 
 import { useSync } from '@/features/sync/hooks/useSync';
 import { useDataContext } from '@/hooks/useDataContext';
-import { useDevice } from '@/hooks/useDevice';
 import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
-import { useStored } from '@/hooks/useStored';
 
-import { companyIsUnnamed, nameCompany } from '../data/newHost';
+import { nameCompany } from '../data/newHost';
 import { standaloneSchema } from './useStandaloneForm';
 
 const schema = standaloneSchema
   .pick({ name: true, taxRate: true })
   .refine(({ name }) => name !== UNNAMED_COMPANY, { path: ['name'], message: 'Enter your company’s own name' });
-
-/** True for the first admin on a new server, whose invoices would otherwise carry no name and no tax. */
-export function useHostNeedsCompany(): boolean {
-  const { mode, user } = useDevice();
-  return useStored(companyIsUnnamed).data === true && mode === 'synced' && user?.role === 'admin';
-}
 
 export function useNewHostForm(): EntryForm<z.input<typeof schema>, z.output<typeof schema>> {
   const context = useDataContext();

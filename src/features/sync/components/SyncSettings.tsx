@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout';
 import { Emblem, EntryRow } from '@/components/ui';
+import { HostRows } from '@/features/auth/components/HostRows';
 import { useDevice } from '@/hooks/useDevice';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -9,17 +10,23 @@ import { SyncStatusBar } from './SyncStatusBar';
 
 export function SyncSettings(): ReactElement | null {
   const navigation = useRootNavigation();
-  const { mode, user } = useDevice();
-  if (mode !== 'synced') return null;
+  const { mode } = useDevice();
+  if (mode === 'sample') return null;
   return (
     <Section title="Sync">
-      <SyncStatusBar />
-      <EntryRow
-        title="Host, license and user"
-        subtitle={user?.email}
-        leading={<Emblem icon="cloud-outline" />}
-        onPress={() => navigation.navigate('SyncHost')}
-      />
+      {mode === 'synced' ? (
+        <>
+          <SyncStatusBar />
+          <HostRows />
+        </>
+      ) : (
+        <EntryRow
+          title="Connect to a host"
+          subtitle="Share data with the office"
+          leading={<Emblem icon="cloud-outline" />}
+          onPress={() => navigation.navigate('ConnectHost')}
+        />
+      )}
     </Section>
   );
 }

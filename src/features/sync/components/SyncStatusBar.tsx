@@ -1,30 +1,78 @@
+import { countOf } from '@route-sales/core';
 import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout';
-import { ActionButton, Notice, StatusTag } from '@/components/ui';
+import { ActionButton, Glyph, Notice, StatusTag, Typography } from '@/components/ui';
+import { TOUCH_TARGET, palette, space } from '@/config/tokens';
 import { useDevice } from '@/hooks/useDevice';
+import { useToday } from '@/hooks/useToday';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-import { useSync, useSyncStatus, useUnsyncedCount } from '../hooks/useSync';
+import { useSyncStatus } from '../hooks/syncStatus';
+import { useFailedCount, useLastSyncedAt, useUnsyncedCount } from '../hooks/useQueue';
+import { SyncFailureNotice } from './SyncFailureNotice';
+import { SyncNowButton } from './SyncNowButton';
+import { lastSyncText, progressText } from './syncText';
 
-export function SyncStatusBar(): ReactElement | null {
-  const { online, running, failure } = useSyncStatus();
-  const { syncInBackground } = useSync();
-  const unsynced = useUnsyncedCount();
+/** Always one line, so that a sync never moves the stops under the driver's thumb. */
+function ActivityLine(): ReactElement {
+  const lastSync = lastSyncText(useLastSyncedAt(), useToday());
+  const activity = useSyncStatus(({ running, progress, failure }) => {
+    if (running) return progressText(progress);
+    return failure?.code === 'unreachable' ? 'Host out of reach' : null;
+  });
+  return (
+    <Row style={styles.line}>
+      <Typography variant="caption" numberOfLines={1} style={styles.activity}>
+        {activity ?? lastSync}
+      </Typography>
+      <Glyph name="chevron-forward" size={14} color={palette.textSoft} />
+    </Row>
+  );
+}
+
+function HostStatus(): ReactElement {
   const navigation = useRootNavigation();
-  if (useDevice().mode !== 'synced') return null;
+  const online = useSyncStatus((status) => status.online);
+  const failure = useSyncStatus((status) => status.failure);
+  const [unsynced, failed] = [useUnsyncedCount(), useFailedCount()];
+  const openQueue = (): void => navigation.navigate('SyncQueue');
   return (
     <>
-      <Row spread wrap>
-        <StatusTag label={online ? 'Online' : 'Offline'} tone={online ? 'success' : 'neutral'} />
-        <StatusTag label={`${unsynced} unsynced`} tone={unsynced > 0 ? 'warning' : 'success'} />
-        <ActionButton label="Sync now" variant="secondary" size="compact" busy={running} onPress={syncInBackground} />
+      <Row>
+        <Pressable role="button" onPress={openQueue} style={({ pressed }) => [styles.facts, pressed && styles.pressed]}>
+          <Row wrap style={styles.line}>
+            <StatusTag label={online ? 'Online' : 'Offline'} tone={online ? 'success' : 'neutral'} />
+            {unsynced !== undefined && (
+              <StatusTag
+                label={`${unsynced.toLocaleString('en-US')} unsynced`}
+                tone={unsynced ? 'warning' : 'success'}
+              />
+            )}
+          </Row>
+          <ActivityLine />
+        </Pressable>
+        <SyncNowButton variant="secondary" size="compact" />
       </Row>
-      {failure && (
-        <Notice tone="warning" title={failure.message} message="Your work is saved on this device.">
-          {failure.needsSignIn && <ActionButton label="Sign in" onPress={() => navigation.navigate('SyncHost')} />}
+      {/* Being out of reach is a normal part of the day, and gets no more than the line above. */}
+      {failure && failure.code !== 'unreachable' && <SyncFailureNotice failure={failure} />}
+      {failed > 0 && (
+        <Notice tone="danger" title={`The host rejected ${countOf(failed, 'record')}`}>
+          <ActionButton label="See why" variant="secondary" size="compact" onPress={openQueue} />
         </Notice>
       )}
     </>
   );
 }
+
+export function SyncStatusBar(): ReactElement | null {
+  return useDevice().mode === 'synced' ? <HostStatus /> : null;
+}
+
+const styles = StyleSheet.create({
+  facts: { flex: 1, justifyContent: 'center', gap: space.xs, minHeight: TOUCH_TARGET },
+  line: { gap: space.xs },
+  activity: { flexShrink: 1 },
+  pressed: { opacity: 0.7 },
+});

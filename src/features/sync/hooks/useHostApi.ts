@@ -4,8 +4,12 @@ import type { z } from 'zod';
 import { getDevice } from '@/features/records/data/device';
 import { useDataContext } from '@/hooks/useDataContext';
 import type { Loadable } from '@/hooks/useStored';
-import { callHost } from '@/services/api/httpHost';
+import { HostError } from '@/services/api/host';
+import { callHost, httpHost } from '@/services/api/httpHost';
 import { secrets } from '@/services/secrets/secrets';
+
+import { chooseHost } from '../data/chooseHost';
+import { noteSignedOut } from './syncStatus';
 
 export interface HostApi {
   post<Reply>(path: string, body: unknown, schema: z.ZodType<Reply>): Promise<Reply>;
@@ -17,8 +21,12 @@ export function useHostApi(): HostApi {
   const { database } = useDataContext();
   return useMemo(() => {
     async function call<Reply>(path: string, body: unknown, schema: z.ZodType<Reply>): Promise<Reply> {
-      const { hostUrl } = await database.read(getDevice);
-      return callHost(`${hostUrl}${path}`, schema, { token: (await secrets.get('session')) ?? '' }, body);
+      const url = await chooseHost(httpHost, await database.read(getDevice));
+      const token = (await secrets.get('session')) ?? '';
+      return callHost(url + path, schema, { token }, body).catch((error: unknown) => {
+        if (error instanceof HostError && error.code === 'signed_out') noteSignedOut(error);
+        throw error;
+      });
     }
     return { post: call, get: (path, schema) => call(path, undefined, schema) };
   }, [database]);

@@ -1,86 +1,59 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
-import { Mutex } from 'async-mutex';
-import { useCallback, useEffect } from 'react';
-import { create } from 'zustand';
+import { useMemo } from 'react';
 
 import { getDevice } from '@/features/records/data/device';
-import { unsyncedCount } from '@/features/records/data/outbox';
 import { useDataContext } from '@/hooks/useDataContext';
-import { useDevice } from '@/hooks/useDevice';
-import { type Loadable, useStored } from '@/hooks/useStored';
-import { HostError } from '@/services/api/host';
 import { httpHost } from '@/services/api/httpHost';
-import type { SyncLogRow } from '@/services/database/tables';
-import { describeError } from '@/services/errors/describeError';
+import type { DataContext } from '@/services/database/database';
 import { secrets } from '@/services/secrets/secrets';
 
-import { listSuccessfulSyncs, runSync } from '../data/runSync';
+import { chooseHost } from '../data/chooseHost';
+import { deferredHost } from '../data/deferredHost';
+import { runSync } from '../data/runSync';
+import { syncTurns } from '../data/syncTurns';
+import { NO_FAILURE, noteFailure, useSyncStatus } from './syncStatus';
 
-interface SyncStatus {
-  online: boolean;
-  running: boolean;
-  failuresInRow: number;
-  failure: { message: string; needsSignIn: boolean } | null;
+export interface SyncControl {
+  /** Always tries, whatever the network state claims, and reports through `useSyncStatus`. */
+  syncInBackground: () => void;
+  /** Changes the user or the host while no sync runs, and then syncs. Work that gives false changed nothing. */
+  betweenSyncs: <T>(work: () => Promise<T>) => Promise<T>;
 }
 
-export const useSyncStatus = create<SyncStatus>(() => ({
-  online: true,
-  running: false,
-  failuresInRow: 0,
-  failure: null,
-}));
-const FIRST_RETRY_MS = 30_000;
-const LONGEST_RETRY_MS = 900_000;
-const oneAtATime = new Mutex();
+const turns = syncTurns();
 
-// The default probe would call a third party.
-configure({ reachabilityShouldRun: () => false });
+async function syncOnce(context: DataContext, stop: AbortSignal): Promise<void> {
+  try {
+    const device = await context.database.read(getDevice);
+    if (device.mode !== 'synced' || !device.user) return;
+    useSyncStatus.setState({ running: true });
+    const host = deferredHost(() => chooseHost(httpHost, device).then(httpHost), stop);
+    await runSync({ ...context, host, secrets });
+    useSyncStatus.setState(NO_FAILURE);
+  } catch (error) {
+    if (!stop.aborted) noteFailure(error);
+  } finally {
+    useSyncStatus.setState({ running: false, progress: null });
+  }
+}
 
-/** A sync always tries, whatever the network state claims: a cable link counts as offline. */
-export function useSync(): { syncInBackground: () => void } {
+export function useSync(): SyncControl {
   const context = useDataContext();
-  const syncInBackground = useCallback(() => {
-    void oneAtATime.runExclusive(async () => {
-      const { mode, hostUrl } = await context.database.read(getDevice);
-      if (mode !== 'synced' || !hostUrl) return;
-      useSyncStatus.setState({ running: true, failure: null });
-      const failure = await runSync({ ...context, host: httpHost(hostUrl), secrets }).then(
-        () => null,
-        (error: unknown) => ({
-          message: describeError(error),
-          needsSignIn: error instanceof HostError && error.code === 'signed_out',
-        }),
-      );
-      useSyncStatus.setState(({ failuresInRow }) => ({
-        running: false,
-        failure,
-        failuresInRow: failure ? failuresInRow + 1 : 0,
-      }));
-    });
+  return useMemo(() => {
+    const syncInBackground = (): void => void turns.request((stop) => syncOnce(context, stop));
+    async function betweenSyncs<T>(work: () => Promise<T>): Promise<T> {
+      const cutShort = useSyncStatus.getState().running;
+      let changed = false;
+      try {
+        return await turns.interrupt(async () => {
+          const result = await work();
+          changed = result !== false;
+          if (changed) useSyncStatus.setState(NO_FAILURE);
+          return result;
+        });
+      } finally {
+        if (changed || cutShort) syncInBackground();
+      }
+    }
+    return { syncInBackground, betweenSyncs };
   }, [context]);
-  return { syncInBackground };
 }
-
-/** Follows the network state, and syncs at start, when the network returns, and ever later after a failure. */
-export function useAutomaticSync(): void {
-  const { syncInBackground } = useSync();
-  const { mode } = useDevice();
-  useEffect(() => {
-    syncInBackground();
-    return addEventListener(({ isConnected }) => {
-      const online = isConnected !== false;
-      if (online && !useSyncStatus.getState().online) syncInBackground();
-      useSyncStatus.setState({ online });
-    });
-  }, [mode, syncInBackground]);
-
-  const failures = useSyncStatus((status) => status.failuresInRow);
-  useEffect(() => {
-    if (failures === 0) return;
-    const retry = setTimeout(syncInBackground, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS));
-    return () => clearTimeout(retry);
-  }, [failures, syncInBackground]);
-}
-
-export const useUnsyncedCount = (): number => useStored(unsyncedCount).data ?? 0;
-export const useSuccessfulSyncs = (): Loadable<SyncLogRow[]> => useStored(listSuccessfulSyncs);

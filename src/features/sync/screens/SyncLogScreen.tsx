@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CardList, Page } from '@/components/layout';
 import { BlankState, EntryRow, Loaded } from '@/components/ui';
 
-import { useSuccessfulSyncs } from '../hooks/useSync';
+import { useSuccessfulSyncs } from '../hooks/useQueue';
 
 export function SyncLogScreen(): ReactElement {
   return (

@@ -1,0 +1,50 @@
+import { DRIVER, PASSWORD } from '../../tests/server';
+import { button, expect, field, fill, openTab, screenshot, tap, test, text } from '../support/app';
+import { leaveUnpaid } from '../support/paying';
+import { addLine, finalize, openCustomer, startDocument } from '../support/selling';
+import { heldDocuments, joinHost, startSyncedDay, stockHost } from '../support/sync';
+
+test('an ended session waits for the sale in hand, and signing in sends it', async ({ page, server }) => {
+  const sessions = () => server.store.db.selectFrom('sessions').select('userId').execute();
+  await stockHost(server);
+  await joinHost(page, server, DRIVER);
+  await startSyncedDay(page);
+  await openCustomer(page, 'Corner Market');
+  await startDocument(page);
+
+  await server.store.db.deleteFrom('sessions').execute();
+  await page.context().setOffline(true);
+  await addLine(page, 'Cola');
+  await Promise.all([page.waitForResponse((reply) => reply.status() === 401), page.context().setOffline(false)]);
+  await finalize(page);
+  await leaveUnpaid(page);
+  await tap(page, 'Done');
+  await expect(text(page, /^1 transaction saved on this device/)).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue(DRIVER);
+  await screenshot(page, 'session-ended');
+
+  await tap(page, 'Keep working offline');
+  await openTab(page, 'Route');
+  await expect(text(page, '1 unsynced')).toBeVisible();
+  await screenshot(page, 'session-put-off');
+  await tap(page, 'Sign in');
+  await fill(page, { Password: PASSWORD });
+  await tap(page, 'Sign in');
+  await expect(text(page, '0 unsynced')).toBeVisible();
+  expect(await heldDocuments(server)).toMatchObject([{ totalCents: 1080, userId: server.driver.id }]);
+
+  await openTab(page, 'Settings');
+  await screenshot(page, 'settings-synced');
+  await tap(page, 'Sign out');
+  await expect(text(page, 'Sign out?')).toBeVisible();
+  await screenshot(page, 'sign-out');
+  await tap(page, 'Sign out');
+  await expect.poll(sessions).toEqual([]);
+  await page.reload();
+  await expect(text(page, 'Sign in to start your route.')).toBeVisible();
+  await expect(button(page, 'Keep working offline')).toBeHidden();
+  await screenshot(page, 'signed-out');
+  await fill(page, { 'E-mail': DRIVER, Password: PASSWORD });
+  await tap(page, 'Sign in');
+  await expect(button(page, 'Settle day')).toBeVisible();
+});

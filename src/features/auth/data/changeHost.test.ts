@@ -1,0 +1,78 @@
+import { startRelay } from '@tests/relay';
+import { ADMIN, DRIVER, PASSWORD, startServer } from '@tests/server';
+import { addCustomer } from '@tests/phone';
+import { syncedPhone } from '@tests/syncedPhone';
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { getDevice } from '@/features/records/data/device';
+import { runSync } from '@/features/sync/data/runSync';
+import { httpHost } from '@/services/api/httpHost';
+
+import { addLicense } from '../../../../server/src/licenses/licenses';
+import { changeHost } from './changeHost';
+import { signInAt } from './signInAt';
+import { signOut } from './signOut';
+
+async function aServer() {
+  const server = await startServer();
+  onTestFinished(() => server.stop());
+  return server;
+}
+
+async function aPhone() {
+  const server = await aServer();
+  const phone = { ...(await syncedPhone(server)), connect: httpHost };
+  const settings = { hostUrl: server.url, cableUrl: null, licenseKey: server.licenseKey };
+  const dead = await startRelay(server);
+  dead.stop();
+  return { server, phone, settings, deadUrl: dead.url, device: () => phone.database.read(getDevice) };
+}
+
+test('a new address, key and unplugged cable are saved, and the session and prefix carry on', async () => {
+  const { server, phone, deadUrl, device } = await aPhone();
+  const [{ prefix }, moved] = [await device(), await startRelay(server)];
+  const licenseKey = await addLicense(server.store, { validUntil: '2998-01-31', premium: false });
+  const settings = { hostUrl: moved.url, cableUrl: deadUrl, licenseKey };
+  await changeHost(phone, settings);
+  await runSync(phone);
+  expect(await device()).toMatchObject({ ...settings, prefix, licenseValidUntil: '2998-01-31' });
+});
+
+test('a wrong address or key names its field and changes nothing', async () => {
+  const [{ phone, settings, deadUrl, device }, other] = [await aPhone(), await aServer()];
+  for (const [field, value, message] of [
+    ['hostUrl', deadUrl, 'host URL'],
+    ['hostUrl', other.url, 'another company'],
+    ['cableUrl', other.url, 'another company'],
+    ['licenseKey', 'AAAA-BBBB', 'unknown or has expired'],
+  ]) {
+    const refusal = { field, message: expect.stringContaining(message) };
+    await expect(changeHost(phone, { ...settings, [field]: value })).rejects.toMatchObject(refusal);
+  }
+  expect(await device()).toMatchObject(settings);
+});
+
+test('after a sign-out another user signs in over the cable, and sends the work that was left', async () => {
+  const { server, phone, settings, device } = await aPhone();
+  const usual = await startRelay(server);
+  await changeHost(phone, { ...settings, hostUrl: usual.url, cableUrl: server.url });
+  usual.stop();
+  const customer = await addCustomer(phone);
+  await signOut(phone);
+  await expect(runSync(phone)).rejects.toMatchObject({ code: 'signed_out' });
+
+  const details = { hostUrl: usual.url, licenseKey: server.licenseKey, email: DRIVER, password: PASSWORD };
+  expect(await signInAt(phone, details, vi.fn())).toBe(true);
+  await runSync(phone);
+  expect(await device()).toMatchObject({ hostUrl: usual.url, cableUrl: server.url, user: { email: DRIVER } });
+  expect(await server.store.db.selectFrom('customers').select('id').execute()).toEqual([{ id: customer.id }]);
+});
+
+test('another company’s host gets no password until the user agrees to the change', async () => {
+  const [{ phone, settings, device }, other] = [await aPhone(), await aServer()];
+  await runSync(phone);
+  const details = { hostUrl: other.url, licenseKey: other.licenseKey, email: ADMIN, password: PASSWORD };
+  expect(await signInAt(phone, details, async () => false)).toBe(false);
+  expect(await other.store.db.selectFrom('sessions').selectAll().execute()).toEqual([]);
+  expect(await device()).toMatchObject(settings);
+});
