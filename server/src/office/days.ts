@@ -1,4 +1,4 @@
-import { type OfficeDay, type OfficeDocument, type OfficePage, dayTotals, sumCents } from '@route-sales/core';
+import { type OfficeDay, type OfficeDocument, type OfficePage, dayTotals, unpaidCentsOf } from '@route-sales/core';
 import { isAmong } from '@route-sales/sql';
 
 import type { Db } from '../database/store';
@@ -59,21 +59,17 @@ export async function documentsOfDay(db: Db, routeDayId: string, page: number): 
     page,
   );
   const customerIds = documents.rows.map((document) => document.customerId);
+  const documentIds = documents.rows.map((document) => document.id);
   const accounts = await loadAccounts(db, customerIds);
-  const charges = await db
+  const payments = await db
     .selectFrom('payments')
-    .select(['documentId', 'amountCents'])
+    .selectAll()
     .where(isAmong(db, 'customerId', customerIds))
-    .where('method', '=', 'account')
-    .where('status', '=', 'approved')
+    .where(isAmong(db, 'documentId', documentIds))
     .execute();
-  return mapPage(documents, ({ lines, customerId, ...document }) => {
-    const open = accounts.get(customerId)?.find((entry) => entry.id === document.id && entry.kind === 'invoice');
-    const chargedCents = sumCents(charges, (charge) => (charge.documentId === document.id ? charge.amountCents : 0));
-    return {
-      ...document,
-      overridden: lines.some((line) => line.priceSource === 'override'),
-      unpaidCents: Math.max(0, (open?.cents ?? 0) - chargedCents),
-    };
-  });
+  return mapPage(documents, ({ lines, customerId, ...document }) => ({
+    ...document,
+    overridden: lines.some((line) => line.priceSource === 'override'),
+    unpaidCents: unpaidCentsOf(document.id, accounts.get(customerId) ?? [], payments),
+  }));
 }

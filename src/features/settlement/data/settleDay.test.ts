@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { startDraft } from '@/features/documents/data/drafts';
 import { finalizeDraft } from '@/features/documents/data/finalize';
 import { voidDocument } from '@/features/documents/data/undoDocument';
-import { listUnpaidInvoices } from '@/features/payments/data/documentPayments';
+import { listUnpaidInvoices } from '@/features/payments/data/unpaidInvoices';
 import { checksOfDay, dayReport, listDays } from '@/features/reports/data/dayReport';
 import { startDay } from '@/features/route/data/openDay';
 
@@ -100,7 +100,8 @@ test('an invoice is unpaid by the part that is neither paid nor charged, as the 
   await collect(phone, sale.customerId, 'cash', 14000, paying(await sell(phone, sale), 14000));
   const { unpaidInvoices } = await phone.database.read((db) => looseEndsOf(db, dayId));
   expect(unpaidInvoices).toMatchObject([{ number: 'R07-1', unpaidCents: 6000 }]);
-  expect(unpaidInvoices).toEqual(await phone.database.read((db) => listUnpaidInvoices(db, dayId)));
+  const ofCustomer = (id) => phone.database.read((db) => listUnpaidInvoices(db, dayId, id));
+  expect([await ofCustomer(sale.customerId), await ofCustomer(phone.newId())]).toEqual([unpaidInvoices, []]);
 });
 
 test('reports follow the route day past midnight, and list only the checks that count', async () => {

@@ -1,13 +1,11 @@
 import { type Counts, settlementOf } from '@route-sales/core';
 
 import { type DraftSummary, listDrafts } from '@/features/documents/data/openWork';
-import type { UnpaidInvoice } from '@/features/payments/data/documentPayments';
 import { type PendingCard, listPendingCards } from '@/features/payments/data/pendingCards';
+import { type UnpaidInvoice, listUnpaidInvoices } from '@/features/payments/data/unpaidInvoices';
 import { reviseActivity } from '@/features/records/data/activityRecords';
 import { dayReport } from '@/features/reports/data/dayReport';
 import type { DataContext, Db } from '@/services/database/database';
-
-import { unpaidOnOpenDay } from './unpaidOnOpenDay';
 
 /** What the driver may want to finish first. None of it blocks settling. */
 export interface LooseEnds {
@@ -19,7 +17,7 @@ export interface LooseEnds {
 export async function looseEndsOf(db: Db, routeDayId: string): Promise<LooseEnds> {
   return {
     drafts: await listDrafts(db),
-    unpaidInvoices: await unpaidOnOpenDay(db, routeDayId),
+    unpaidInvoices: await listUnpaidInvoices(db, routeDayId),
     pendingCards: await listPendingCards(db),
   };
 }
