@@ -13,7 +13,7 @@ import {
 } from '@route-sales/core';
 import { isAmong } from '@route-sales/sql';
 import { subDays } from 'date-fns';
-import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { type SqlBool, sql } from 'kysely';
 
 import type { Db } from '../database/store';
 import { mapPage, readPage } from './paging';
@@ -93,38 +93,62 @@ const quarantined: ReviewQuery = async (db, page) => {
   }));
 };
 
-function recentDocuments(
-  matching: RawBuilder<SqlBool>,
-  describe: (document: Pick<SalesDocument, 'lines' | 'totalCents'>) => string,
-): ReviewQuery {
-  return async (db, page, now) => {
-    const query = db
-      .selectFrom('documents')
-      .select(['id', 'type', 'number', 'customerName', 'createdAt', 'totalCents', 'lines'])
-      .where('stamp', '>', subDays(now, OFFICE_REVIEW_DAYS).getTime() * 1_000)
-      .where(matching)
-      .orderBy('stamp', 'desc');
-    return mapPage(await readPage(query, page), (document) => ({
-      key: document.id,
-      title: saleTitle(document),
-      detail: describe(document),
-      at: document.createdAt,
-      documentId: document.id,
-    }));
-  };
+/** A stamp is the server's time in microseconds. */
+function reviewedSince(now: Date): number {
+  return subDays(now, OFFICE_REVIEW_DAYS).getTime() * 1_000;
 }
 
-function describeOverrides({ lines }: { lines: DocumentLine[] }): string {
+function describeOverrides(lines: readonly DocumentLine[]): string {
   return lines
     .filter((line) => line.priceSource === 'override')
     .map((line) => `${line.itemName} at ${formatPrice(line.unitPrice)}, usually ${formatPrice(line.listPrice)}`)
     .join('; ');
 }
 
-/** Each list is newest first. */
-export const REVIEW_QUERIES: Record<ReviewList, ReviewQuery> = {
-  flagged,
-  quarantined,
-  overrides: recentDocuments(sql`status = 'finalized' and lines like '%"priceSource":"override"%'`, describeOverrides),
-  voids: recentDocuments(sql`status = 'voided'`, ({ totalCents }) => `Voided, was ${formatCents(totalCents)}`),
+const overrides: ReviewQuery = async (db, page, now) => {
+  const query = db
+    .selectFrom('documents')
+    .select(['id', 'type', 'number', 'customerName', 'createdAt', 'lines'])
+    .where('stamp', '>', reviewedSince(now))
+    .where('status', '=', 'finalized')
+    .where(sql<SqlBool>`lines like '%"priceSource":"override"%'`)
+    .orderBy('stamp', 'desc');
+  return mapPage(await readPage(query, page), (document) => ({
+    key: document.id,
+    title: saleTitle(document),
+    detail: describeOverrides(document.lines),
+    at: document.createdAt,
+    documentId: document.id,
+  }));
 };
+
+/** Payments too: a voided one lowers the cash that a driver must hand in. */
+const voids: ReviewQuery = async (db, page, now) => {
+  const recentVoid = sql<SqlBool>`stamp > ${reviewedSince(now)} and status = 'voided'`;
+  const query = db
+    .selectFrom('documents')
+    .where(recentVoid)
+    .select(['id', 'stamp', 'createdAt', 'totalCents as cents', sql<string | null>`id`.as('documentId')])
+    .unionAll(
+      db
+        .selectFrom('payments')
+        .where(recentVoid)
+        .select(['id', 'stamp', 'createdAt', 'amountCents as cents', 'documentId']),
+    )
+    .orderBy('stamp', 'desc');
+  const records = await readPage(query, page);
+  const titles = await titlesOf(
+    db,
+    records.rows.map((record) => record.id),
+  );
+  return mapPage(records, ({ id, createdAt, cents, documentId }) => ({
+    key: id,
+    title: titles.get(id) ?? '',
+    detail: `Voided, was ${formatCents(cents)}`,
+    at: createdAt,
+    documentId,
+  }));
+};
+
+/** Each list is newest first. */
+export const REVIEW_QUERIES: Record<ReviewList, ReviewQuery> = { flagged, quarantined, overrides, voids };

@@ -1,7 +1,9 @@
 import { OFFICE_REVIEW_DAYS, type ReviewList, formatInstant } from '@route-sales/core';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { EntryRow } from '@/components/ui';
+import { EntryRow, Typography } from '@/components/ui';
+import { space } from '@/config/tokens';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { useReviewList } from '../hooks/useOffice';
@@ -25,14 +27,19 @@ export function ReviewRows({ list }: { list: ReviewList }): ReactElement {
   return (
     <PagedRows from={useReviewList(list)} {...WHEN_EMPTY[list]}>
       {({ key, title, detail, at, documentId }) => (
-        <EntryRow
-          key={key}
-          variant="grouped"
-          title={title}
-          subtitle={`${formatInstant(at)}\n${detail}`}
-          onPress={documentId ? () => navigation.navigate('OfficeDocument', { documentId }) : undefined}
-        />
+        <View key={key}>
+          <EntryRow
+            variant="grouped"
+            title={title}
+            subtitle={formatInstant(at)}
+            onPress={documentId ? () => navigation.navigate('OfficeDocument', { documentId }) : undefined}
+          />
+          {/* A row's subtitle is cut after a few lines, and a reason must be read to its end. */}
+          <Typography style={styles.detail}>{detail}</Typography>
+        </View>
       )}
     </PagedRows>
   );
 }
+
+const styles = StyleSheet.create({ detail: { paddingHorizontal: space.gap, paddingBottom: space.gap } });

@@ -1,16 +1,17 @@
 import { type DocumentLine, documentTitle, formatCents, formatInstant, formatPrice } from '@route-sales/core';
 import type { ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
 
 import { CardList, Page, Row } from '@/components/layout';
 import { EntryRow, FigureRow, Loaded, Panel, StatusTag, Typography } from '@/components/ui';
+import { netPriceText, reasonText } from '@/features/documents/components/lineText';
 import type { ScreenProps } from '@/navigation/types';
 
 import { useOfficeDocument } from '../hooks/useOffice';
 
-function describeLine({ qty, unitPrice, listPrice, priceSource, discountPct }: DocumentLine): string {
-  const discount = discountPct === '0' ? '' : ` less ${discountPct}%`;
-  const override = priceSource === 'override' ? `\nOverride, usually ${formatPrice(listPrice)}` : '';
-  return `${qty} × ${formatPrice(unitPrice)}${discount}${override}`;
+function describeLine(line: DocumentLine): string {
+  const override = line.priceSource === 'override' && `Override, usually ${formatPrice(line.listPrice)}`;
+  return [`${line.qty} × ${netPriceText(line)}`, override, reasonText(line)].filter(Boolean).join('\n');
 }
 
 /** A document as the server holds it, whichever route it belongs to. */
@@ -30,6 +31,10 @@ export function OfficeDocumentScreen({ route }: ScreenProps<'OfficeDocument'>): 
                 </Row>
                 <Typography variant="strong">{document.customerName}</Typography>
                 <Typography variant="caption">{formatInstant(document.createdAt)}</Typography>
+                {document.poNumber ? <Typography variant="caption">PO {document.poNumber}</Typography> : null}
+                {document.closedReason !== null && (
+                  <Typography>Closed without delivery: {document.closedReason}</Typography>
+                )}
                 {document.note ? <Typography>{document.note}</Typography> : null}
               </Panel>
             }
@@ -41,6 +46,14 @@ export function OfficeDocumentScreen({ route }: ScreenProps<'OfficeDocument'>): 
                 <FigureRow label="Subtotal" value={formatCents(document.subtotalCents)} />
                 <FigureRow label="Tax" value={formatCents(document.taxCents)} />
                 <FigureRow label="Total" value={formatCents(document.totalCents)} emphasized />
+                {document.signature && (
+                  <Image
+                    aria-label="The customer’s signature"
+                    source={{ uri: document.signature }}
+                    resizeMode="contain"
+                    style={styles.signature}
+                  />
+                )}
               </Panel>
             }
           />
@@ -49,3 +62,5 @@ export function OfficeDocumentScreen({ route }: ScreenProps<'OfficeDocument'>): 
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ signature: { height: 110 } });
