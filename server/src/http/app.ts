@@ -26,6 +26,8 @@ export interface AppOptions extends LogOptions {
   tls?: { cert: Buffer; key: Buffer };
   /** The addresses of the proxies whose X-Forwarded headers are believed, separated by commas. */
   trustProxy?: string;
+  /** Roughly the most that one page of a download holds, compressed. */
+  pageBytes?: number;
 }
 
 /** In bytes, before and after decompression. A route may set a limit of its own. */
@@ -86,7 +88,7 @@ export async function buildApp(store: Store, options: AppOptions = {}): Promise<
     sync.addHook('onRoute', (route) => void (route.bodyLimit ??= SYNC_BODY_LIMIT));
     // Before the body is read, so that only a signed-in user can have a large one unpacked.
     sync.addHook('onRequest', async (request) => void (await requireSession(store, request)));
-    syncRoutes(sync.withTypeProvider<ZodTypeProvider>(), store);
+    syncRoutes(sync.withTypeProvider<ZodTypeProvider>(), store, options.pageBytes);
   });
   return app;
 }

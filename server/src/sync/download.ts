@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 
 import type { Db } from '../database/store';
 
-const PAGE_ROWS = 2_000;
 const SOURCES = Object.keys(changesSchema.shape) as (keyof Changes)[];
 
 /** The next rows in stamp order, from one snapshot. A row that changes meanwhile gets a later stamp and comes again. */
@@ -11,6 +10,7 @@ export async function readPage(
   db: Db,
   deviceId: string,
   since: number,
+  pageBytes: number,
 ): Promise<Pick<DownloadReply, 'changes' | 'since' | 'more'>> {
   const { stamp: latest } = await db.selectFrom('host').select('stamp').executeTakeFirstOrThrow();
   const changed = (source: keyof Changes): ReturnType<typeof sql> =>
@@ -19,8 +19,9 @@ export async function readPage(
     SOURCES.map((source) => sql`select stamp ${changed(source)}`),
     sql` union all `,
   );
-  const [last] = (await sql<{ stamp: number }>`${stamps} order by stamp limit 1 offset ${PAGE_ROWS - 1}`.execute(db))
-    .rows;
+  const [last] = (
+    await sql<{ stamp: number }>`${stamps} order by stamp limit 1 offset ${Math.ceil(pageBytes / 100) - 1}`.execute(db)
+  ).rows;
   const until = last?.stamp ?? latest;
 
   const changes: Record<string, unknown[]> = {};

@@ -20,7 +20,7 @@ import { receiveUpload } from './upload';
 
 const header = (request: Pick<FastifyRequest, 'headers'>, name: string): string => String(request.headers[name] ?? '');
 
-export function syncRoutes(app: Api, store: Store): void {
+export function syncRoutes(app: Api, store: Store, pageBytes = 200_000): void {
   app.post(
     '/sync/register',
     { schema: { body: registerRequestSchema, response: { 200: registerReplySchema } } },
@@ -52,7 +52,7 @@ export function syncRoutes(app: Api, store: Store): void {
       const license = await requireLicense(store, header(request, LICENSE_HEADER));
       const presented = header(request, SYNC_TOKEN_HEADER);
       const deviceId = await requireDevice(store.db, session, presented);
-      const page = await store.read((db) => readPage(db, deviceId, request.query.since));
+      const page = await store.read((db) => readPage(db, deviceId, request.query.since, pageBytes));
       const hasNews = Object.keys(page.changes).length > 0;
       const syncToken = hasNews ? await store.write((change) => issueSyncToken(change, deviceId)) : presented;
       return { ...page, syncToken, license, user: session.user };

@@ -10,7 +10,7 @@ import {
   registerReplySchema,
   uploadReplySchema,
 } from '@route-sales/core';
-import { create } from 'axios';
+import { type AxiosAdapter, create } from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
 import type { z } from 'zod';
 
@@ -24,6 +24,7 @@ export async function callHost<Reply>(
   schema: z.ZodType<Reply>,
   credentials: Partial<Credentials>,
   body?: unknown,
+  adapter?: AxiosAdapter,
 ): Promise<Reply> {
   const { token, licenseKey, syncToken } = credentials;
   const headers = {
@@ -35,8 +36,8 @@ export async function callHost<Reply>(
   // axios sends a view's whole buffer, so the bytes are copied to one of their own.
   const sent =
     body === undefined
-      ? client.get(url, { headers })
-      : client.post(url, gzipSync(strToU8(JSON.stringify(body))).slice().buffer, { headers: packed });
+      ? client.get(url, { headers, adapter })
+      : client.post(url, gzipSync(strToU8(JSON.stringify(body))).slice().buffer, { headers: packed, adapter });
   const { status, data } = await sent.catch(() => {
     throw new HostError('unreachable', 'The host did not answer. Check the signal and the host URL.');
   });
@@ -47,13 +48,15 @@ export async function callHost<Reply>(
   throw new HostError('unreachable', 'That address did not answer as a Route Sales host. Check the host URL.');
 }
 
-export function httpHost(hostUrl: string): Host {
+/** `adapter` carries the requests in place of the platform's network. */
+export function httpHost(hostUrl: string, adapter?: AxiosAdapter): Host {
+  const call = <Reply>(path: string, schema: z.ZodType<Reply>, credentials = {}, body?: unknown): Promise<Reply> =>
+    callHost(hostUrl + path, schema, credentials, body, adapter);
   return {
-    describe: () => callHost(`${hostUrl}/health`, hostInfoSchema, {}),
-    login: (request) => callHost(`${hostUrl}/auth/login`, loginReplySchema, {}, request),
-    register: (credentials, request) => callHost(`${hostUrl}/sync/register`, registerReplySchema, credentials, request),
-    upload: (credentials, records) => callHost(`${hostUrl}/sync/upload`, uploadReplySchema, credentials, { records }),
-    download: (credentials, since) =>
-      callHost(`${hostUrl}/sync/download?since=${since}`, downloadReplySchema, credentials),
+    describe: () => call('/health', hostInfoSchema),
+    login: (request) => call('/auth/login', loginReplySchema, {}, request),
+    register: (credentials, request) => call('/sync/register', registerReplySchema, credentials, request),
+    upload: (credentials, records) => call('/sync/upload', uploadReplySchema, credentials, { records }),
+    download: (credentials, since) => call(`/sync/download?since=${since}`, downloadReplySchema, credentials),
   };
 }
