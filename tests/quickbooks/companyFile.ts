@@ -61,6 +61,7 @@ export function companyFile({ now = () => new Date(), name = 'Test Distributing'
     enter: (type, customer, total, fields = {}) =>
       file.addTxn(type, { CustomerRef: refTo(customer), total, ...fields }),
     remove(record) {
+      if (record.ListID) names.delete(`${nameSpace(record.type)} ${record.FullName.toLowerCase()}`);
       file.lists.delete(record.ListID);
       file.txns.delete(record.TxnID);
       file.unlink(record);

@@ -10,8 +10,8 @@ import { Refused, linkQuickBooks } from './index';
 import { requestProcessor } from './processor';
 import { aCustomer, aDocument, anItem, arrive } from './sales';
 
-/** Gives each test of a file a linked server whose customer "Shop" and item "LOAF" (10.00) are in QuickBooks. */
-export function linkedOffice(): any {
+/** Gives each test a linked server. Unless it is `empty`, the customer "Shop" and the item "LOAF" are in QuickBooks. */
+export function linkedOffice({ empty = false } = {}): any {
   const office: any = {
     run: (options) => office.books.runSession(office.server.app, options),
     arrive: (...records) => arrive(office.server.store, ...records),
@@ -50,6 +50,7 @@ export function linkedOffice(): any {
     const server = await startServer();
     const books = await linkQuickBooks(server.store);
     Object.assign(office, { server, books, file: books.file, customer: aCustomer('Shop'), item: anItem('LOAF', '10') });
+    if (empty) return;
     office.shop = books.file.add('Customer', 'Shop');
     await server.save('customers', [office.customer]);
     await server.save('items', [office.item]);

@@ -69,6 +69,8 @@ function query(file, type, request, iterators) {
   const body = request['@iterator'] ? { '@iteratorRemainingCount': left.length, '@iteratorID': iteratorId } : {};
   for (const record of page)
     (body[`${record.type}Ret`] ??= []).push(retOf(file, record, many(request.IncludeRetElement)));
+  if (request.TxnID && page.length < many(request.TxnID).length)
+    return { '@statusCode': 500, '@statusSeverity': 'Warn', ...body };
   return page.length ? body : { '@statusCode': 1, ...body };
 }
 

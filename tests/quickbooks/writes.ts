@@ -44,6 +44,16 @@ function linksOf(file, applications, payment) {
   });
 }
 
+/** An invoice of exactly that amount, or else the oldest first. */
+function autoApply(file, from) {
+  const isDue = (txn) => txn.type === 'Invoice' && txn.CustomerRef.ListID === from.CustomerRef.ListID;
+  const due = [...file.txns.values()].filter(isDue);
+  for (const to of [...due.filter((txn) => file.openCents(txn) === from.total), ...due]) {
+    const share = Math.min(file.openCents(from), file.openCents(to));
+    if (share > 0) file.links.push({ from, to: file.touch(to), cents: share });
+  }
+}
+
 /** Each returns the record that it made or changed, if there is one. */
 export const WRITES = {
   CustomerAdd(file, { Name, OpenBalance, ...fields }) {
@@ -64,6 +74,7 @@ export const WRITES = {
     // Applying a credit alone makes no transaction.
     const payment = add.TotalAmount && file.enter('ReceivePayment', customer, cents(add.TotalAmount), add);
     for (const link of links) file.links.push({ ...link, from: link.from ?? payment, to: file.touch(link.to) });
+    if (add.IsAutoApply === 'true') autoApply(file, payment);
     return payment;
   },
   ReceivePaymentMod(file, mod) {

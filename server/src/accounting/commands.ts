@@ -1,19 +1,25 @@
 import { type AccountingLink, RuleError, type UnpostedRecord, countOf } from '@route-sales/core';
 import type { Command } from 'commander';
 
+import { printable } from '../cli/terminal';
 import type { WithStore } from '../cli/withStore';
 import { retryPostings } from './queue';
 import { accountingStatus, chooseSetting, markEntered } from './status';
 import type { AccountingSystem } from './system';
 import { ACCOUNTING_SYSTEMS } from './systems';
 
-function recordLines({ id, title, customerName, problem }: UnpostedRecord): string {
-  return `  ${title}${customerName ? `, ${customerName}` : ''} (${id})${problem ? `\n    ${problem}` : ''}`;
+function recordLines({ id, title, customerName, problem }: UnpostedRecord): string[] {
+  return [`  ${title}${customerName ? `, ${customerName}` : ''} (${id})`, ...(problem ? [`    ${problem}`] : [])];
 }
 
-function section(title: string, lines: readonly string[], total = lines.length): string[] {
+function section(title: string, entries: readonly (string | string[])[], total = entries.length): string[] {
   if (total === 0) return [];
-  return ['', `${title}:`, ...lines, ...(total > lines.length ? [`  and ${total - lines.length} more`] : [])];
+  return [
+    '',
+    `${title}:`,
+    ...entries.flat(),
+    ...(total > entries.length ? [`  and ${total - entries.length} more`] : []),
+  ];
 }
 
 function statusText(link: AccountingLink, word: string): string {
@@ -37,8 +43,7 @@ function statusText(link: AccountingLink, word: string): string {
     ),
     ...section('Settings', settings),
   ];
-  // Names come from phones, and must not be able to drive the terminal.
-  return lines.join('\n').replace(/[^\P{Cc}\n]/gu, ' ');
+  return lines.map(printable).join('\n');
 }
 
 function sharedCommands(parent: Command, system: AccountingSystem, withStore: WithStore): void {

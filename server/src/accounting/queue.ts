@@ -39,6 +39,15 @@ export async function reopenPostings(db: Db, ids: readonly string[]): Promise<vo
   await theirs.set({ state: 'waiting' }).where('state', 'in', ['posted', 'needless']).execute();
 }
 
+/** The books have lost these records, so they count as unposted again. An admin decides whether to send them. */
+export async function holdAgain(db: Db, ids: readonly string[], problem: string): Promise<void> {
+  const sent = db
+    .updateTable('postings')
+    .where('state', 'not in', NEVER_SENT)
+    .where(isAmong(db, 'id', ids));
+  await sent.set({ state: 'held', problem, retried: 0 }).execute();
+}
+
 /** Whether a write may have reached the books without this server learning of it. */
 export async function hasUnsettledWrite(db: Db): Promise<boolean> {
   const unsettled = db.selectFrom('postings').select('id').where('state', 'in', UNPOSTED).where('sent', '=', 1);

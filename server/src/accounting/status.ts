@@ -1,4 +1,4 @@
-import { type AccountingStatus, RuleError, type UnpostedRecord } from '@route-sales/core';
+import { type AccountingStatus, RuleError, type UnpostedRecord, matchKey } from '@route-sales/core';
 import { isAmong } from '@route-sales/sql';
 
 import type { Change, Db, Store } from '../database/store';
@@ -89,8 +89,10 @@ export async function accountingStatus(store: Store): Promise<AccountingStatus> 
 export async function chooseSetting({ db, now }: Change, key: string, wanted: string): Promise<void> {
   const settings = (await (await linkedSystem(db))?.describe(db, now))?.settings ?? [];
   const setting = settings.find((candidate) => candidate.key === key);
-  if (!setting) throw new RuleError(`There is no setting "${key}". The status lists them once the link has run`);
-  const option = setting.options.find(({ value, label }) => value === wanted || label === wanted);
+  if (settings.length === 0) throw new RuleError('There is nothing to choose from until the link has run once');
+  if (!setting)
+    throw new RuleError(`There is no setting "${key}". Choose one of: ${settings.map((s) => s.key).join(', ')}`);
+  const option = setting.options.find(({ value, label }) => value === wanted || matchKey(label) === matchKey(wanted));
   if (!option) throw new RuleError(`Choose one of: ${setting.options.map(({ label }) => label).join('; ')}`);
   const choices = JSON.stringify({ ...(await loadChoices(db)), [key]: option.value });
   await db.updateTable('accountingLink').set({ choices }).execute();
@@ -100,7 +102,8 @@ export async function markEntered(change: Change, id: string): Promise<void> {
   await discoverWork(change);
   const row = (await loadPostings(change.db, [id])).get(id);
   if (row?.state === 'entered') return;
-  if (!row || !UNPOSTED.includes(row.state)) throw new RuleError('That record is not waiting to be posted');
+  if (!row) throw new RuleError(`No document or payment in the queue has the id ${id}`);
+  if (!UNPOSTED.includes(row.state)) throw new RuleError('That record is not waiting to be posted');
   if (row.kind === 'customers' || row.kind === 'items') {
     throw new RuleError('Give it the same name in the accounting system; the next run then pairs the two');
   }

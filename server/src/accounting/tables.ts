@@ -41,12 +41,13 @@ export interface PostingRow {
 }
 
 /**
- * What the published balances assume about an id.
+ * What the link has to remember about an id, whether or not this server holds the record.
  * - "awaited": the books hold the record and this server has lost it, so the balance leaves it out until it is back.
  * - "final": the balance has the books' last word on the record, as when they have voided it.
  * - "added": the link added this customer, so the books cannot have its earlier history.
+ * - "unseen": the books may have lost the record, and are being read in full to find out.
  */
-export type BookMark = 'awaited' | 'final' | 'added';
+export type BookMark = 'awaited' | 'final' | 'added' | 'unseen';
 
 export interface AccountingTables extends QuickBooksTables {
   accountingLink: LinkRow;

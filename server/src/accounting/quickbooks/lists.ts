@@ -2,10 +2,14 @@ import { isAmong, upsertRows } from '@route-sales/sql';
 
 import type { Db } from '../../database/store';
 
+export type LinkedKind = 'customers' | 'items' | 'priceLevels';
+
 export interface Listed {
   listId: string;
   name: string;
   active: boolean;
+  /** QuickBooks no longer has it. */
+  deleted?: true;
 }
 
 export interface ListedCustomer extends Listed {
@@ -62,6 +66,8 @@ export interface Lists {
   balances: Record<string, number>;
   /** By query: the newest TimeModified that a complete read has seen, as QuickBooks' own clock showed it. */
   watermarks: string;
+  /** The ids of the last transactions that the link added. */
+  witnesses: string[];
   /** By type and number: a deleted transaction whose GUID was never seen, and the date on which it was made. */
   namesakes: { txnId: string; created?: string };
 }
@@ -102,6 +108,22 @@ export async function stage<Kind extends keyof Lists>(
   }
   const rows = [...fresh].map(([id, data]) => ({ kind, id, data, staged: 1 }));
   await upsertRows(db, 'quickbooksLists', ['kind', 'id'], rows);
+}
+
+/** Notes that QuickBooks no longer has these entries, or any. */
+export async function stageDeleted(db: Db, kind: LinkedKind, listIds?: readonly string[]): Promise<void> {
+  const copies = [...(await loadList(db, kind, listIds))];
+  await stage(
+    db,
+    kind,
+    copies.map(([listId, copy]) => [listId, { ...copy, active: false, deleted: true }]),
+  );
+}
+
+export async function listDeleted(db: Db, kind: LinkedKind): Promise<string[]> {
+  const copies = db.selectFrom('quickbooksLists').select('id').where('kind', '=', kind);
+  // Inside a JSON string the quotes would be escaped, so no name can match this.
+  return (await copies.where('data', 'like', '%"deleted":true%').execute()).map(({ id }) => id);
 }
 
 export async function clearList(db: Db, kind: keyof Lists): Promise<void> {

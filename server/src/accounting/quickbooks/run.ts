@@ -20,6 +20,7 @@ const BALANCES = ['balances', 'openInvoices', 'openCredits', 'publish'] as const
 const STAGES: readonly Stage[] = [
   ...(['setup', 'PriceLevel', 'Customer', 'Item', 'deletedEntries'] as const),
   ...(['Invoice', 'CreditMemo', 'ReceivePayment', 'Check', 'SalesOrder', 'deletedTransactions'] as const),
+  'witnesses',
   ...BALANCES,
   ...(['post', 'release', 'stopIfSettled'] as const),
   ...BALANCES,
@@ -108,7 +109,7 @@ async function takePage(
     if (stage in CHANGE_STEPS) run.refused[name] = code;
   }
   const { paging } = run;
-  await step.take(change, replies, paging.page);
+  if ((await step.take(change, replies, paging.page)) === 'restart') return void Object.assign(run, newRun());
   const [first] = replies;
   const records = Object.keys(first?.node ?? {}).flatMap((name) =>
     name.endsWith('Ret') ? children(first?.node, name) : [],
@@ -120,7 +121,10 @@ async function takePage(
     run.paging = { ...paging, page: paging.page + 1, iteratorId };
     return;
   }
-  if (stage in CHANGE_STEPS && !first?.failed) await advanceWatermark(change.db, stage, paging.newest);
+  if (stage in CHANGE_STEPS && !first?.failed) {
+    await advanceWatermark(change.db, stage, paging.newest);
+    await step.finish?.(change);
+  }
   nextStage(run);
 }
 

@@ -134,7 +134,7 @@ export function receiveResponse(store: Store, ticket: string, outcome: Outcome):
 }
 
 export async function noteConnectionError(store: Store, ticket: string, message: string): Promise<void> {
-  const error = `The Web Connector could not open the company file. It said: ${message}`;
+  const error = `The Web Connector could not open the company file. It said: ${message} If the file was moved, run "route-sales quickbooks moved".`;
   await inSession(store, ticket, (change, session) => stop(change, session, error));
 }
 

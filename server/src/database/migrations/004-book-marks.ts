@@ -4,6 +4,8 @@ const STATEMENTS = [
   'alter table postings add column sent integer not null default 0',
   'alter table postings add column suspected integer not null default 0',
   'update postings set sent = 1 where request is not null or id in (select id from "quickbooksTransactions")',
+  // A session counts its steps, and there is one more now.
+  'update "quickbooksLink" set "ticketHash" = null',
   'create table "bookMarks" (mark text not null, id text not null, primary key (mark, id))',
   'create index quickbooks_transactions_by_number on "quickbooksTransactions" ("refNumber")',
 ];

@@ -19,7 +19,15 @@ import { isGone, loadKnown } from '../transactions';
 import { externalGuid } from '../wire/ids';
 import { ref } from '../wire/qbxml';
 import { LIMITS, fitText } from '../wire/text';
-import { awaitRecords, compare, loadExpected, obstacleToAdding, planUnsentVoid, planVoid } from './guards';
+import {
+  awaitRecords,
+  compare,
+  holdForDeleted,
+  loadExpected,
+  obstacleToAdding,
+  planUnsentVoid,
+  planVoid,
+} from './guards';
 import { termsRefOf } from './listEntries';
 import { NEEDLESS, POSTED, type Plan, type PlanContext, waitFor } from './plan';
 import { STATUS } from './refusals';
@@ -78,12 +86,14 @@ async function planAdd(context: PlanContext, document: SalesDocument, expected: 
   if (obstacle) return obstacle;
   const itemRefs = await itemRefsOf(change.db, document);
   if (typeof itemRefs === 'string') return waitFor(`the item ${itemRefs}`);
+  const items = await loadList(change.db, 'items', [...itemRefs.values()]);
+  const deleted = [...items.values()].find((item) => item.deleted);
+  if (deleted) return holdForDeleted(`item ${deleted.name}`);
   const [order] = work.plain ? [] : (await loadKnown(change.db, orderIds)).values();
   if (order && !work.snapshots) return lookAt([order]);
   const links = order && (await orderLinksOf(context, document, order, itemRefs, customerRef));
 
   const customer = await loadListed(change.db, 'customers', customerRef ?? '');
-  const items = await loadList(change.db, 'items', [...itemRefs.values()]);
   const taxed = document.taxRates.length > 0;
   const taxItemRef = taxed ? taxItemCharging(setup, document.taxRates, customer?.taxItemRef) : undefined;
   // With no item at the printed rate, QuickBooks charges its own and the difference is flagged.

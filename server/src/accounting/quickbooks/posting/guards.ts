@@ -5,6 +5,7 @@ import { clearFlags, flagPosting } from '../../flags';
 import { UNPOSTED, loadPostings } from '../../queue';
 import { type Transaction, loadTransactions, transactionTitle } from '../../records';
 import { type Expected, expectedOf } from '../expected';
+import { loadListed } from '../lists';
 import { findHandEntered, hasDeletedNamesake } from '../namesakes';
 import type { TransactionRow, TxnType } from '../tables';
 import { isGone, loadKnown } from '../transactions';
@@ -93,6 +94,10 @@ function describe({ type, refNumber }: Expected): string {
   return `${TYPE_NAMES[type]} ${refNumber}`;
 }
 
+export function holdForDeleted(what: string): Plan {
+  return hold(`QuickBooks no longer has the ${what}. Add it there again under that name, then retry.`);
+}
+
 function holdAsDuplicate(finding: string): Plan {
   const problem = `${finding}, which may be this one. Retry this record to send it anyway, or mark it as already in QuickBooks.`;
   return { state: 'held', problem, suspected: 1 };
@@ -105,6 +110,8 @@ export async function obstacleToAdding(
 ): Promise<Plan | null> {
   const { type, customerRef, customerName } = expected;
   if (!customerRef) return waitFor(`the customer ${customerName}`);
+  if ((await loadListed(change.db, 'customers', customerRef))?.deleted)
+    return holdForDeleted(`customer ${customerName}`);
   const unread = refused[`${type}Query`];
   if (unread === STATUS.noPermission) {
     return hold(

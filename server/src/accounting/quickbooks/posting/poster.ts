@@ -6,6 +6,7 @@ import { loadChoices, mayPost } from '../../link';
 import { loadPostings, nextWaiting, updatePosting } from '../../queue';
 import type { PostingRow } from '../../tables';
 import { loadSetup } from '../lists';
+import { addWitnesses } from '../reading/rollback';
 import { settingValue } from '../settings';
 import { loadKnown, readTransaction, saveKnown, saveOpen } from '../transactions';
 import { idInGuid } from '../wire/ids';
@@ -111,6 +112,7 @@ async function noteSuccess(context: PlanContext, effect: Effect, reply: Reply): 
   if (effect.adds === 'Customer' || effect.adds === 'ItemNonInventory') return linkAdded(context, added);
   const facts = readTransaction(effect.adds, added);
   await saveKnown(change.db, [{ id: row.id, ...facts, addedCents: facts.cents, foundAt: null }]);
+  await addWitnesses(change.db, [{ id: row.id, type: facts.type }]);
   await saveOpen(change.db, effect.adds, [added]);
 }
 

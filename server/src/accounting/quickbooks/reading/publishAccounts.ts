@@ -11,7 +11,7 @@ import { loadList } from '../lists';
 import { findHandEntered } from '../namesakes';
 import type { TransactionRow } from '../tables';
 import { TXN_TYPES, dateOf, isGone, loadKnown } from '../transactions';
-import { linkedIds } from './publishLists';
+import { linkedIds } from './identify';
 
 /** After this long, a phone that has not sent a sale again is taken to be lost, and QuickBooks' word stands. */
 const AWAITED_DAYS = 30;

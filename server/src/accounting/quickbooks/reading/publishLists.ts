@@ -3,9 +3,10 @@ import { chunksOf, isAmong } from '@route-sales/sql';
 
 import type { Change, Db } from '../../../database/store';
 import { loadMaster, removeMaster, saveMaster } from '../../../records/master';
-import { type MatchRule, matchRecords } from '../../matching';
+import type { MatchRule } from '../../matching';
 import {
   type CompanySetup,
+  type LinkedKind,
   type Listed,
   type ListedCustomer,
   type ListedItem,
@@ -14,12 +15,9 @@ import {
   loadListed,
   stage,
 } from '../lists';
-import { derivedId, isOurs } from '../wire/ids';
+import { type Theirs, identify, linkedIds } from './identify';
 import { isUsablePrice } from './listRecords';
 import { type Target, customerOf, itemOf, levelOf } from './masterRecords';
-
-type LinkedKind = 'customers' | 'items' | 'priceLevels';
-type Theirs = Listed & { guidId?: string | null };
 
 const SAVED_AT_ONCE = 1_000;
 
@@ -33,39 +31,6 @@ const ITEM_RULES: MatchRule<Item, ListedItem>[] = [
   [(ours) => ours.code, (theirs) => theirs.name.split(':').at(-1) ?? null],
   [(ours) => ours.name, (theirs) => theirs.name],
 ];
-
-/** The app's id for each ListID. */
-export async function linkedIds(db: Db, kind: LinkedKind): Promise<Map<string, string>> {
-  const linked = db.selectFrom(kind).select(['id', 'externalRef']).where('externalRef', 'is not', null);
-  return new Map((await linked.orderBy('id').execute()).map(({ id, externalRef }) => [externalRef ?? '', id]));
-}
-
-/** Finds the id of each QuickBooks record: by its link, by the GUID that we gave it, by the rules, or else a new one. */
-async function identify<Kind extends LinkedKind, Their extends Theirs>(
-  db: Db,
-  kind: Kind,
-  records: readonly Their[],
-  rules: readonly MatchRule<MasterRecords[Kind], Their>[],
-): Promise<Map<Their, string>> {
-  const linked = await linkedIds(db, kind);
-  const taken = new Set(linked.values());
-  const unlinkedRows = db.selectFrom<LinkedKind>(kind).selectAll().where('externalRef', 'is', null);
-  const unlinked = new Map((await unlinkedRows.execute()).map((row) => [row.id, row as MasterRecords[Kind]]));
-  const ids = new Map<Their, string>();
-  for (const record of records) {
-    const { guidId = null, listId } = record;
-    const madeHere = guidId !== null && !taken.has(guidId) && (unlinked.has(guidId) || isOurs(guidId));
-    const id = linked.get(listId) ?? (madeHere ? guidId : unlinked.get(derivedId(kind, listId))?.id);
-    if (!id) continue;
-    ids.set(record, id);
-    taken.add(id);
-    unlinked.delete(id);
-  }
-  const strangers = records.filter((record) => !ids.has(record));
-  const matches = matchRecords([...unlinked.values()], strangers, rules);
-  for (const record of strangers) ids.set(record, matches.get(record)?.id ?? derivedId(kind, record.listId));
-  return ids;
-}
 
 async function publish<Kind extends LinkedKind, Their extends Theirs>(
   change: Change,

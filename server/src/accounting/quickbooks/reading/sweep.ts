@@ -2,6 +2,7 @@ import { deleteRows, isAmong } from '@route-sales/sql';
 
 import type { Change } from '../../../database/store';
 import { loadLink } from '../../link';
+import { clearMarks } from '../../marks';
 import { reopenPostings } from '../../queue';
 import { stage } from '../lists';
 import { mayBeEnteredByHand, namesakeKey } from '../namesakes';
@@ -9,6 +10,7 @@ import type { TransactionRow, TxnType } from '../tables';
 import { type TransactionFacts, loadKnown, readTransaction, saveKnown, saveOpen } from '../transactions';
 import { derivedId, idInGuid, isOurs } from '../wire/ids';
 import { type XmlNode, textAt } from '../wire/xml';
+import { addWitnesses } from './rollback';
 
 function differs(known: TransactionRow, facts: TransactionFacts): boolean {
   return (Object.keys(facts) as (keyof TransactionFacts)[]).some((field) => known[field] !== facts[field]);
@@ -30,11 +32,13 @@ export async function noteTransactions(change: Change, type: TxnType, nodes: rea
     seen.flatMap(({ guidId, ownId }) => [guidId ?? ownId, ownId]),
   );
   const startDate = (await loadLink(db))?.startsFrom.slice(0, 10) ?? '';
-  const rows: TransactionRow[] = [];
+  const [rows, added]: [TransactionRow[], TransactionRow[]] = [[], []];
+  const seenIds: string[] = [];
   for (const { guidId, ownId, facts } of seen) {
     // A copy that the office made of one of ours may carry its GUID, and is the office's own.
     const id = guidId && (known.get(guidId)?.txnId ?? facts.txnId) === facts.txnId ? guidId : ownId;
     const before = known.get(id);
+    seenIds.push(id);
     if (before ? !differs(before, facts) : id === ownId && !mayBeEnteredByHand(facts)) continue;
     // The start is in UTC and the transaction's date is local, so it can fall a day before.
     const sinceStart = Date.parse(facts.date) >= Date.parse(startDate) - 86_400_000;
@@ -47,8 +51,11 @@ export async function noteTransactions(change: Change, type: TxnType, nodes: rea
     };
     known.set(id, row);
     rows.push(row);
+    if (!before) added.push(row);
   }
   await saveKnown(db, rows);
+  await addWitnesses(db, added);
+  await clearMarks(db, 'unseen', seenIds);
   await reopenPostings(
     db,
     rows.map(({ id }) => id),
