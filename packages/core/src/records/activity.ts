@@ -13,3 +13,17 @@ export type ActivityRecords = { [Kind in ActivityKind]: z.infer<(typeof ACTIVITY
 export const ACTIVITY_KINDS = Object.keys(ACTIVITY_SCHEMAS) as ActivityKind[];
 
 export type RecordKind = MasterKind | ActivityKind;
+
+export const RECORD_KIND_LABELS: Record<RecordKind, string> = {
+  company: 'Company details',
+  logo: 'Invoice logo',
+  routes: 'Route',
+  priceLevels: 'Price level',
+  customers: 'Customer',
+  items: 'Item',
+  levelPrices: 'Level price',
+  customerPrices: 'Customer price',
+  routeDays: 'Route day',
+  documents: 'Document',
+  payments: 'Payment',
+};

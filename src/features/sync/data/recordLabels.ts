@@ -1,4 +1,5 @@
 import {
+  RECORD_KIND_LABELS,
   type RecordKind,
   documentTitle,
   formatCents,
@@ -21,24 +22,11 @@ export interface RecordLabel {
 
 type Labeller = (db: Db, ids: string[]) => Promise<[id: string, label: RecordLabel][]>;
 
-const NOUNS: Record<RecordKind, string> = {
-  company: 'Company details',
-  logo: 'Invoice logo',
-  routes: 'Route',
-  priceLevels: 'Price level',
-  customers: 'Customer',
-  items: 'Item',
-  levelPrices: 'Level price',
-  customerPrices: 'Customer price',
-  routeDays: 'Route day',
-  documents: 'Document',
-  payments: 'Payment',
-};
-
 const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
 function single(kind: 'company' | 'logo'): Labeller {
-  return async (db) => (await db.selectFrom(kind).select('id').execute()).map(({ id }) => [id, { title: NOUNS[kind] }]);
+  return async (db) =>
+    (await db.selectFrom(kind).select('id').execute()).map(({ id }) => [id, { title: RECORD_KIND_LABELS[kind] }]);
 }
 
 function named(kind: 'routes' | 'priceLevels' | 'customers' | 'items'): Labeller {
@@ -48,7 +36,7 @@ function named(kind: 'routes' | 'priceLevels' | 'customers' | 'items'): Labeller
       .select(['id', 'name'])
       .where(isAmong(db, 'id', ids))
       .execute();
-    return rows.map(({ id, name }) => [id, { title: name, detail: NOUNS[kind] }]);
+    return rows.map(({ id, name }) => [id, { title: name, detail: RECORD_KIND_LABELS[kind] }]);
   };
 }
 
@@ -130,5 +118,5 @@ const LABELLERS: Record<RecordKind, Labeller> = {
 /** Reads the labels of queued records of one kind. A record that is gone is queued as its removal. */
 export async function labelRecords(db: Db, kind: RecordKind, ids: string[]): Promise<(id: string) => RecordLabel> {
   const labels = new Map(await LABELLERS[kind](db, ids));
-  return (id) => labels.get(id) ?? { title: NOUNS[kind], detail: 'Removed' };
+  return (id) => labels.get(id) ?? { title: RECORD_KIND_LABELS[kind], detail: 'Removed' };
 }
