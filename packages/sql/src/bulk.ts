@@ -1,6 +1,16 @@
-import { type Kysely, type RawBuilder, type SqlBool, SqliteAdapter, sql } from 'kysely';
+import {
+  type Kysely,
+  PrimitiveValueListNode,
+  type RawBuilder,
+  type SqlBool,
+  SqliteAdapter,
+  ValuesNode,
+  sql,
+} from 'kysely';
 
 const ROWS_PER_STATEMENT = 2_000;
+/** SQLite takes 32,766 parameters. */
+const BOUND_ROWS_PER_STATEMENT = 500;
 
 export function isSqlite<Tables>(db: Kysely<Tables>): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
@@ -35,8 +45,14 @@ function postgresRows(table: string, rows: readonly object[], columns: readonly 
   return sql`select ${names} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(withFlags)})`;
 }
 
+function boundRows(rows: readonly Record<string, unknown>[], columns: readonly string[]): RawBuilder<unknown> {
+  const lists = rows.map((row) => PrimitiveValueListNode.create(columns.map((column) => row[column] ?? null)));
+  return sql`${{ toOperationNode: () => ValuesNode.create(lists) }}`;
+}
+
 /**
- * Inserts or updates many rows, sent as one JSON parameter: several times faster than binding each value.
+ * Inserts or updates many rows. Flat rows go as one JSON parameter, several times faster than binding each value;
+ * rows that hold lists are bound, since the database would parse each list again for every column.
  * The first row decides which columns are written, and no two rows may share a key.
  */
 export async function upsertRows<Tables>(
@@ -51,8 +67,16 @@ export async function upsertRows<Tables>(
     .filter((column) => !keyColumns.includes(column))
     .map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
   const onConflict = updates.length > 0 ? sql`update set ${sql.join(updates)}` : sql`nothing`;
-  for (const chunk of chunksOf(rows as readonly Record<string, unknown>[], ROWS_PER_STATEMENT)) {
-    const source = isSqlite(db) ? sqliteRows(chunk, columns) : postgresRows(table, chunk, columns);
+  const bound = Object.values(rows[0] ?? {}).some(Array.isArray);
+  for (const chunk of chunksOf(
+    rows as readonly Record<string, unknown>[],
+    bound ? BOUND_ROWS_PER_STATEMENT : ROWS_PER_STATEMENT,
+  )) {
+    const source = bound
+      ? boundRows(chunk, columns)
+      : isSqlite(db)
+        ? sqliteRows(chunk, columns)
+        : postgresRows(table, chunk, columns);
     await sql`insert into ${sql.id(table)} (${list(columns)}) ${source}
       on conflict (${list(keyColumns)}) do ${onConflict}`.execute(db);
   }
