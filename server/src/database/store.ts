@@ -1,9 +1,9 @@
 import { RECORD_COLUMNS, decodeColumnsPlugin, isSqlite, migrate, sqliteDialect } from '@route-sales/sql';
 import { openSqliteFile } from '@route-sales/sql/node';
-import { Mutex } from 'async-mutex';
 import { Kysely } from 'kysely';
 import { setTimeout } from 'node:timers/promises';
 
+import { groupCommit } from './groupCommit';
 import { firstRelease } from './migrations/001-first-release';
 import { accounting } from './migrations/002-accounting';
 import { bookMarks } from './migrations/004-book-marks';
@@ -70,12 +70,12 @@ async function connect(location: StoreLocation, triesLeft = 5): Promise<Db> {
 export async function openStore(location: StoreLocation, now: () => Date = () => new Date()): Promise<Store> {
   const db = await connect(location);
   // Writers wait here rather than on the clock row, where each would hold a connection that readers need.
-  const writers = new Mutex();
+  const inTurn = groupCommit(db);
   return {
     db,
     now,
     read: (work) => db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work),
-    write: (work) => writers.runExclusive(() => db.transaction().execute((tx) => withClock(tx, now(), work))),
+    write: (work) => inTurn((tx) => withClock(tx, now(), work)),
     close: () => db.destroy(),
   };
 }
