@@ -1,7 +1,8 @@
-import { button, expect, field, screenshot, tap, test, text } from '../support/app';
+import { button, expect, field, openTab, screenshot, tap, test, text } from '../support/app';
 import { arriveAtStop } from '../support/day';
 import { pullTrigger } from '../support/scanning';
 import { startDocument } from '../support/selling';
+import { saveForm } from '../support/tables';
 
 const [COLA, CHIPS] = ['123456789012', '04965802'];
 
@@ -21,4 +22,21 @@ test('a hardware scanner loses no scan and presses no button, and a code can be 
   await screenshot(page, 'scan-denied');
   await tap(page, 'Done');
   await expect(button(page, /^Quantity of Chips: 11\b/)).toBeVisible();
+});
+
+test('an unknown code comes back as a new line, and the item list and form take scans too', async ({ page }) => {
+  await arriveAtStop(page, 'CHIPS,049000006582,Chips,2');
+  await startDocument(page);
+  await pullTrigger(page, COLA);
+  await tap(page, 'Create item');
+  await expect(field(page, 'Barcode')).toHaveValue(COLA);
+  await saveForm(page, 'item', { Name: 'Root Beer', Code: 'ROOT', Price: '4.00' });
+  await expect(button(page, /^Quantity of Root Beer: 1\b/)).toBeVisible();
+
+  await openTab(page, 'Items');
+  await expect(button(page, 'Add item')).toBeVisible();
+  await pullTrigger(page, CHIPS);
+  await expect(field(page, 'Name')).toHaveValue('Chips');
+  await pullTrigger(page, ']E496385074');
+  await expect(field(page, 'Barcode')).toHaveValue('96385074');
 });

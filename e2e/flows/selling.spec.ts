@@ -113,6 +113,46 @@ test('bad input, a slip, a double tap and a restart cost no line and no number',
   await expect(button(page, /Draft invoice/)).toBeHidden();
 });
 
+test('double taps and Back in mid-payment add no line and take no second payment', async ({ page }) => {
+  async function doubleTap(name) {
+    await button(page, name).click({ trial: true });
+    const { x, y, width, height } = await button(page, name).boundingBox();
+    await page.mouse.dblclick(x + width - 20, y + height / 2, { delay: 50 });
+  }
+  await writeDocument(page, { [BREAD]: 10, 'Rye rolls': 1 });
+  await fill(page, { Amount: '5' });
+  await page.getByRole('radio', { name: 'Cash', exact: true }).click();
+  await doubleTap('Take $5.00 cash');
+  await expect(figure(page, 'Amount due')).toHaveText('$20.75');
+  await screenshot(page, 'payment-split');
+
+  await fill(page, { Amount: '7' });
+  await goBack(page);
+  await tap(page, 'Keep editing');
+  await expect(field(page, 'Amount')).toHaveValue('7');
+  await goBack(page);
+  await tap(page, 'Discard');
+  await expect(figure(page, 'Balance')).toHaveText('$20.75');
+  await screenshot(page, 'customer-unpaid');
+  await tap(page, 'Take payment of $20.75');
+  await page.getByRole('radio', { name: 'Cash', exact: true }).click();
+  await fill(page, { 'Cash tendered': '25' });
+  await screenshot(page, 'payment-cash');
+  await doubleTap('Take $20.75 cash');
+  await expect(figure(page, 'Change due')).toHaveText('$4.25');
+
+  await openStop(page, 'Corner Market');
+  await expect(figure(page, 'Balance')).toHaveText('$0.00');
+  await startDocument(page);
+  await doubleTap(/^Add Rye rolls/);
+  await tap(page, /^Add Sourdough/);
+  await expectTotals(page, { Total: '$25.75' });
+  await changeLine(page, BREAD, { Quantity: '1' });
+  await doubleTap(`Remove ${BREAD}`);
+  await button(page, 'One more Rye rolls').click();
+  await expectTotals(page, { Total: '$1.70' });
+});
+
 test('an order is delivered short, partly returned, and its invoice voided', async ({ page }) => {
   await writeDocument(page, { [BREAD]: 24, [COLA]: 3 }, 'order');
   await expect(text(page, 'To deliver')).toBeVisible();

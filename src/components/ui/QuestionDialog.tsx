@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { RAISED_SHADOW, corner, palette, space } from '@/config/tokens';
 import type { OpenQuestion } from '@/store/feedback';
 
+import { TapCover } from '../layout/DoubleTapShield';
 import { ActionButton } from './ActionButton';
 import { Typography } from './Typography';
 
@@ -22,6 +23,7 @@ export function QuestionDialog({ question }: { question: OpenQuestion }): ReactE
               <ActionButton key={value} label={label} variant={variant} onPress={() => answer(value)} />
             ))}
             <ActionButton label={cancelLabel} variant="plain" onPress={() => answer(null)} />
+            <TapCover key={title} />
           </View>
         </ScrollView>
       </View>

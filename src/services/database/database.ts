@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { Kysely, sql } from 'kysely';
 
 import { firstRelease } from './migrations/001-first-release';
+import { openWork } from './migrations/003-open-work';
 import type { Tables } from './tables';
 
 /** What a query or a step of a command is given to run SQL on. */
@@ -25,7 +26,7 @@ export interface DataContext {
   newId(): string;
 }
 
-export const MIGRATIONS = { '001-first-release': firstRelease };
+export const MIGRATIONS = { '001-first-release': firstRelease, '003-open-work': openWork };
 
 const decodeColumns = decodeColumnsPlugin({
   booleans: [

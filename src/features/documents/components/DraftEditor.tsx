@@ -3,12 +3,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DoubleTapShield, Page, Row } from '@/components/layout';
-import { SearchPill } from '@/components/ui';
-import { ItemScanner } from '@/features/scanning/components/ItemScanner';
-import { reportFailure } from '@/hooks/useAction';
+import { DoubleTapShield, Page } from '@/components/layout';
+import { useSteady } from '@/hooks/useLatest';
 
-import type { ItemToAdd } from '../data/addLines';
 import type { EditingContext } from '../data/drafts';
 import type { EditorSetting } from '../data/editorView';
 import type { EditorRow } from '../hooks/editorRows';
@@ -16,10 +13,11 @@ import { useEditor } from '../hooks/useEditor';
 import { useEditorHeader } from '../hooks/useEditorHeader';
 import { useFinalize } from '../hooks/useFinalize';
 import { useItemSearch } from '../hooks/useItemSearch';
-import { useLineCommands } from '../hooks/useLineCommands';
+import { reportNotAdded, useLineCommands } from '../hooks/useLineCommands';
 import { DetailsSheet } from './DetailsSheet';
 import { EditorFooter } from './EditorFooter';
 import { EditorList } from './EditorList';
+import { EditorToolbar } from './EditorToolbar';
 import { LineSheet } from './LineSheet';
 import { SignatureSheet } from './SignatureSheet';
 
@@ -27,8 +25,6 @@ type OpenSheet =
   | { kind: 'line'; lineNo: number; focusQuantity: boolean }
   | { kind: 'details' }
   | { kind: 'signature'; thenFinalize: boolean };
-
-const reportNotAdded = reportFailure('Could not add that');
 
 interface DraftEditorProps {
   draft: Draft;
@@ -49,21 +45,14 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
   );
 
   const showTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
-  function addScanned(itemId: string): Promise<unknown> {
+  const addScanned = useSteady((itemId: string) => {
     showTop();
     return commands.add({ itemId });
-  }
+  });
   const search = useItemSearch(editor, addScanned);
-  const { setText, answered } = search;
+  const { text, setText, submit, answered } = search;
   useEffect(showTop, [showTop, answered]);
 
-  const addOffered = useCallback(
-    (adding: ItemToAdd) => {
-      setText('');
-      commands.add(adding).catch(reportNotAdded);
-    },
-    [commands, setText],
-  );
   const openLine = useCallback((lineNo: number, focusQuantity: boolean) => {
     Keyboard.dismiss();
     setSheet({ kind: 'line', lineNo, focusQuantity });
@@ -74,17 +63,7 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
     <Page
       list
       toolbar={
-        <Row>
-          <SearchPill
-            label="Search items"
-            value={search.text}
-            onChangeText={setText}
-            onSubmitEditing={({ nativeEvent }) => search.submit(nativeEvent.text)}
-            submitBehavior="submit"
-            blurOnSubmit={false}
-          />
-          <ItemScanner continuous allowInactive={draft.type === 'return'} onItem={(item) => addScanned(item.id)} />
-        </Row>
+        <EditorToolbar {...{ text, setText, submit }} allowInactive={draft.type === 'return'} onScanned={addScanned} />
       }
       footer={
         <DoubleTapShield after={sheet?.kind}>
@@ -96,7 +75,7 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
         ref={list}
         {...{ editor, commands }}
         search={search.results}
-        onAdd={addOffered}
+        onSearch={setText}
         onOpenLine={openLine}
       />
       {line && (

@@ -1,5 +1,5 @@
 import { CREDIT_LIMIT_EXCEEDED, countOf, formatCents } from '@route-sales/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/layout';
@@ -14,7 +14,7 @@ interface EditorFooterProps {
   finalizing: boolean;
 }
 
-function Part({ label, cents }: { label: string; cents: number }): ReactElement {
+const Part = memo(function Part({ label, cents }: { label: string; cents: number }): ReactElement {
   return (
     <Typography variant="caption">
       {`${label} `}
@@ -23,7 +23,7 @@ function Part({ label, cents }: { label: string; cents: number }): ReactElement 
       </Typography>
     </Typography>
   );
-}
+});
 
 function warningOf({ problem, overLimitCents, preferences }: Editor): string | null {
   if (problem) return problem;
@@ -33,7 +33,11 @@ function warningOf({ problem, overLimitCents, preferences }: Editor): string | n
 }
 
 /** The totals share their rows with Finalize, which leaves a small screen room for its lines. */
-export function EditorFooter({ editor, onFinalize, finalizing }: EditorFooterProps): ReactElement {
+export const EditorFooter = memo(function EditorFooter({
+  editor,
+  onFinalize,
+  finalizing,
+}: EditorFooterProps): ReactElement {
   const totals = editor.preferences.showPrices ? editor.priced : null;
   const warning = warningOf(editor);
   const lineCount = countOf(editor.draft.lines.length, 'line');
@@ -65,7 +69,7 @@ export function EditorFooter({ editor, onFinalize, finalizing }: EditorFooterPro
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   warning: {

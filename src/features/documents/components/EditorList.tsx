@@ -1,8 +1,8 @@
 import { countOf } from '@route-sales/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, memo, useCallback, useMemo } from 'react';
+import { type ReactElement, type Ref, memo, useCallback, useMemo, useRef } from 'react';
 
-import { CardList, Section } from '@/components/layout';
+import { CardList, Section, type Shield, TapCover } from '@/components/layout';
 import { ActionButton, BlankState, Notice } from '@/components/ui';
 import { describeError } from '@/services/errors/describeError';
 
@@ -10,7 +10,7 @@ import type { ItemToAdd } from '../data/addLines';
 import { type EditorRow, documentRows } from '../hooks/editorRows';
 import type { Editor } from '../hooks/useEditor';
 import type { SearchResults } from '../hooks/useItemSearch';
-import type { LineCommands } from '../hooks/useLineCommands';
+import { type LineCommands, reportNotAdded } from '../hooks/useLineCommands';
 import { LineCard } from './LineCard';
 import { OfferRow } from './OfferRow';
 
@@ -18,7 +18,7 @@ interface EditorListProps {
   editor: Editor;
   search: SearchResults;
   commands: LineCommands;
-  onAdd: (adding: ItemToAdd) => void;
+  onSearch: (text: string) => void;
   onOpenLine: (lineNo: number, focusQuantity: boolean) => void;
   ref: Ref<FlashListRef<EditorRow>>;
 }
@@ -37,7 +37,24 @@ function Blank({ searching, error }: { searching: boolean; error: unknown }): Re
 
 /** One list for lines, usual items and search results, so that starting a search mounts no second one. */
 export const EditorList = memo(function EditorList(props: EditorListProps): ReactElement {
-  const { editor, search, commands, onAdd, onOpenLine, ref } = props;
+  const { editor, search, commands, onSearch, onOpenLine, ref } = props;
+  const shield = useRef<Shield>(null);
+  // These taps move the rows, and the second half of a double tap would land on another item.
+  const moving = useMemo(() => {
+    const raise = (): void => shield.current?.raise();
+    return {
+      raise,
+      add(adding: ItemToAdd): void {
+        raise();
+        onSearch('');
+        commands.add(adding).catch(reportNotAdded);
+      },
+      remove(lineNo: number): void {
+        raise();
+        commands.step(lineNo, -1);
+      },
+    };
+  }, [commands, onSearch]);
   const ownRows = useMemo(() => documentRows(editor), [editor]);
   const { showPrices } = editor.preferences;
   const searching = search.rows !== null;
@@ -51,11 +68,12 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
               note={row.note}
               showPrices={showPrices}
               onStep={commands.step}
+              onRemove={moving.remove}
               onOpen={onOpenLine}
             />
           );
         case 'offer':
-          return <OfferRow {...row.offer} onAdd={onAdd} />;
+          return <OfferRow {...row.offer} onAdd={moving.add} />;
         case 'heading':
           return <Section title={row.title} />;
         case 'repeat':
@@ -64,14 +82,26 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
               label="Repeat last order"
               icon="repeat"
               variant="secondary"
-              onPress={() => commands.repeat(row.documentId)}
+              onPress={() => {
+                moving.raise();
+                commands.repeat(row.documentId);
+              }}
             />
           );
         case 'returnAll':
-          return <ActionButton label="Return everything" variant="secondary" onPress={commands.returnAll} />;
+          return (
+            <ActionButton
+              label="Return everything"
+              variant="secondary"
+              onPress={() => {
+                moving.raise();
+                commands.returnAll();
+              }}
+            />
+          );
       }
     },
-    [commands, onAdd, onOpenLine, showPrices],
+    [commands, moving, onOpenLine, showPrices],
   );
   const priceNotice = !searching && editor.stalePrices > 0 && (
     <Notice
@@ -83,16 +113,19 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
     </Notice>
   );
   return (
-    <CardList
-      ref={ref}
-      data={search.rows ?? ownRows}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={renderRow}
-      drawDistance={100}
-      onEndReached={search.loadMore}
-      ListHeaderComponent={priceNotice || null}
-      ListEmptyComponent={<Blank searching={searching} error={search.error} />}
-    />
+    <>
+      <CardList
+        ref={ref}
+        data={search.rows ?? ownRows}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={renderRow}
+        drawDistance={100}
+        onEndReached={search.loadMore}
+        ListHeaderComponent={priceNotice || null}
+        ListEmptyComponent={<Blank searching={searching} error={search.error} />}
+      />
+      <TapCover ref={shield} />
+    </>
   );
 });

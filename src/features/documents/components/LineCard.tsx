@@ -13,10 +13,12 @@ interface LineCardProps {
   note: string | null;
   showPrices: boolean;
   onStep: LineCommands['step'];
+  /** The step down from the last one. */
+  onRemove: (lineNo: number) => void;
   onOpen: (lineNo: number, focusQuantity: boolean) => void;
 }
 
-function Line({ line, note, showPrices, onStep, onOpen }: LineCardProps): ReactElement {
+function Line({ line, note, showPrices, onStep, onRemove, onOpen }: LineCardProps): ReactElement {
   const { lineNo, itemName, qty } = line;
   const lastOne = Number(qty) <= 1;
   return (
@@ -45,7 +47,7 @@ function Line({ line, note, showPrices, onStep, onOpen }: LineCardProps): ReactE
             icon={lastOne ? 'trash-outline' : 'remove'}
             iconOnly
             variant="tinted"
-            onPress={() => onStep(lineNo, -1)}
+            onPress={() => (lastOne ? onRemove(lineNo) : onStep(lineNo, -1))}
           />
           <Pressable
             role="button"

@@ -67,7 +67,7 @@ export async function issueDocument(
     userId: (await currentUser(tx)).id,
     createdAt: now.toISOString(),
     terms: facts.customer.terms,
-    dueDate: dueDateOf(localDate, facts.customer.termsDays),
+    dueDate: dueDateOf(localDate, facts.customer.termsDays, facts.customer.terms),
     closedReason: null,
     lines: lines.map((line) => documentLineSchema.parse(line)).sort((a, b) => a.lineNo - b.lineNo),
     isSample: isPractice(draft, facts),

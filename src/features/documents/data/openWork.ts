@@ -33,6 +33,7 @@ export async function listDrafts(db: Db, customerId?: string): Promise<DraftSumm
   });
 }
 
+// Its first three tests are those of the index `open_orders`.
 const IS_WAITING_ORDER: RawBuilder<SqlBool> = sql`documents.type = 'order' and documents.status = 'finalized'
   and documents."closedReason" is null and not exists (select 1 from documents as delivery
     where delivery."sourceDocumentId" = documents.id and delivery.status = 'finalized')`;

@@ -32,8 +32,10 @@ export function useDraft(draftId: string): OpenedDraft {
 
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => {
+      navigation.addListener('beforeRemove', ({ data }) => {
         dismissToast();
+        // Only finalizing replaces the editor.
+        if (data.action.type === 'REPLACE') return;
         // A blank draft that stays behind is never listed, and the next sale reuses it.
         discardIfBlank(context, draftId).catch(() => undefined);
       }),

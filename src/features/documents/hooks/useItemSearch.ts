@@ -4,7 +4,7 @@ import { itemsForCode } from '@/features/scanning/data/findItems';
 import { useItemScans } from '@/features/scanning/hooks/useItemScans';
 import { useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
-import { useLatest } from '@/hooks/useLatest';
+import { useSteady } from '@/hooks/useLatest';
 import { usePaged } from '@/hooks/usePaged';
 
 import { searchQuotes } from '../data/editorView';
@@ -36,7 +36,8 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
   const { customerId, type } = editor.draft;
   const [text, setText] = useState('');
   const wanted = text.trim();
-  const { data: found, error, loadMore, searchKey } = usePaged(searchQuotes, { customerId, text: wanted });
+  const paged = usePaged(searchQuotes, { customerId, text: wanted });
+  const { data: found, error, searchKey } = paged;
   // The lines stay until the first results arrive, so that "No items match" never flashes.
   const searching = wanted !== '' && searchKey !== JSON.stringify({ customerId, text: '' });
   const withinInvoice = editor.returnable ? wanted : '';
@@ -44,11 +45,8 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
     () => (searching ? searchRows(editor, withinInvoice, found ?? []) : null),
     [searching, editor, withinInvoice, found],
   );
-  const latestLoadMore = useLatest(loadMore);
-  const results = useMemo(
-    () => ({ rows, error, loadMore: () => latestLoadMore.current() }),
-    [rows, error, latestLoadMore],
-  );
+  const loadMore = useSteady(paged.loadMore);
+  const results = useMemo(() => ({ rows, error, loadMore }), [rows, error, loadMore]);
 
   const onCode = useItemScans({
     onItem: (item) => addOne(item.id),
@@ -67,14 +65,12 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
     await addOne(match.itemId);
   });
 
-  return {
-    ...{ text, setText, results },
-    answered: searching ? searchKey : undefined,
-    submit(typed) {
-      const code = typed.trim();
-      // A barcode clears the field at once, before the next scan can run into it.
-      if (BARCODE.test(code)) takeAsScan(code);
-      else if (code !== '') addOnlyMatch.run(code);
-    },
-  };
+  const submit = useSteady((typed: string) => {
+    const code = typed.trim();
+    // A barcode clears the field at once, before the next scan can run into it.
+    if (BARCODE.test(code)) takeAsScan(code);
+    else if (code !== '') addOnlyMatch.run(code);
+  });
+
+  return { text, setText, results, submit, answered: searching ? searchKey : undefined };
 }

@@ -17,6 +17,8 @@ export interface LineCommands {
   reprice: () => void;
 }
 
+export const reportNotAdded = reportFailure('Could not add that');
+
 /** None of these has a double-tap guard: they queue in the database, so that every tap and scan counts. */
 export function useLineCommands(context: EditingContext, draftId: string): LineCommands {
   return useMemo(() => {

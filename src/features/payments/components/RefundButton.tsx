@@ -1,9 +1,11 @@
 import { formatCents } from '@route-sales/core';
 import { type ReactElement, useState } from 'react';
 
+import { DoubleTapShield } from '@/components/layout';
 import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
 import { useEnsureDay } from '@/features/route/hooks/useEnsureDay';
 import { useAction } from '@/hooks/useAction';
+import { guardedClose } from '@/hooks/useLeaveGuard';
 
 import type { PaymentTarget } from '../data/position';
 import { useRefundForm } from '../hooks/usePaymentActions';
@@ -13,12 +15,16 @@ interface RefundProps extends PaymentTarget {
 }
 
 function RefundSheet({ creditCents, onClose, ...target }: RefundProps & { onClose: () => void }): ReactElement {
-  const { control, submit, submitting } = useRefundForm(target, creditCents, onClose);
+  const { control, submit, submitting, formState } = useRefundForm(target, creditCents, onClose);
   return (
     <Sheet
       title="Refund in cash"
-      onClose={onClose}
-      footer={<ActionButton label="Refund" onPress={submit} busy={submitting} />}
+      onClose={guardedClose(formState.isDirty, onClose)}
+      footer={
+        <DoubleTapShield>
+          <ActionButton label="Refund" onPress={submit} busy={submitting} />
+        </DoubleTapShield>
+      }
     >
       <FormEntry
         control={control}

@@ -2,7 +2,7 @@ import { amountToPay, changeCents, creditsOf, entryTitle, formatCents } from '@r
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Page, Section } from '@/components/layout';
+import { DoubleTapShield, Page, Section } from '@/components/layout';
 import { ActionButton, FigureRow, FormFailure, Panel, SwitchRow } from '@/components/ui';
 import { space } from '@/config/tokens';
 
@@ -30,18 +30,14 @@ function TenderFooter({ form }: { form: TenderForm }): ReactElement {
   const change = taking ? changeCents({ tenderedCents: null, ...taking }) : 0;
   const leftCents = taking ? toPay.dueCents - taking.amountCents : 0;
   const label = taking ? VERBS[values.method](formatCents(taking.amountCents)) : 'Take payment';
+  // The button sits where the last screen's did.
   return (
-    <>
+    <DoubleTapShield>
       <FormFailure control={form.control} />
       {change > 0 && <FigureRow label="Change" value={formatCents(change)} emphasized />}
       {leftCents > 0 && <FigureRow label="Still due after this" value={formatCents(leftCents)} />}
-      <ActionButton
-        label={coveredByCredit ? 'Apply credit' : label}
-        onPress={form.submit}
-        busy={form.submitting}
-        disabled={!form.armed}
-      />
-    </>
+      <ActionButton label={coveredByCredit ? 'Apply credit' : label} onPress={form.submit} busy={form.submitting} />
+    </DoubleTapShield>
   );
 }
 

@@ -6,14 +6,6 @@ import type { Db } from '@/services/database/database';
 
 import type { StoredPayment } from './paymentRecords';
 
-export interface UnpaidInvoice extends Pick<
-  SalesDocument,
-  'id' | 'type' | 'number' | 'customerId' | 'customerName' | 'totalCents'
-> {
-  /** The part that is neither paid nor charged. */
-  unpaidCents: number;
-}
-
 /** Every payment taken for or set against a document, whatever its status, oldest first. See `shareOf`. */
 export function paymentsOfDocument(db: Db, documentId: string): Promise<StoredPayment[]> {
   return db
@@ -43,28 +35,4 @@ export async function chargedCents(db: Db, invoice: Pick<SalesDocument, 'id' | '
     .where('status', '=', 'approved')
     .execute();
   return sumCents(charges, (charge) => shareOf(charge, invoice.id));
-}
-
-/** A day's invoices that were neither paid nor charged in full, for all customers or for one. */
-export async function listUnpaidInvoices(db: Db, routeDayId: string, customerId?: string): Promise<UnpaidInvoice[]> {
-  const invoices = await db
-    .selectFrom('documents')
-    .select(['id', 'type', 'number', 'customerId', 'customerName', 'totalCents'])
-    .where('routeDayId', '=', routeDayId)
-    .where('type', '=', 'invoice')
-    .where('status', '=', 'finalized')
-    .$if(customerId !== undefined, (query) => query.where('customerId', '=', customerId ?? ''))
-    .orderBy('createdAt')
-    .execute();
-  const openCents = new Map<string, number>();
-  for (const id of new Set(invoices.map((invoice) => invoice.customerId))) {
-    for (const entry of await accountOf(db, id)) openCents.set(entry.id, entry.cents);
-  }
-  const unpaid: UnpaidInvoice[] = [];
-  for (const invoice of invoices) {
-    const dueCents = openCents.get(invoice.id) ?? 0;
-    const unpaidCents = dueCents > 0 ? dueCents - (await chargedCents(db, invoice)) : 0;
-    if (unpaidCents > 0) unpaid.push({ ...invoice, unpaidCents });
-  }
-  return unpaid;
 }

@@ -10,8 +10,9 @@ import { syncStatusOf } from '@/features/records/data/outbox';
 import { dayReport } from '@/features/reports/data/dayReport';
 import { requireOpenDay } from '@/features/route/data/openDay';
 
-import { amountDueCents, listUnpaidInvoices, paymentsOfDocument } from './documentPayments';
+import { amountDueCents, paymentsOfDocument } from './documentPayments';
 import { refundCredit, takePayment } from './takePayment';
+import { listUnpaidInvoices } from './unpaidInvoices';
 
 let phone, customer, day;
 beforeEach(async () => {

@@ -56,20 +56,22 @@ export function usePaymentFlow(target: PaymentTarget): PaymentFlow {
   async function moveOnFrom(payment: StoredPayment): Promise<void> {
     const approved = payment.status === 'approved';
     const finished = approved && !(await context.database.read((db) => getPosition(db, target))).chargeable;
+    const leaving = finished && navigation.isFocused();
+    const hasReceipt = documentId !== null || payment.method !== 'credit';
+    // The hand-over screen says this itself, and a card has its own announcement.
+    if (!(leaving && hasReceipt) && payment.method !== 'card') showToast(receivedMessage(payment));
     if (!finished) setPaymentId(context.newId());
-    else if (!navigation.isFocused()) return;
-    else if (documentId) handOver();
-    else if (payment.method === 'credit') navigation.goBack();
-    else navigation.replace('Handover', { kind: 'payment', id: payment.id });
+    if (!leaving) return;
+    if (documentId) handOver();
+    else if (hasReceipt) navigation.replace('Handover', { kind: 'payment', id: payment.id });
+    else navigation.goBack();
   }
 
   async function take(tender: Tender): Promise<void> {
     if (!(await ensureDay())) return;
     const request = { ...target, ...tender, id: paymentId };
     if (tender.method === 'card') return moveOnFrom(await cards.charge(request, Boolean(position.data?.isSample)));
-    const payment = await takePayment(context, request);
-    showToast(receivedMessage(payment));
-    return moveOnFrom(payment);
+    return moveOnFrom(await takePayment(context, request));
   }
 
   const checkCard = useAction('Could not check the card', (pending: StoredPayment) =>

@@ -12,9 +12,6 @@ import { confirmTender } from './confirmTender';
 import { type TenderValues, previewTender, tenderSchema } from './tenderSchema';
 import type { PaymentFlow } from './usePaymentFlow';
 
-/** The main button sits where the last one did, so the second half of a double tap must not take money. */
-const ARMING_MS = 400;
-
 export interface TenderForm extends EntryForm<TenderValues, Tender> {
   values: TenderValues;
   methods: TenderValues['method'][];
@@ -26,13 +23,11 @@ export interface TenderForm extends EntryForm<TenderValues, Tender> {
   setWithCredit: (withCredit: boolean) => void;
   shares: ChosenShares;
   setShares: (shares: ChosenShares) => void;
-  armed: boolean;
 }
 
 export function useTenderForm(position: Position, take: PaymentFlow['take']): TenderForm {
   const [withCredit, setWithCredit] = useState(true);
   const [shares, setShares] = useState<ChosenShares>({});
-  const [armed, setArmed] = useState(false);
   const toPay = amountToPay(position, withCredit);
   const due = toPay.dueCents > 0 ? centsToDecimal(toPay.dueCents) : '';
 
@@ -52,13 +47,9 @@ export function useTenderForm(position: Position, take: PaymentFlow['take']): Te
   const amountTyped = Boolean(dirtyFields.amount);
 
   useEffect(() => {
-    if (!amountTyped) resetField('amount', { defaultValue: due });
+    if (!amountTyped && values.amount !== due) resetField('amount', { defaultValue: due });
     // eslint-disable-next-line react-hooks/exhaustive-deps -- follows the amount due only until the driver types one
   }, [due]);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const coveredByCredit = toPay.creditCents > 0 && toPay.dueCents === 0;
   const submitting = form.submitting || applyCredit.busy;
@@ -66,7 +57,7 @@ export function useTenderForm(position: Position, take: PaymentFlow['take']): Te
 
   return {
     ...form,
-    ...{ values, methods, toPay, coveredByCredit, withCredit, setWithCredit, shares, setShares, armed, submitting },
+    ...{ values, methods, toPay, coveredByCredit, withCredit, setWithCredit, shares, setShares, submitting },
     preview: previewTender(values),
     submit: coveredByCredit ? applyCredit.run : form.submit,
   };

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Row } from '@/components/layout';
 import { ActionButton, ChoiceChip, FormEntry, FormFailure, Notice, Sheet } from '@/components/ui';
+import { guardedClose } from '@/hooks/useLeaveGuard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import type { StopState } from '../data/stops';
@@ -20,7 +21,7 @@ function SkipSheet({ customerId, onClose }: { customerId: string; onClose: () =>
   return (
     <Sheet
       title="Skip this stop"
-      onClose={onClose}
+      onClose={guardedClose(reason !== '' && !COMMON_REASONS.includes(reason), onClose)}
       footer={<ActionButton label="Skip" onPress={submit} busy={submitting} />}
     >
       <Row wrap style={{ rowGap: 0 }}>

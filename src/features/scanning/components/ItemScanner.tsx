@@ -1,5 +1,5 @@
 import { countOf } from '@route-sales/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, memo, useState } from 'react';
 
 import { ActionButton, Notice } from '@/components/ui';
 
@@ -24,7 +24,11 @@ function ScanTally({ scanned }: { scanned: readonly ScannedItem[] }): ReactEleme
 }
 
 /** A square scan button. While its screen is in view it also listens to a hardware scanner, so use one per screen. */
-export function ItemScanner({ onItem, continuous = false, allowInactive = false }: ItemScannerProps): ReactElement {
+export const ItemScanner = memo(function ItemScanner({
+  onItem,
+  continuous = false,
+  allowInactive = false,
+}: ItemScannerProps): ReactElement {
   // Null while the camera is closed.
   const [scanned, setScanned] = useState<ScannedItem[] | null>(null);
   const close = (): void => setScanned(null);
@@ -47,4 +51,4 @@ export function ItemScanner({ onItem, continuous = false, allowInactive = false 
       footer={continuous ? <ActionButton label="Done" onPress={close} /> : undefined}
     />
   );
-}
+});
