@@ -31,8 +31,9 @@ export function isAmong<Tables>(db: Kysely<Tables>, column: string, values: read
 function sqliteRows(rows: readonly Record<string, unknown>[], columns: readonly string[]): RawBuilder<unknown> {
   const tuples = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
   const values = sql.raw(columns.map((_, position) => `value ->> ${position}`).join(', '));
-  // Without a where clause, SQLite takes the "on" that follows for a join's.
-  return sql`select ${values} from json_each(${tuples}) where true`;
+  // The offset keeps the subquery apart, so that a row is parsed once and not once for each column. Without a where
+  // clause, SQLite takes the "on" that follows for a join's.
+  return sql`select ${values} from (select jsonb(value) as value from json_each(${tuples}) limit -1 offset 0) where true`;
 }
 
 function postgresRows(table: string, rows: readonly object[], columns: readonly string[]): RawBuilder<unknown> {
