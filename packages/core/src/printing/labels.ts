@@ -1,7 +1,7 @@
 import { type Bitmap, DOTS_PER_COLUMN, type RollRow } from './roll';
 
 /** 30 cm. A printer silently clips what does not fit its memory, which on a ZQ620 is about 6,500 dots. */
-export const MAX_LABEL_DOTS = 2_400;
+const MAX_LABEL_DOTS = 2_400;
 /** Blank paper after the last row, to bring it past the tear bar. */
 const TEAR_OFF_DOTS = 96;
 const ROW_DOTS = { text: 26, tall: 50, rule: 18, underImage: 10 };

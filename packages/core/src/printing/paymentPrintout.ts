@@ -33,14 +33,20 @@ function allocationFigures(payment: Payment): PrintedFigure[] {
   );
 }
 
+/** A customer keeps a receipt as proof, so only money that changed hands is called one. */
+function slipTitle({ method, amountCents, reversesPaymentId }: Payment): string {
+  if (reversesPaymentId) return 'Reversal slip';
+  if (!isMoney(method)) return method === 'account' ? 'Charge slip' : 'Credit slip';
+  return amountCents < 0 ? 'Refund receipt' : 'Payment receipt';
+}
+
 export function paymentPrintout(
   payment: Payment,
   customer: Pick<Customer, 'name' | 'address'> & { balanceCents: number },
   setting: PrintSetting,
 ): Printout {
-  const title = payment.amountCents < 0 ? 'Refund receipt' : 'Payment receipt';
   return {
-    ...blankPrintout(setting, title, STATUS_MARKS[payment.status]),
+    ...blankPrintout(setting, slipTitle(payment), STATUS_MARKS[payment.status]),
     facts: applicable(
       fact('Date', formatDate(payment.localDate)),
       // A payment has no number, and this is enough of its id to find it by.

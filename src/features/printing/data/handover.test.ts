@@ -121,6 +121,13 @@ test('a receipt lists what the payment covered and what is left as credit', asyn
   ]);
 });
 
+test('a charge on account is not called a receipt', async () => {
+  const { handover, pay } = await aSale();
+  const titleOf = async (tender) => (await handover((await pay(tender)).id, 'payment')).printout.title;
+  expect(await titleOf({ method: 'cash', amountCents: 1000 })).toBe('Payment receipt');
+  expect(await titleOf({ method: 'account', amountCents: 2564 })).toBe('Charge slip');
+});
+
 test('the settlement slip has the counts and each variance', async () => {
   const { phone, handover, figures, pay } = await aSale();
   await pay({ method: 'cash', amountCents: 3564 });
