@@ -14,6 +14,13 @@ test.describe.configure({ timeout: 240_000 });
 // On a handheld's screen more has to scroll, which a keyboard must be able to do.
 test.use({ viewport: { width: 320, height: 533 } });
 
+test.beforeEach(({ page, server }) => {
+  page.context().on('request', (request) => {
+    if (request.url().startsWith('http'))
+      expect.soft(new URL(request.url()).origin, 'No other host is called').toBe(server.url);
+  });
+});
+
 const LOAF = 'Country White Loaf';
 
 async function open(page, opener, name, landmark) {
