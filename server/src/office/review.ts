@@ -2,7 +2,7 @@ import {
   type DocumentLine,
   OFFICE_REVIEW_DAYS,
   type OfficePage,
-  type RecordKind,
+  RECORD_KIND_LABELS,
   type ReviewEntry,
   type ReviewList,
   type SalesDocument,
@@ -19,20 +19,6 @@ import type { Db } from '../database/store';
 import { mapPage, readPage } from './paging';
 
 type ReviewQuery = (db: Db, page: number, now: Date) => Promise<OfficePage<ReviewEntry>>;
-
-const RECORD_NOUNS: Record<RecordKind, string> = {
-  company: 'Company details',
-  logo: 'Logo',
-  routes: 'Route',
-  priceLevels: 'Price level',
-  customers: 'Customer',
-  items: 'Item',
-  levelPrices: 'Level price',
-  customerPrices: 'Customer price',
-  routeDays: 'Route day',
-  documents: 'Document',
-  payments: 'Payment',
-};
 
 function saleTitle(document: Pick<SalesDocument, 'type' | 'number' | 'customerName'>): string {
   return `${documentTitle(document)} · ${document.customerName}`;
@@ -69,7 +55,7 @@ const flagged: ReviewQuery = async (db, page) => {
   );
   return mapPage(flags, ({ kind, recordId, code, message, raisedAt }) => ({
     key: `${recordId}:${code}`,
-    title: titles.get(recordId) ?? RECORD_NOUNS[kind],
+    title: titles.get(recordId) ?? RECORD_KIND_LABELS[kind],
     detail: message,
     at: raisedAt,
     documentId: kind === 'documents' ? recordId : null,
@@ -86,7 +72,7 @@ const quarantined: ReviewQuery = async (db, page) => {
     .orderBy('quarantine.id');
   return mapPage(await readPage(held, page), ({ id, kind, reason, receivedAt, prefix }) => ({
     key: `${id}:${prefix}`,
-    title: `${RECORD_NOUNS[kind]} from device ${prefix}`,
+    title: `${RECORD_KIND_LABELS[kind]} from device ${prefix}`,
     detail: reason,
     at: receivedAt,
     documentId: null,

@@ -1,4 +1,4 @@
-import { formatDate, routeLabel } from '@route-sales/core';
+import { formatDate, formatTime, routeLabel } from '@route-sales/core';
 import type { ReactElement } from 'react';
 
 import { PickField } from '@/components/ui';
@@ -17,8 +17,11 @@ interface DayPickerProps {
 /** Offers the days around the chosen one, so that years of history do not make the menu slow. */
 export function DayPicker({ days, chosenId, onChoose }: DayPickerProps): ReactElement {
   const position = days.findIndex((day) => day.id === chosenId);
-  const options = days
-    .slice(Math.max(0, position - DAYS_OFFERED), position + DAYS_OFFERED)
-    .map((day) => ({ value: day.id, label: `${formatDate(day.localDate)} · ${routeLabel(day.routeName)}` }));
+  const offered = days.slice(Math.max(0, position - DAYS_OFFERED), position + DAYS_OFFERED);
+  const options = offered.map(({ id, localDate, openedAt, routeName }, index) => {
+    const sharesDate = [offered[index - 1], offered[index + 1]].some((other) => other?.localDate === localDate);
+    const when = sharesDate ? `${formatDate(localDate)}, ${formatTime(openedAt)}` : formatDate(localDate);
+    return { value: id, label: `${when} · ${routeLabel(routeName)}` };
+  });
   return <PickField label="Route day" options={options} value={chosenId} onChange={onChoose} />;
 }

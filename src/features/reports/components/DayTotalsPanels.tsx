@@ -27,7 +27,7 @@ export function DayTotalsPanels({ totals }: { totals: DayTotals }): ReactElement
     <>
       <Section title="Route summary">
         <Panel>
-          <AmountChart bars={[...byType, orders]} />
+          <AmountChart bars={[...byType, orders].map((bar) => ({ ...bar, cents: Math.abs(bar.cents) }))} />
           {byType.map((tally) => (
             <TallyRow key={tally.label} {...tally} />
           ))}

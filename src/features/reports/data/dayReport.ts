@@ -14,7 +14,7 @@ export interface ListedCheck extends Pick<Payment, 'id' | 'method' | 'checkNo' |
   customerName: string;
 }
 
-export type ListedDay = Pick<RouteDay, 'id' | 'localDate'> & { routeName: string | null };
+export type ListedDay = Pick<RouteDay, 'id' | 'localDate' | 'openedAt'> & { routeName: string | null };
 
 export async function dayReport(db: Db, routeDayId: string): Promise<DayReport> {
   const found = await db
@@ -57,7 +57,7 @@ export function listDays(db: Db): Promise<ListedDay[]> {
   return db
     .selectFrom('routeDays')
     .leftJoin('routes', 'routes.id', 'routeDays.routeId')
-    .select(['routeDays.id', 'localDate', 'routes.name as routeName'])
+    .select(['routeDays.id', 'localDate', 'openedAt', 'routes.name as routeName'])
     .orderBy('openedAt', 'desc')
     .execute();
 }
