@@ -39,6 +39,10 @@ test('a customer that QuickBooks lacks takes its earlier history along as its op
   await expectBalanceAcrossRun(2_500, customer);
   expect([posted(), await flags()]).toEqual([['Invoice 2500'], []]);
 
+  await arrive(aPayment('cash', customer, 2_000, [[sale, 2_000]]));
+  await run();
+  expect(await office.account(customer)).toMatchObject([{ kind: 'invoice', cents: 500 }]);
+
   await arrive(aDocument('invoice', customer, office.item, '1', { beforeJoin: true }));
   expect(await flags()).toEqual([expect.stringContaining('Enter it there by hand')]);
 });
@@ -108,6 +112,9 @@ test('the void of an invoice that the office moved to another customer takes not
   await arrive(voided(sale));
   await expectBalanceAcrossRun(0);
   expect((await office.status()).held).toMatchObject([{ problem: expect.stringContaining('moved') }]);
+  office.file.touch(office.txn(sale.number), { total: 0, tax: 0 });
+  await run();
+  expect(await office.status()).toMatchObject({ held: [], flags: [] });
 });
 
 test('an invoice and a check that the office keyed in first are held, and count once', async () => {

@@ -1,8 +1,9 @@
-import { balanceOf, postingsOf } from '@route-sales/core';
+import { type Payment, balanceOf, postingsOf } from '@route-sales/core';
 
 import type { Db } from '../database/store';
 import { clearFlags } from './flags';
 import { addMarks } from './marks';
+import { loadPostings } from './queue';
 import { loadTransactions } from './records';
 
 /**
@@ -23,4 +24,13 @@ export async function carryHistory(db: Db, customerId: string): Promise<number> 
   const ids = carried.map(({ id }) => id);
   await clearFlags(db, ids, ['unsent']);
   return balanceOf((await loadTransactions(db, ids)).flatMap(postingsOf));
+}
+
+export async function paysOpeningBalance(db: Db, { allocations }: Payment): Promise<boolean> {
+  const paid = allocations.filter(({ cents }) => cents > 0);
+  const postings = await loadPostings(
+    db,
+    paid.map(({ id }) => id),
+  );
+  return paid.some(({ id, kind }) => kind === 'opening' || postings.get(id)?.state === 'carried');
 }

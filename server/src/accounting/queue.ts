@@ -32,11 +32,11 @@ export async function updatePosting(db: Db, id: string, fields: Partial<PostingR
   await db.updateTable('postings').set(fields).where('id', '=', id).execute();
 }
 
-/** The books hold these records, and now say something else about them, so finished ones are looked at again. */
+/** The books hold these records, and now say something else about them, so finished and held ones are looked at again. */
 export async function reopenPostings(db: Db, ids: readonly string[]): Promise<void> {
   const theirs = db.updateTable('postings').where(isAmong(db, 'id', ids));
   await theirs.set({ sent: 1 }).execute();
-  await theirs.set({ state: 'waiting' }).where('state', 'in', ['posted', 'needless']).execute();
+  await theirs.set({ state: 'waiting', problem: null }).where('state', 'in', ['posted', 'needless', 'held']).execute();
 }
 
 /** The books have lost these records, so they count as unposted again. An admin decides whether to send them. */

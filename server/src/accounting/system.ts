@@ -24,5 +24,7 @@ export interface AccountingSystem {
   routes(app: Api, store: Store): void;
   /** Its set-up commands, under its own word. */
   commands(parent: Command, withStore: WithStore): void;
+  /** Ends any exchange that is under way. */
+  interrupt(db: Db): Promise<void>;
   describe(db: Db, now: Date): Promise<SystemDetails>;
 }

@@ -11,6 +11,7 @@ import { SYSTEM_ID, connect, expectMove } from './connect';
 import { connectorEndpoint } from './endpoint';
 import { loadSetup } from './lists';
 import { listLost } from './reading/publishAccounts';
+import { endSession } from './session';
 import { listSettings } from './settings';
 
 const QWC_FILE = 'route-sales.qwc';
@@ -61,5 +62,6 @@ export const quickBooks: AccountingSystem = {
   name: 'QuickBooks',
   routes: connectorEndpoint,
   commands,
+  interrupt: endSession,
   describe,
 };

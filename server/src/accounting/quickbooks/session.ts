@@ -145,10 +145,14 @@ export async function lastError(store: Store, ticket: string): Promise<string> {
     : UNKNOWN_TICKET;
 }
 
+export async function endSession(db: Db): Promise<void> {
+  await db.updateTable('quickbooksLink').set({ ticketHash: null }).execute();
+}
+
 export function closeSession(store: Store, ticket: string): Promise<string> {
   return inSession(store, ticket, async (change, session) => {
     if (session.request) await stop(change, session, 'The update was interrupted. The next one carries on from there.');
-    await change.db.updateTable('quickbooksLink').set({ ticketHash: null }).execute();
+    await endSession(change.db);
     const held = await change.db.selectFrom('postings').select('id').where('state', '=', 'held').limit(1).execute();
     return (
       session.error ?? (held.length > 0 ? 'Done, but some records are held. See Accounting in Route Sales.' : 'OK')

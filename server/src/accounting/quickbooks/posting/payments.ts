@@ -1,6 +1,7 @@
 import { type Payment, centsToDecimal, negated } from '@route-sales/core';
 
 import { flagPosting } from '../../flags';
+import { paysOpeningBalance } from '../../history';
 import { loadPayments } from '../../records';
 import type { Expected } from '../expected';
 import type { TransactionRow } from '../tables';
@@ -44,7 +45,12 @@ function planCheck({ setting }: PlanContext, payment: Payment, expected: Expecte
 }
 
 /** Applies no more than each invoice still has due. The rest stays on the customer's account as credit. */
-function planReceipt({ work, setting }: PlanContext, payment: Payment, unpaid: Share[], expected: Expected): Plan {
+async function planReceipt(
+  { change, work, setting }: PlanContext,
+  payment: Payment,
+  unpaid: Share[],
+  expected: Expected,
+): Promise<Plan> {
   const debts = work.plain ? [] : unpaid;
   if (debts.length > 0 && !work.snapshots) return lookAt(debts);
   const applied: { TxnID: string; PaymentAmount: string }[] = [];
@@ -59,7 +65,7 @@ function planReceipt({ work, setting }: PlanContext, payment: Payment, unpaid: S
     applied.push({ TxnID: txnId, PaymentAmount: centsToDecimal(share) });
     left -= share;
   }
-  const towardsOpening = !work.plain && payment.allocations.some(({ kind, cents }) => kind === 'opening' && cents > 0);
+  const towardsOpening = !work.plain && (await paysOpeningBalance(change.db, payment));
   const ReceivePaymentAdd = {
     CustomerRef: ref(expected.customerRef),
     ARAccountRef: ref(receivablesRef || setting('receivables')),

@@ -3,6 +3,7 @@ import { isAmong } from '@route-sales/sql';
 
 import type { Db } from '../../../database/store';
 import { type MatchRule, matchRecords } from '../../matching';
+import { resolveAliases } from '../../records';
 import { type LinkedKind, type Listed, listDeleted } from '../lists';
 import { derivedId, isOurs } from '../wire/ids';
 
@@ -33,19 +34,27 @@ export async function identify<Kind extends LinkedKind, Their extends Theirs>(
   const taken = new Set(linked.values());
   const unpaired = await loadUnpaired(db, kind);
   const live = records.filter(({ deleted }) => !deleted);
+  const storedIds = await resolveAliases(
+    db,
+    live.flatMap(({ guidId }) => guidId ?? []),
+  );
   const ids = new Map<Their, string>();
+  // Items with one code are one item, so a lost item's GUID gives way to another device's item that matches it.
+  const lostIds = new Map<Their, string>();
   for (const record of live) {
-    const { guidId = null, listId } = record;
+    const [guidId, listId] = [storedIds.get(record.guidId ?? '') ?? null, record.listId];
     const madeHere = guidId !== null && !taken.has(guidId) && (unpaired.has(guidId) || isOurs(guidId));
     const id = linked.get(listId) ?? (madeHere ? guidId : unpaired.get(derivedId(kind, listId))?.id);
     if (!id) continue;
-    ids.set(record, id);
+    const isLostItem = kind === 'items' && !linked.has(listId) && !unpaired.has(id);
+    (isLostItem ? lostIds : ids).set(record, id);
     taken.add(id);
     unpaired.delete(id);
   }
   const strangers = live.filter((record) => !ids.has(record));
   const matches = matchRecords([...unpaired.values()], strangers, rules);
-  for (const record of strangers) ids.set(record, matches.get(record)?.id ?? derivedId(kind, record.listId));
+  for (const record of strangers)
+    ids.set(record, matches.get(record)?.id ?? lostIds.get(record) ?? derivedId(kind, record.listId));
   const paired = new Set(ids.values());
   for (const record of records) {
     const id = linked.get(record.listId);
