@@ -111,6 +111,17 @@ test('a renewal works at once, runs on from the last day and keeps the tier', as
   expect(await requireLicense(server.store, key)).toEqual({ validUntil: '2028-01-16', premium: false });
 });
 
+test('renewing a license that never ends leaves it current', async () => {
+  await run('license', 'renew', server.licenseKey, '--until', '9999-12-31');
+  expect(await run('license', 'renew', server.licenseKey)).toMatch(/9999-12-31 +no +current/);
+});
+
+test('dates in the wrong order are refused, not exported as an empty file', async () => {
+  await expect(run('export', 'payments', '--from', '2027-02-01', '--to', '2027-01-01')).rejects.toThrow(
+    '--from is later',
+  );
+});
+
 test('an import keeps the good rows, and an export of it imports as unchanged', async () => {
   expect(await importing('customers', 'name,opening balance\n=Corner,12.50\n,1\n')).toBe(
     'Row 2: name required\n1 created, 0 updated, 0 unchanged, 1 bad row\n',

@@ -39,6 +39,7 @@ export function csvCommands(program: Command, withStore: WithStore): void {
       if ((range.from || range.to) && kind in CATALOG_NEEDS) {
         throw new RuleError('--from and --to apply only to documents, lines and payments.');
       }
+      if (range.from && range.to && range.from > range.to) throw new RuleError('--from is later than --to.');
       await withStore((store) => pipeline(exportCsv(store, kind, range), process.stdout, { end: false }));
     });
 }

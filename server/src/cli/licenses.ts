@@ -1,6 +1,6 @@
 import { type License, localDateOf } from '@route-sales/core';
 import { type Command, Option } from 'commander';
-import { addDays, max, parseISO } from 'date-fns';
+import { addDays, max, min, parseISO } from 'date-fns';
 
 import { addLicense, changeLicense, isCurrent } from '../licenses/licenses';
 import { localDate, wholeNumber } from './argumentTypes';
@@ -20,7 +20,10 @@ function withTermOptions(command: Command): Command {
     .option('--premium', 'allow card payments');
 }
 
-const lastDay = ({ days, until }: Term, from: Date): string => until ?? localDateOf(addDays(from, days));
+/** Dates compare as text, so a five-digit year would count as long past. */
+const LATEST_DAY = parseISO('9999-12-31');
+const lastDay = ({ days, until }: Term, from: Date): string =>
+  until ?? localDateOf(min([addDays(from, days), LATEST_DAY]));
 
 function printLicenses(licenses: readonly (License & { key: string })[], now: Date): void {
   const rows = licenses.map((license) => ({

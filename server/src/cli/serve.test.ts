@@ -92,3 +92,17 @@ test('a refused command prints one line and fails', () => {
     stderr: 'error: A password is one line of 10 to 200 characters.\n',
   });
 });
+
+test('a command says so when it finds no database and starts one', () => {
+  const options = { env: { ...env, DATABASE_URL: '' }, encoding: 'utf8' } as const;
+  const listUsers = () => spawnSync(process.execPath, [...MAIN, 'user', 'list'], options).stderr;
+  expect([listUsers(), listUsers()]).toEqual([expect.stringContaining(`new database in ${env.ROUTE_SALES_DATA}`), '']);
+});
+
+test('a wrong certificate or database names its setting, and never the password', async () => {
+  await expect(serve('--tls-cert', 'package.json', '--tls-key', 'package.json')).rejects.toThrow(
+    'error: --tls-cert and',
+  );
+  env.DATABASE_URL = 'postgres://office:secret#@';
+  await expect(serve()).rejects.toThrow(/^error: Cannot open the database in DATABASE_URL: Invalid URL\n$/);
+});

@@ -2,7 +2,9 @@ import { RuleError } from '@route-sales/core';
 import { type Command, Option } from 'commander';
 import { existsSync, readFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { createSecureContext } from 'node:tls';
 
 import type { Store } from '../database/store';
 import type { Api } from '../http/api';
@@ -24,9 +26,17 @@ interface ServeOptions extends Pick<AppOptions, 'trustProxy' | 'logLevel'> {
 }
 
 function readTls({ tlsCert, tlsKey }: ServeOptions): AppOptions['tls'] {
-  if (tlsCert && tlsKey) return { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) };
-  if (tlsCert || tlsKey) throw new RuleError('HTTPS needs both --tls-cert and --tls-key.');
-  return undefined;
+  if (!tlsCert && !tlsKey) return undefined;
+  if (!tlsCert || !tlsKey) throw new RuleError('HTTPS needs both --tls-cert and --tls-key.');
+  const tls = { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) };
+  try {
+    createSecureContext(tls);
+  } catch (error) {
+    throw new RuleError(
+      `--tls-cert and --tls-key must be a PEM certificate and its key (${(error as Error).message}).`,
+    );
+  }
+  return tls;
 }
 
 /** The listeners stay, since npm passes on a signal that the terminal has already delivered. */
@@ -43,6 +53,20 @@ async function shutDown(app: Api): Promise<void> {
   clearTimeout(deadline);
 }
 
+function addressLines(host: string, port: number, scheme: string): string[] {
+  const urlOf = (name: string): string => `${scheme}://${name.includes(':') ? `[${name}]` : name}:${port}`;
+  if (!['0.0.0.0', '::'].includes(host)) return [`Route Sales is at ${urlOf(host)}`];
+  const addresses = Object.values(networkInterfaces()).flatMap((own = []) => own);
+  const forPhones = addresses.filter(({ family, internal }) => family === 'IPv4' && !internal);
+  return [
+    `Route Sales is at ${urlOf('localhost')}`,
+    // With HTTPS, phones need the name on the certificate instead.
+    ...(scheme === 'http'
+      ? forPhones.map(({ address }) => `Phones on the same network can use ${urlOf(address)}`)
+      : []),
+  ];
+}
+
 async function serve(store: Store, options: ServeOptions): Promise<void> {
   const { host, port, trustProxy, logLevel } = options;
   const tls = readTls(options);
@@ -54,9 +78,8 @@ async function serve(store: Store, options: ServeOptions): Promise<void> {
     throw error.code === 'EADDRINUSE' ? new RuleError(`Port ${port} is in use. Set PORT to another.`) : error;
   });
   const stopped = stopSignal();
-  const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
-  const url = `${tls ? 'https' : 'http'}://${shownHost}:${(app.server.address() as AddressInfo).port}`;
-  console.log(`Route Sales is at ${url}`);
+  for (const line of addressLines(host, (app.server.address() as AddressInfo).port, tls ? 'https' : 'http'))
+    console.log(line);
   if (!webRoot) console.log('Only the API is served: "npm run build:web" builds the browser app.');
   await stopped;
   await shutDown(app);
