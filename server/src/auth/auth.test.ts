@@ -59,6 +59,16 @@ test('a session lasts while it is used, and ends after 30 idle days', async () =
   expect([await standing(used), await standing(idle)]).toEqual([DRIVER, 'signed_out']);
 });
 
+test('a sign-in deletes the sessions that have expired', async () => {
+  await signIn();
+  now = addDays(now, 20);
+  await signIn(ADMIN);
+  now = addDays(now, 20);
+  await signIn(ADMIN);
+  const sessions = await server.store.db.selectFrom('sessions').select('userId').execute();
+  expect(sessions).toEqual([{ userId: server.admin.id }, { userId: server.admin.id }]);
+});
+
 test('signing out ends only that session', async () => {
   const [one, other] = [await signIn(), await signIn()];
   expect((await server.app.inject({ method: 'POST', url: '/auth/logout', headers: one })).statusCode).toBe(200);

@@ -156,9 +156,12 @@ test('believes forwarded headers only from a named proxy', async () => {
 });
 
 test('describes the API from its schemas', async () => {
-  const { paths } = await (await get('/openapi.json')).json();
+  const { paths, components } = await (await get('/openapi.json')).json();
   const { requestBody, responses } = paths['/auth/login'].post;
   expect(requestBody.content['application/json'].schema.required).toEqual(['email', 'password']);
   expect(responses.default.content['application/json'].schema.required).toEqual(['code', 'message']);
   expect(Object.keys(paths)).not.toContain('/{*}');
+  expect(paths['/sync/upload'].post.security).toEqual([{ session: [], license: [], syncToken: [] }]);
+  expect(components.securitySchemes.license.name).toBe(LICENSE_HEADER);
+  expect(components.schemas.documents.properties.lines.items.required).toContain('lineTotalCents');
 });
