@@ -1,5 +1,3 @@
-import { changesSchema } from '@route-sales/core';
-
 import { HostError } from '@/services/api/host';
 
 /** A stand-in for the server that takes everything, until `failWith` names a refusal or "unreachable". */
@@ -13,8 +11,7 @@ export function memoryHost(user) {
     failWith: null,
     login: () => answer({ token: 'token', user }),
     upload: (_, records) => answer({ results: records.map(() => ({ status: 'stored' })), syncToken: 'token' }),
-    download: (_, since) =>
-      answer({ changes: changesSchema.parse({}), since, more: false, syncToken: 'token', license, user }),
+    download: (_, { since }) => answer({ changes: {}, until: since, more: false, syncToken: 'token', license, user }),
   };
   return host;
 }

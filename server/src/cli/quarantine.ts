@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 
 import type { Db } from '../database/store';
+import { decideQuarantined } from '../sync/quarantine';
 import { printTable } from './terminal';
 import type { WithStore } from './withStore';
 
@@ -30,4 +31,20 @@ export function quarantineCommands(program: Command, withStore: WithStore): void
     .description('list the records that await a decision')
     .option('--all', 'include those already accepted or dismissed')
     .action((options: { all?: boolean }) => withStore(({ db }) => listQuarantine(db, options)));
+  const decisions = [
+    ['accept', 'accepted', 'store a record as it was sent, with its printed totals'],
+    ['dismiss', 'dismissed', 'leave a record out of balances and accounting'],
+  ] as const;
+  for (const [name, state, description] of decisions) {
+    quarantine
+      .command(name)
+      .argument('<id>', 'the id that "quarantine list" shows')
+      .description(description)
+      .action((id: string) =>
+        withStore(async (store) => {
+          await store.write((change) => decideQuarantined(change, id, state));
+          console.log(`The record is ${state}. Its device stops retrying at its next sync.`);
+        }),
+      );
+  }
 }

@@ -6,6 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 import { groupCommit } from './groupCommit';
 import { firstRelease } from './migrations/001-first-release';
 import { accounting } from './migrations/002-accounting';
+import { sharedHistory } from './migrations/003-shared-history';
 import { bookMarks } from './migrations/004-book-marks';
 import { EncodingPostgresDialect } from './postgresDialect';
 import type { Tables } from './tables';
@@ -33,7 +34,12 @@ export interface Store {
 
 export type StoreLocation = { sqlitePath: string } | { postgresUrl: string };
 
-const MIGRATIONS = { '001-first-release': firstRelease, '002-accounting': accounting, '004-book-marks': bookMarks };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-accounting': accounting,
+  '003-shared-history': sharedHistory,
+  '004-book-marks': bookMarks,
+};
 
 async function withClock<T>(db: Db, now: Date, work: (change: Change) => Promise<T>): Promise<T> {
   const clockRow = db.selectFrom('host').select(['stamp', 'serial']);

@@ -1,4 +1,12 @@
-import type { ActivityRecords, LedgerEntry, MasterKind, MasterRecords, RecordKind, User } from '@route-sales/core';
+import type {
+  ActivityRecords,
+  AliasKind,
+  LedgerEntry,
+  MasterKind,
+  MasterRecords,
+  RecordKind,
+  User,
+} from '@route-sales/core';
 import type { Generated } from 'kysely';
 
 import type { AccountingTables } from '../accounting/tables';
@@ -28,7 +36,7 @@ export interface Uploaded extends Stamped {
 }
 
 interface Routed {
-  /** The customer's route, which decides who downloads the record. Empty for none. */
+  /** The customer's route, which decides who downloads the record. `NO_ROUTE` for none. */
   historyRouteId: string;
   /** The device that made the latest change, and so needs no copy of it. */
   editedBy: string | null;
@@ -38,6 +46,8 @@ export interface DeviceRow {
   id: string;
   /** Known only to the installation, and never sent to anyone else. */
   installationId: string;
+  /** The installation whose database this one was copied from, or its own. */
+  originId: string | null;
   prefix: string;
   /** The last user who signed in on it. */
   userId: string;
@@ -75,7 +85,7 @@ export interface Tables extends AccountingTables {
   sessions: { tokenHash: string; userId: string; deviceId: string | null; expiresAt: string };
   licenses: { key: string; validUntil: string; premium: boolean };
   devices: DeviceRow;
-  syncTokens: { deviceId: string; token: string; issuedAt: string };
+  syncTokens: { deviceId: string; token: string; issuedAt: string; stamp: Generated<number> };
 
   company: MasterRecords['company'] & Edited;
   logo: MasterRecords['logo'] & Edited;
@@ -87,7 +97,7 @@ export interface Tables extends AccountingTables {
   customerPrices: MasterRecords['customerPrices'] & Edited;
   removals: { kind: MasterKind; id: string } & Edited;
   /** An id that a device made for a record which the server already had under `targetId`. */
-  aliases: { kind: MasterKind; id: string; targetId: string } & Stamped;
+  aliases: { kind: AliasKind; id: string; targetId: string } & Stamped;
 
   routeDays: ActivityRecords['routeDays'] & Uploaded;
   documents: ActivityRecords['documents'] & Uploaded & Routed;

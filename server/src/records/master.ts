@@ -3,6 +3,7 @@ import {
   MASTER_SCHEMAS,
   type MasterKind,
   type MasterRecords,
+  NO_ROUTE,
   changedFields,
   masterKey,
   masterKeyColumns,
@@ -36,7 +37,7 @@ export async function loadMaster<Kind extends MasterKind>(
 async function moveHistory(change: Change, moved: readonly Customer[]): Promise<void> {
   if (moved.length === 0) return;
   const { db } = change;
-  const routeOf = new Map(moved.map(({ id, routeId }) => [id, routeId ?? '']));
+  const routeOf = new Map(moved.map(({ id, routeId }) => [id, routeId ?? NO_ROUTE]));
   for (const table of ['documents', 'payments'] as const) {
     const theirs = isAmong(db, 'customerId', [...routeOf.keys()]);
     for (const { id, customerId } of await db.selectFrom(table).select(['id', 'customerId']).where(theirs).execute()) {

@@ -7,6 +7,8 @@ import type { Change, Db } from '../database/store';
 import { Refusal } from '../http/refusal';
 
 const PREFIX_CHARACTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+/** How long a token outlives a later one that its device has presented, in a stamp's microseconds: one day. */
+const TOKEN_GRACE = 86_400_000_000;
 
 /** Random, so that a restored server is unlikely to give out a prefix that it has forgotten. */
 async function freePrefix(db: Db, wanted?: string): Promise<string> {
@@ -18,9 +20,22 @@ async function freePrefix(db: Db, wanted?: string): Promise<string> {
   return prefix;
 }
 
-export async function issueSyncToken({ db, now }: Change, deviceId: string): Promise<string> {
+/** A device, with the stamp of the sync token that it presented. */
+export interface Caller {
+  deviceId: string;
+  tokenStamp: number;
+}
+
+export async function issueSyncToken(change: Change, { deviceId, tokenStamp }: Caller): Promise<string> {
+  const { db, now } = change;
   const token = randomSecret(12);
-  await db.insertInto('syncTokens').values({ deviceId, token, issuedAt: now.toISOString() }).execute();
+  await db
+    .deleteFrom('syncTokens')
+    .where('deviceId', '=', deviceId)
+    .where('stamp', '<', tokenStamp - TOKEN_GRACE)
+    .execute();
+  const issued = { deviceId, token, issuedAt: now.toISOString(), stamp: change.nextStamp() };
+  await db.insertInto('syncTokens').values(issued).execute();
   await db.updateTable('devices').set({ lastSyncAt: now.toISOString() }).where('id', '=', deviceId).execute();
   return token;
 }
@@ -31,7 +46,7 @@ export async function registerDevice(
   request: RegisterRequest,
 ): Promise<RegisterReply> {
   const { db, now } = change;
-  const { installationId } = request;
+  const { installationId, originId = installationId } = request;
   const known = await db
     .selectFrom('devices')
     .selectAll()
@@ -42,21 +57,28 @@ export async function registerDevice(
   const userId = session.user.id;
   await db
     .insertInto('devices')
-    .values({ id, installationId, prefix, userId, registeredAt: now.toISOString() })
+    .values({ id, installationId, originId, prefix, userId, registeredAt: now.toISOString() })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ userId }))
     .execute();
   await db.updateTable('sessions').set({ deviceId: id }).where('tokenHash', '=', session.tokenHash).execute();
   const { companyId } = await db.selectFrom('host').select('companyId').executeTakeFirstOrThrow();
-  return { prefix, companyId, syncToken: await issueSyncToken(change, id) };
+  return { prefix, companyId, syncToken: await issueSyncToken(change, { deviceId: id, tokenStamp: 0 }) };
 }
 
 /** A token that the server never issued means that the server was restored from a backup. */
-export async function requireDevice(db: Db, { deviceId }: Session, token: string): Promise<string> {
+export async function requireDevice(db: Db, { deviceId }: Session, token: string): Promise<Caller> {
   const issued = db
     .selectFrom('syncTokens')
-    .select('deviceId')
+    .select(['deviceId', 'stamp as tokenStamp'])
     .where('deviceId', '=', deviceId ?? '');
   const found = await issued.where('token', '=', token).executeTakeFirst();
   if (!found) throw new Refusal('register_again', 'Register this device, then send all of its records again');
-  return found.deviceId;
+  return found;
+}
+
+/** The devices whose records this one may revise: itself, and those that hold a copy of the same database. */
+export async function devicesOfSameOrigin(db: Db, deviceId: string): Promise<Set<string>> {
+  const origin = db.selectFrom('devices').select('originId').where('id', '=', deviceId);
+  const kin = await db.selectFrom('devices').select('id').where('originId', '=', origin).execute();
+  return new Set([deviceId, ...kin.map(({ id }) => id)]);
 }

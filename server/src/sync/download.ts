@@ -1,34 +1,73 @@
-import { type Changes, type DownloadReply, changesSchema } from '@route-sales/core';
-import { sql } from 'kysely';
+import type { Changes, DownloadQuery, DownloadReply } from '@route-sales/core';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Db } from '../database/store';
+import { type ChangeSource, changeSources } from './changeSources';
 
-const SOURCES = Object.keys(changesSchema.shape) as (keyof Changes)[];
+export type Page = Pick<DownloadReply, 'changes' | 'until' | 'more' | 'total'>;
+
+const from = ({ name, where }: ChangeSource): RawBuilder<unknown> => sql`from ${sql.id(name)} changed where ${where}`;
+
+/** One number from each source, in one statement. */
+async function askEach(
+  db: Db,
+  sources: ChangeSource[],
+  question: (source: ChangeSource) => RawBuilder<unknown>,
+): Promise<(number | null)[]> {
+  const columns = sources.map((source, position) => sql`(${question(source)}) as ${sql.id(`answer${position}`)}`);
+  const { rows } = await sql<Record<string, number | null>>`select ${sql.join(columns)}`.execute(db);
+  return Object.values(rows[0] ?? {});
+}
+
+const sum = (numbers: (number | null)[]): number => numbers.reduce<number>((total, n) => total + (n ?? 0), 0);
+
+/** The latest stamp that keeps the page within `pageBytes`, or within one row of each table. */
+async function pageEnd(db: Db, sources: ChangeSource[], latest: number, pageBytes: number): Promise<number> {
+  for (let share = pageBytes; ;) {
+    const firstLeftOut = await askEach(db, sources, (source) => {
+      const fitting = Math.max(1, Math.floor(share / source.leastBytes));
+      return sql`select changed.stamp ${from(source)} order by changed.stamp limit 1 offset ${fitting}`;
+    });
+    const until = Math.min(latest, ...firstLeftOut.map((stamp) => (stamp ?? Infinity) - 1));
+    const sizes = await askEach(db, sources, (source) => {
+      const rowBytes = sql`${sql.lit(source.leastBytes)} + ${source.extraBytes ?? sql`0`}`;
+      return sql`select sum(${rowBytes}) ${from(source)} and changed.stamp <= ${until}`;
+    });
+    if (sum(sizes) <= pageBytes * 1.1 || share < 1) return until;
+    share *= (0.9 * pageBytes) / sum(sizes);
+  }
+}
+
+async function readColumns(db: Db, source: ChangeSource, until: number): Promise<object | undefined> {
+  const { name, fields, joins, where } = source;
+  const { rows } = await sql<Record<string, unknown>>`
+    select ${sql.join(fields.map(([field, value]) => sql`${value} as ${sql.id(field)}`))}
+    from ${sql.id(name)} changed ${joins} where ${where} and changed.stamp <= ${until}`.execute(db);
+  if (rows.length === 0) return undefined;
+  return Object.fromEntries(fields.map(([field]) => [field, rows.map((row) => row[field])]));
+}
 
 /** The next rows in stamp order, from one snapshot. A row that changes meanwhile gets a later stamp and comes again. */
 export async function readPage(
   db: Db,
   deviceId: string,
-  since: number,
-  pageBytes: number,
-): Promise<Pick<DownloadReply, 'changes' | 'since' | 'more'>> {
+  query: DownloadQuery,
+  { now, pageBytes }: { now: Date; pageBytes: number },
+): Promise<Page> {
   const { stamp: latest } = await db.selectFrom('host').select('stamp').executeTakeFirstOrThrow();
-  const changed = (source: keyof Changes): ReturnType<typeof sql> =>
-    sql`from ${sql.id(source)} where stamp > ${since} ${source === 'receipts' ? sql`and "deviceId" = ${deviceId}` : sql``}`;
-  const stamps = sql.join(
-    SOURCES.map((source) => sql`select stamp ${changed(source)}`),
-    sql` union all `,
-  );
-  const [last] = (
-    await sql<{ stamp: number }>`${stamps} order by stamp limit 1 offset ${Math.ceil(pageBytes / 100) - 1}`.execute(db)
-  ).rows;
-  const until = last?.stamp ?? latest;
+  const everySource = changeSources(db, deviceId, query, now);
+  const hasAny = await askEach(db, everySource, (source) => sql`select 1 ${from(source)} limit 1`);
+  const sources = everySource.filter((_, position) => hasAny[position]);
+  // A device moves on only to a stamp that a sync token vouches for, and an empty page brings no token.
+  if (sources.length === 0) return { changes: {}, until: Math.max(query.since, query.after ?? 0), more: false };
 
-  const changes: Record<string, unknown[]> = {};
-  for (const source of SOURCES) {
-    const columns = Object.keys(changesSchema.shape[source].unwrap().element.shape).map((column) => sql.id(column));
-    const { rows } = await sql`select ${sql.join(columns)} ${changed(source)} and stamp <= ${until}`.execute(db);
-    if (rows.length > 0) changes[source] = rows;
+  const until = await pageEnd(db, sources, latest, pageBytes);
+  const changes: Record<string, object> = {};
+  for (const source of sources) {
+    const columns = await readColumns(db, source, until);
+    if (columns) changes[source.name] = columns;
   }
-  return { changes: changes as Changes, since: until, more: last !== undefined };
+  const page = { changes: changes as Changes, until, more: until < latest };
+  if (!page.more || query.after !== undefined) return page;
+  return { ...page, total: sum(await askEach(db, sources, (source) => sql`select count(*) ${from(source)}`)) };
 }

@@ -1,42 +1,94 @@
 import {
   ADMIN_ONLY,
+  ALIAS_KINDS,
+  type AliasKind,
+  type Item,
   MASTER_SCHEMAS,
   type MasterKind,
   type MasterRecords,
+  UNNAMED_COMPANY,
   type UploadEntry,
   type UploadResult,
   type User,
   changedFields,
   fieldLock,
   masterKey,
+  matchKey,
   mayCreate,
+  withAliasesResolved,
 } from '@route-sales/core';
-import { z } from 'zod';
+import { isAmong } from '@route-sales/sql';
 
-import type { Change } from '../database/store';
+import type { Change, Db } from '../database/store';
+import type { Edited } from '../database/tables';
 import { type StoredMaster, loadMaster, removeMaster, saveMaster } from '../records/master';
+import { aliasTwins, aliasesIn, itemsByCode } from './aliases';
+import { type Answers, type Checked, STORED, checkEntries } from './checkEntries';
 
 export interface Sender {
   deviceId: string;
   role: User['role'];
+  /** An admin has accepted the record from quarantine. */
+  excused?: boolean;
 }
 
 type Master = MasterRecords[MasterKind];
+type Sent = Checked<Master | null>;
 
-function refusalOf(
-  kind: MasterKind,
-  sender: Sender,
-  entry: UploadEntry,
-  sent: Master | null,
-  stored?: StoredMaster<MasterKind>,
-): string | null {
-  if (!stored) return mayCreate(sender.role, kind) ? null : ADMIN_ONLY;
-  if (stored.stamp > entry.editedSince && stored.editedBy !== sender.deviceId) return 'It was changed elsewhere first';
-  if (!sent) return sender.role === 'admin' ? null : ADMIN_ONLY;
-  return (
-    changedFields(kind, stored, sent)
-      .map((field) => fieldLock(sender.role, kind, stored, field))
-      .find(Boolean) ?? null
+interface Edit extends Sent {
+  key: string;
+  stored?: StoredMaster<MasterKind>;
+  /** The server's last word on the record: its stored row, or its removal. */
+  last?: Edited;
+}
+
+const mayHaveTwin = (kind: MasterKind): kind is AliasKind => (ALIAS_KINDS as readonly string[]).includes(kind);
+
+async function loadRemovals(db: Db, kind: MasterKind, keys: string[]): Promise<Map<string, Edited>> {
+  const removals = db.selectFrom('removals').selectAll().where('kind', '=', kind);
+  return new Map((await removals.where(isAmong(db, 'id', keys)).execute()).map((removal) => [removal.id, removal]));
+}
+
+/** Pairs each record with what the server holds. One that is an alias, or now becomes one, has nothing to store. */
+async function editsOf(change: Change, sender: Sender, kind: MasterKind, checked: Sent[]): Promise<Edit[]> {
+  const aliases = await aliasesIn(change.db, () => checked.map(({ entry, record }) => [entry.id, record]));
+  const resolved = checked
+    .filter(({ entry }) => !aliases.has(entry.id))
+    .map(({ entry, record }) => ({ entry, ...withAliasesResolved({ key: entry.id, record }, aliases) }));
+  const keys = resolved.map(({ key }) => key);
+  const [held, removals] = [await loadMaster(change.db, kind, keys), await loadRemovals(change.db, kind, keys)];
+  const edits = resolved.map((sent) => ({
+    ...sent,
+    stored: held.get(sent.key),
+    last: held.get(sent.key) ?? removals.get(sent.key),
+  }));
+  if (!mayHaveTwin(kind)) return edits;
+  const created = edits.filter(({ record, stored }) => record && !stored) as Checked<MasterRecords[AliasKind]>[];
+  const twins = new Set(await aliasTwins(change, sender.deviceId, kind, created));
+  return edits.filter(({ key }) => !twins.has(key));
+}
+
+function refusalOf(kind: MasterKind, { deviceId, role }: Sender, { entry, record, stored, last }: Edit): string | null {
+  const isPlaceholder = kind === 'company' && stored && 'name' in stored && stored.name === UNNAMED_COMPANY;
+  const unseen = last && last.stamp > entry.editedSince && last.editedBy !== deviceId;
+  if (unseen && !isPlaceholder) return 'It was changed elsewhere first';
+  if (!stored) return mayCreate(role, kind) ? null : ADMIN_ONLY;
+  if (!record) return role === 'admin' ? null : ADMIN_ONLY;
+  const locks = changedFields(kind, stored, record).map((field) => fieldLock(role, kind, stored, field));
+  return locks.find(Boolean) ?? null;
+}
+
+/** The edits that would give an item a code that another item keeps. */
+async function codeClashes(db: Db, edits: Edit[]): Promise<Set<Edit>> {
+  const codeOf = (item: Master | null | undefined): string => matchKey((item as Item).code);
+  const recoded = edits.filter(({ record, stored }) => record && stored && codeOf(record) !== codeOf(stored));
+  const holders = await itemsByCode(
+    db,
+    recoded.map(({ record }) => codeOf(record)),
+  );
+  const leaving = new Set(recoded.map(({ key }) => key));
+  return new Set(
+    recoded.filter(({ record }) => holders.has(codeOf(record)) && !leaving.has(holders.get(codeOf(record)) ?? '')),
   );
 }
 
@@ -46,41 +98,36 @@ export async function receiveMaster(
   sender: Sender,
   kind: MasterKind,
   entries: UploadEntry[],
-): Promise<UploadResult[]> {
-  const held = await loadMaster(
-    change.db,
-    kind,
-    entries.map(({ id }) => id),
-  );
-  const saved = new Map<number, Master[]>();
-  const removed: string[] = [];
-  const save = (revision: number, record: Master): void =>
-    void saved.set(revision, [...(saved.get(revision) ?? []), record]);
+): Promise<Answers> {
+  const keyOf = (record: Master | null, { id }: UploadEntry): string => (record ? masterKey(kind, record) : id);
+  const { checked, answers } = checkEntries<Master | null>(entries, MASTER_SCHEMAS[kind].nullable(), keyOf);
+  const edits = await editsOf(change, sender, kind, checked);
+  const clashes = kind === 'items' ? await codeClashes(change.db, edits) : new Set();
+  const saved = new Map<number, { records: Master[]; removed: string[] }>();
 
-  const results = entries.map((entry): UploadResult => {
-    const parsed = MASTER_SCHEMAS[kind].nullable().safeParse(entry.record);
-    if (!parsed.success) return { status: 'rejected', message: z.prettifyError(parsed.error) };
-    const [sent, stored] = [parsed.data, held.get(entry.id)];
-    if (sent && masterKey(kind, sent) !== entry.id)
-      return { status: 'rejected', message: 'id differs from the record’s' };
-    const repeated = stored?.editedBy === sender.deviceId && entry.revision <= stored.editRevision;
-    const unchanged = stored && sent ? changedFields(kind, stored, sent).length === 0 : !stored && !sent;
-    if (repeated || unchanged) return { status: 'stored' };
+  function take(edit: Edit): UploadResult {
+    const { entry, key, record, stored, last } = edit;
+    const repeated = last?.editedBy === sender.deviceId && entry.revision <= last.editRevision;
+    const unchanged = stored && record ? changedFields(kind, stored, record).length === 0 : !stored && !record;
+    if (unchanged) return STORED;
+    const current = stored ? MASTER_SCHEMAS[kind].parse(stored) : null;
+    if (repeated) return { status: 'replaced', current };
+    const message = clashes.has(edit) ? 'Another item has this code' : refusalOf(kind, sender, edit);
+    if (message) return { status: 'replaced', message, current };
 
-    const message = refusalOf(kind, sender, entry, sent, stored);
-    if (message) return { status: 'replaced', message, current: stored ? MASTER_SCHEMAS[kind].parse(stored) : null };
-    if (sent) save(entry.revision, sent);
-    else if (stored && 'active' in stored) {
-      // It may be in a sale that has not arrived yet.
-      const current = MASTER_SCHEMAS[kind].parse({ ...stored, active: false });
-      save(entry.revision, current);
-      return { status: 'replaced', current };
-    } else removed.push(entry.id);
-    return { status: 'stored' };
-  });
+    const ofRevision = saved.get(entry.revision) ?? { records: [], removed: [] };
+    saved.set(entry.revision, ofRevision);
+    // A removed customer or item may be in a sale that has not arrived yet.
+    const kept = record ?? (current && 'active' in current ? { ...current, active: false } : null);
+    if (kept) ofRevision.records.push(kept);
+    else ofRevision.removed.push(key);
+    return kept === record ? STORED : { status: 'replaced', current: kept };
+  }
+  for (const edit of edits) answers.set(edit.entry, take(edit));
 
-  for (const [editRevision, records] of saved)
+  for (const [editRevision, { records, removed }] of saved) {
     await saveMaster(change, kind, records, { editedBy: sender.deviceId, editRevision });
-  await removeMaster(change, kind, removed);
-  return results;
+    await removeMaster(change, kind, removed, { editedBy: sender.deviceId, editRevision });
+  }
+  return answers;
 }

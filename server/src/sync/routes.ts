@@ -1,6 +1,7 @@
 import {
   LICENSE_HEADER,
   SYNC_TOKEN_HEADER,
+  TRANSFER_BYTES,
   downloadQuerySchema,
   downloadReplySchema,
   registerReplySchema,
@@ -14,13 +15,15 @@ import { requireSession } from '../auth/sessions';
 import type { Store } from '../database/store';
 import type { Api } from '../http/api';
 import { requireLicense } from '../licenses/licenses';
+import { STORED } from './checkEntries';
 import { issueSyncToken, registerDevice, requireDevice } from './devices';
 import { readPage } from './download';
-import { receiveUpload } from './upload';
+import { updateQuarantine } from './quarantine';
+import { receiveRecords } from './upload';
 
 const header = (request: Pick<FastifyRequest, 'headers'>, name: string): string => String(request.headers[name] ?? '');
 
-export function syncRoutes(app: Api, store: Store, pageBytes = 200_000): void {
+export function syncRoutes(app: Api, store: Store, pageBytes = TRANSFER_BYTES): void {
   app.post(
     '/sync/register',
     { schema: { body: registerRequestSchema, response: { 200: registerReplySchema } } },
@@ -37,10 +40,14 @@ export function syncRoutes(app: Api, store: Store, pageBytes = 200_000): void {
     async (request) => {
       const session = await requireSession(store, request);
       await requireLicense(store, header(request, LICENSE_HEADER));
-      const deviceId = await requireDevice(store.db, session, header(request, SYNC_TOKEN_HEADER));
-      return store.write((change) =>
-        receiveUpload(change, { deviceId, role: session.user.role }, request.body.records),
-      );
+      const caller = await requireDevice(store.db, session, header(request, SYNC_TOKEN_HEADER));
+      return store.write(async (change) => {
+        const { records } = request.body;
+        const answers = await receiveRecords(change, { ...caller, role: session.user.role }, records);
+        await updateQuarantine(change, caller.deviceId, records, answers);
+        const results = records.map((entry) => answers.get(entry) ?? STORED);
+        return { results, syncToken: await issueSyncToken(change, caller) };
+      });
     },
   );
 
@@ -51,10 +58,12 @@ export function syncRoutes(app: Api, store: Store, pageBytes = 200_000): void {
       const session = await requireSession(store, request);
       const license = await requireLicense(store, header(request, LICENSE_HEADER));
       const presented = header(request, SYNC_TOKEN_HEADER);
-      const deviceId = await requireDevice(store.db, session, presented);
-      const page = await store.read((db) => readPage(db, deviceId, request.query.since, pageBytes));
+      const caller = await requireDevice(store.db, session, presented);
+      const page = await store.read((db) =>
+        readPage(db, caller.deviceId, request.query, { now: store.now(), pageBytes }),
+      );
       const hasNews = Object.keys(page.changes).length > 0;
-      const syncToken = hasNews ? await store.write((change) => issueSyncToken(change, deviceId)) : presented;
+      const syncToken = hasNews ? await store.write((change) => issueSyncToken(change, caller)) : presented;
       return { ...page, syncToken, license, user: session.user };
     },
   );

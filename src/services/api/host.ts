@@ -1,4 +1,5 @@
 import {
+  type DownloadQuery,
   type DownloadReply,
   type HostInfo,
   type LoginReply,
@@ -32,5 +33,5 @@ export interface Host {
   login(request: LoginRequest): Promise<LoginReply>;
   register(credentials: Credentials, request: RegisterRequest): Promise<RegisterReply>;
   upload(credentials: Credentials, records: UploadEntry[]): Promise<UploadReply>;
-  download(credentials: Credentials, since: number): Promise<DownloadReply>;
+  download(credentials: Credentials, query: DownloadQuery): Promise<DownloadReply>;
 }

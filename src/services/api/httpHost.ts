@@ -57,6 +57,7 @@ export function httpHost(hostUrl: string, adapter?: AxiosAdapter): Host {
     login: (request) => call('/auth/login', loginReplySchema, {}, request),
     register: (credentials, request) => call('/sync/register', registerReplySchema, credentials, request),
     upload: (credentials, records) => call('/sync/upload', uploadReplySchema, credentials, { records }),
-    download: (credentials, since) => call(`/sync/download?since=${since}`, downloadReplySchema, credentials),
+    download: (credentials, params) =>
+      call(client.getUri({ url: '/sync/download', params }), downloadReplySchema, credentials),
   };
 }

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { Kysely, sql } from 'kysely';
 
 import { firstRelease } from './migrations/001-first-release';
+import { sharedHistory } from './migrations/002-shared-history';
 import { openWork } from './migrations/003-open-work';
 import type { Tables } from './tables';
 
@@ -26,7 +27,11 @@ export interface DataContext {
   newId(): string;
 }
 
-export const MIGRATIONS = { '001-first-release': firstRelease, '003-open-work': openWork };
+export const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-shared-history': sharedHistory,
+  '003-open-work': openWork,
+};
 
 const decodeColumns = decodeColumnsPlugin({
   booleans: [

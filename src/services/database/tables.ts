@@ -17,17 +17,28 @@ interface Sampled {
 interface Searchable {
   /** Folded text that starts with the name, so it also sorts by name. */
   search: string;
-  /** The server's short number for the record, which downloaded prices refer to. */
-  serial: number | null;
 }
 
 export type Mode = 'standalone' | 'synced' | 'sample';
+
+/** Where an unfinished download goes on from. With `since` alone, it has yet to start. */
+export interface DownloadCursor {
+  since: number;
+  after?: number;
+  routes?: string[];
+  newRoutes?: string[];
+  /** Rows so far, and in all. */
+  done?: number;
+  total?: number;
+}
 
 /** The single row about this installation. */
 export interface DeviceRow {
   /** Null until first-run setup is done. */
   mode: Mode | null;
   installationId: string | null;
+  /** The first installation id that this database had, which a copy of it keeps. */
+  originId: string | null;
   prefix: string;
   nextOrderNo: number;
   nextInvoiceNo: number;
@@ -46,8 +57,7 @@ export interface DeviceRow {
   syncToken: string | null;
   /** The routes whose history has been downloaded. */
   historyRouteIds: string[];
-  /** Where an unfinished download goes on from. */
-  downloadCursor: { after: number; routeIds: string[] } | null;
+  downloadCursor: DownloadCursor | null;
   /** Counts edits to master data, which have no revision of their own. */
   editCount: number;
 }
@@ -130,7 +140,9 @@ export interface Tables {
   ledger: LedgerRow;
   outbox: OutboxRow;
   /** Pages of an unfinished download. Only the sync engine reads them. */
-  stagedPages: { position: Generated<number>; page: string };
+  stagedChanges: { position: Generated<number>; source: string; columns: string };
+  /** The server's short numbers for customers and items, which downloaded prices refer to. */
+  serials: { serial: number; id: string };
   syncLog: SyncLogRow;
   preferences: PreferencesRow;
   printers: Printer;

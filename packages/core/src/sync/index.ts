@@ -1,3 +1,5 @@
-export * from './exchange';
+export * from './aliases';
+export * from './download';
 export * from './protocol';
 export * from './revisions';
+export * from './upload';

@@ -4,7 +4,7 @@ import { idField, localDateField, prefixField, textField } from '../records/fiel
 import { userSchema } from '../records/user';
 
 /** Goes up when a phone and a server of different releases could no longer understand each other. */
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const PROTOCOL_HEADER = 'x-route-sales-protocol';
 export const LICENSE_HEADER = 'x-license-key';
 export const SYNC_TOKEN_HEADER = 'x-sync-token';
@@ -42,6 +42,8 @@ export const loginReplySchema = z.object({ token: z.string(), user: userSchema }
 
 export const registerRequestSchema = z.object({
   installationId: idField,
+  /** The installation that first held this database. A copy of it may revise the records that it came with. */
+  originId: idField.optional(),
   /** The prefix that the device has been using, which it keeps if no other device has had it. */
   prefix: prefixField.optional(),
 });

@@ -1,4 +1,5 @@
 import type { ActivityKind, ActivityRecords } from '../records/activity';
+import type { SalesDocument } from '../records/document';
 
 type Activity = ActivityRecords[ActivityKind];
 
@@ -11,12 +12,27 @@ const NEXT_STATUSES: Record<string, string[]> = {
   open: ['open', 'settled'],
 };
 
+function differingFields(stored: Activity, sent: Activity): string[] {
+  return (Object.keys(sent) as (keyof Activity)[]).filter(
+    (field) => JSON.stringify(stored[field]) !== JSON.stringify(sent[field]),
+  );
+}
+
 /** Why a record that the server already holds cannot be taken as sent, or null when it can. */
 export function revisionFault(stored: Activity, sent: Activity): string | null {
-  const altered = (Object.keys(sent) as (keyof Activity)[]).find(
-    (field) => !REVISABLE.includes(field) && JSON.stringify(stored[field]) !== JSON.stringify(sent[field]),
-  );
+  const altered = differingFields(stored, sent).find((field) => !REVISABLE.includes(field));
   if (altered) return `The server holds this record with a different ${altered}`;
   const allowed = sent.revision <= stored.revision || NEXT_STATUSES[stored.status]?.includes(sent.status);
   return allowed ? null : `A record that is ${stored.status} cannot change`;
+}
+
+/** Whether two versions of a record say the same, whatever their revisions. */
+export function sameContent(stored: Activity, sent: Activity): boolean {
+  return differingFields(stored, sent).every((field) => field === 'revision');
+}
+
+/** The one change that any device may make to another's record. */
+export function onlyClosesOrder(stored: Activity, sent: Activity): sent is SalesDocument {
+  const closes = 'type' in sent && sent.type === 'order' && sent.closedReason !== null && sent.status === 'finalized';
+  return closes && differingFields(stored, sent).every((field) => REVISABLE.includes(field));
 }

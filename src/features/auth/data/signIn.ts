@@ -1,8 +1,10 @@
 import { type LoginRequest, RuleError } from '@route-sales/core';
 
 import { getDevice, updateDevice } from '@/features/records/data/device';
-import { type SyncContext, register } from '@/features/sync/data/registration';
+import { type SyncContext, identify, adoptRegistration } from '@/features/sync/data/registration';
 import { HostError } from '@/services/api/host';
+
+import { checkMayJoin, checkMayLeave, leaveCompany } from './membership';
 
 export interface SignInDetails extends LoginRequest {
   hostUrl: string;
@@ -16,7 +18,10 @@ function blame(field: keyof SignInDetails, code?: HostError['code'], message?: s
   };
 }
 
-/** Joins a host, or signs in to it again. A refusal names the field at fault, and deletes nothing. */
+/**
+ * Joins a host, signs in to it again, or moves to another company's, which clears the old company's data.
+ * A refusal names the field at fault, and deletes nothing.
+ */
 export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...login }: SignInDetails): Promise<void> {
   const { database, host, secrets } = context;
   const { mode, hostCompanyId } = await database.read(getDevice);
@@ -24,16 +29,18 @@ export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...log
     .describe()
     .catch(blame('hostUrl', 'not_found', 'No Route Sales host answers there. Check the host URL.'))
     .catch(blame('hostUrl'));
-  if (mode === 'synced' && companyId !== hostCompanyId) {
-    throw new RuleError('That host belongs to another company than the work on this device.', 'hostUrl');
-  }
+  const changesCompany = mode === 'synced' && companyId !== hostCompanyId;
+  if (changesCompany) await database.read(checkMayLeave);
   const { token, user } = await host.login(login).catch(blame('password', 'wrong_password'));
-  await register(context, { token, licenseKey, syncToken: '' }, false).catch(
-    blame('licenseKey', 'license_required', 'License required: this key is unknown or has expired.'),
-  );
+  if (mode !== 'synced') await database.read((db) => checkMayJoin(db, user));
+  const registration = await host
+    .register({ token, licenseKey, syncToken: '' }, await identify(context))
+    .catch(blame('licenseKey', 'license_required', 'License required: this key is unknown or has expired.'));
   await secrets.set('session', token);
   await database.write(async (tx) => {
+    if (changesCompany) await leaveCompany(tx);
     if (mode !== 'synced') await tx.updateTable('outbox').set({ beforeJoin: true }).execute();
+    await adoptRegistration(tx, registration, mode !== 'synced' || changesCompany);
     await updateDevice(tx, { mode: 'synced', hostUrl, licenseKey, user });
   });
 }

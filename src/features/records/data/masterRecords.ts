@@ -42,7 +42,7 @@ export function storeMaster<Kind extends MasterKind>(
   return upsertRows(tx, kind, masterKeyColumns(kind), rows);
 }
 
-async function enqueueEdits(tx: Db, kind: MasterKind, keys: readonly string[]): Promise<void> {
+export async function enqueueEdits(tx: Db, kind: MasterKind, keys: readonly string[]): Promise<void> {
   if (keys.length === 0) return;
   const { editCount } = await tx
     .updateTable('device')

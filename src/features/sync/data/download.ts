@@ -1,72 +1,73 @@
-import {
-  type Changes,
-  type DownloadReply,
-  MASTER_KINDS,
-  type MasterKind,
-  type MasterRecords,
-  balanceOf,
-  masterKey,
-  masterKeyColumns,
-} from '@route-sales/core';
-import { deleteRows, upsertRows } from '@route-sales/sql';
-import { sql } from 'kysely';
+import { type DownloadQuery, type DownloadReply, MAX_FOLLOWED_ROUTES, NO_ROUTE, rowCount } from '@route-sales/core';
 
 import { getDevice, updateDevice } from '@/features/records/data/device';
-import { storeMaster } from '@/features/records/data/masterRecords';
-import { UNSENT_STATES } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
+import type { DownloadCursor } from '@/services/database/tables';
 
-/** `unsent` edits are left alone: the server decides on them at the next upload. */
-async function applyChanges(tx: Db, changes: Changes, unsent: ReadonlySet<string>): Promise<void> {
-  for (const kind of MASTER_KINDS) {
-    const records: MasterRecords[MasterKind][] = changes[kind];
-    await storeMaster(
-      tx,
-      kind,
-      records.filter((record) => !unsent.has(kind + masterKey(kind, record))),
-    );
-    const removed = changes.removals.filter((removal) => removal.kind === kind && !unsent.has(kind + removal.id));
-    await deleteRows(
-      tx,
-      kind,
-      masterKeyColumns(kind),
-      removed.map(({ id }) => id),
-    );
-  }
-  await upsertRows(tx, 'accounts', ['customerId'], changes.accounts);
-  const receipts = changes.receipts.map(({ id, counted }) => [id, counted, balanceOf(counted)]);
-  await sql`update ledger set counted = value ->> 1, "countedCents" = value ->> 2
-    from json_each(${receipts}) where ledger.id = value ->> 0`.execute(tx);
+import { applyDownload } from './applyDownload';
+
+/** In a company this small, a user without a route of their own sees the history of all. */
+const FEW_ROUTES = 5;
+
+export type Position = Required<Omit<DownloadCursor, 'after'>> & Pick<DownloadCursor, 'after'>;
+
+/** The user's route, the routes that days were run on, and every route that the device has followed before. */
+async function routesToFollow(db: Db): Promise<string[]> {
+  const { user, historyRouteIds } = await getDevice(db);
+  const driven = db.selectFrom('routeDays').select('routeId as id').where('isSample', '=', false);
+  const routes = await db
+    .selectFrom('routes')
+    .select('id')
+    .where('isSample', '=', false)
+    .limit(FEW_ROUTES + 1)
+    .execute();
+  const ids = [
+    ...(await driven
+      .groupBy('routeId')
+      .orderBy((eb) => eb.fn.max('openedAt'), 'desc')
+      .execute()),
+    ...(user?.routeId || routes.length > FEW_ROUTES ? [] : routes),
+  ].map(({ id }) => id);
+  const wanted = new Set([NO_ROUTE, user?.routeId, ...ids, ...historyRouteIds]);
+  return [...wanted].filter((id): id is string => Boolean(id)).slice(0, MAX_FOLLOWED_ROUTES);
+}
+
+/** Where the unfinished download stands, or else where the next one starts. */
+export async function downloadPosition(db: Db): Promise<Position> {
+  const { downloadCursor, historyRouteIds, ...device } = await getDevice(db);
+  if (downloadCursor?.after !== undefined) return downloadCursor as Position;
+  const since = downloadCursor?.since ?? device.since;
+  const wanted = await routesToFollow(db);
+  const routes = since === 0 ? [] : wanted.filter((id) => historyRouteIds.includes(id));
+  return { since, routes, newRoutes: wanted.filter((id) => !routes.includes(id)), done: 0, total: 0 };
+}
+
+export function queryAt({ since, after, routes, newRoutes }: Position): DownloadQuery {
+  return { since, after, routes: routes.join() || undefined, newRoutes: newRoutes.join() || undefined };
+}
+
+export function positionAfter(position: Position, { changes, until, total }: DownloadReply): Position {
+  const done = Object.values(changes).reduce((rows, columns) => rows + rowCount(columns), position.done);
+  return { ...position, after: until, done, total: Math.max(done, total ?? position.total) };
 }
 
 /** Pages wait in staging until the last one, so that nothing is ever priced from half of a download. */
-export async function takePage(tx: Db, page: DownloadReply): Promise<void> {
-  const { changes, since, syncToken, license, user } = page;
+export async function takePage(tx: Db, position: Position, page: DownloadReply): Promise<void> {
+  const { changes, until, syncToken, license, user } = page;
   if (page.more) {
-    await tx
-      .insertInto('stagedPages')
-      .values({ page: JSON.stringify(changes) })
-      .execute();
-    return updateDevice(tx, { syncToken, downloadCursor: { after: since, routeIds: [] } });
+    const staged = Object.entries(changes).map(([source, columns]) => ({ source, columns: JSON.stringify(columns) }));
+    if (staged.length > 0) await tx.insertInto('stagedChanges').values(staged).execute();
+    return updateDevice(tx, { syncToken, downloadCursor: position });
   }
-  if ((await getDevice(tx)).since === 0) {
-    // A download from the start replaces every figure, since a restored server may have fewer.
-    await tx.deleteFrom('accounts').execute();
-    await tx.updateTable('ledger').set({ counted: [], countedCents: 0 }).execute();
-  }
-  const edits = await tx.selectFrom('outbox').select(['kind', 'id']).where('state', 'in', UNSENT_STATES).execute();
-  const unsent = new Set(edits.map(({ kind, id }) => kind + id));
-  for (const staged of await tx.selectFrom('stagedPages').select('page').orderBy('position').execute()) {
-    await applyChanges(tx, JSON.parse(staged.page) as Changes, unsent);
-  }
-  await applyChanges(tx, changes, unsent);
-  await tx.deleteFrom('stagedPages').execute();
+  if (position.done > 0 || position.since === 0) await applyDownload(tx, changes, position.since === 0);
+  const signedIn = (await getDevice(tx)).user !== null;
   await updateDevice(tx, {
-    since,
-    syncToken,
-    user,
+    since: until,
+    historyRouteIds: [...position.routes, ...position.newRoutes],
     downloadCursor: null,
+    syncToken,
     premium: license.premium,
     licenseValidUntil: license.validUntil,
+    ...(signedIn && { user }),
   });
 }

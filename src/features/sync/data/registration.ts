@@ -1,6 +1,8 @@
+import type { RegisterReply, RegisterRequest } from '@route-sales/core';
+
 import { getDevice, updateDevice } from '@/features/records/data/device';
 import type { Credentials, Host } from '@/services/api/host';
-import type { DataContext } from '@/services/database/database';
+import type { DataContext, Db } from '@/services/database/database';
 import type { Secrets } from '@/services/secrets/port';
 
 export interface SyncContext extends DataContext {
@@ -8,25 +10,37 @@ export interface SyncContext extends DataContext {
   secrets: Secrets;
 }
 
-/** Binds the session to this installation. `afresh` queues all of its records again and restarts the download. */
-export async function register(context: SyncContext, credentials: Credentials, afresh: boolean): Promise<void> {
-  const { database, host, secrets } = context;
+/** Who this installation is. A database copied from another phone disagrees with the secret, and becomes a new one. */
+export async function identify({ database, secrets, newId }: SyncContext): Promise<RegisterRequest> {
   const device = await database.read(getDevice);
-  // A database copied from another phone disagrees with the secret, and must not issue that phone's numbers.
   const known = device.installationId === (await secrets.get('installation')) ? device.installationId : null;
-  const installationId = known ?? context.newId();
+  const installationId = known ?? newId();
+  const originId = device.originId ?? installationId;
   if (!known) {
     await secrets.set('installation', installationId);
-    await database.write((tx) => updateDevice(tx, { installationId, syncToken: null }));
+    await database.write((tx) => updateDevice(tx, { installationId, originId, syncToken: null }));
   }
-  const wanted = device.mode === null ? undefined : device.prefix;
-  const { prefix, companyId, syncToken } = await host.register(credentials, { installationId, prefix: wanted });
-  await database.write(async (tx) => {
-    await updateDevice(tx, { prefix, hostCompanyId: companyId });
-    // Otherwise the old token stays, so that a restored server is still noticed.
-    if (!afresh && known && device.syncToken) return;
-    await tx.updateTable('outbox').set({ state: 'pending' }).where('state', '=', 'synced').execute();
-    await tx.deleteFrom('stagedPages').execute();
-    await updateDevice(tx, { syncToken, since: 0, downloadCursor: null });
-  });
+  // A copy never asks for the original's prefix, which a restored server may have forgotten giving out.
+  const isCopy = device.mode === 'synced' && (!known || device.syncToken === null);
+  return { installationId, originId, prefix: device.mode === null || isCopy ? undefined : device.prefix };
+}
+
+/** `afresh` queues all of the device's records again and downloads from the start. */
+export async function adoptRegistration(
+  tx: Db,
+  { prefix, companyId, syncToken }: RegisterReply,
+  afresh: boolean,
+): Promise<void> {
+  await updateDevice(tx, { prefix, hostCompanyId: companyId });
+  // Otherwise the old token stays, so that a restored server is still noticed.
+  if (!afresh && (await getDevice(tx)).syncToken) return;
+  await tx.updateTable('outbox').set({ state: 'pending' }).where('state', '=', 'synced').execute();
+  await tx.deleteFrom('stagedChanges').execute();
+  await updateDevice(tx, { syncToken, downloadCursor: { since: 0 } });
+}
+
+/** Binds the session to this installation. */
+export async function register(context: SyncContext, credentials: Credentials, afresh: boolean): Promise<void> {
+  const registration = await context.host.register(credentials, await identify(context));
+  await context.database.write((tx) => adoptRegistration(tx, registration, afresh));
 }

@@ -1,4 +1,4 @@
-import { countOf } from '@route-sales/core';
+import { type DownloadReply, countOf } from '@route-sales/core';
 
 import { getDevice } from '@/features/records/data/device';
 import { type Credentials, HostError } from '@/services/api/host';
@@ -6,33 +6,81 @@ import type { Db } from '@/services/database/database';
 import type { SyncLogRow } from '@/services/database/tables';
 import { describeError } from '@/services/errors/describeError';
 
-import { takePage } from './download';
+import { type Position, downloadPosition, positionAfter, queryAt, takePage } from './download';
 import { type SyncContext, register } from './registration';
 import { type UploadTally, acknowledge, unsentBatches } from './upload';
+
+/** Counts records. */
+export interface SyncProgress {
+  phase: 'upload' | 'download';
+  done: number;
+  total: number;
+}
+
+interface Run extends SyncContext {
+  tally: UploadTally;
+  onProgress?: (progress: SyncProgress) => void;
+}
+
+const LOGGED_RUNS = 1_000;
 
 export async function credentialsOf({ database, secrets }: SyncContext): Promise<Credentials> {
   const { licenseKey, syncToken } = await database.read(getDevice);
   return { token: (await secrets.get('session')) ?? '', licenseKey: licenseKey ?? '', syncToken: syncToken ?? '' };
 }
 
-async function exchange(context: SyncContext, tally: UploadTally): Promise<void> {
-  const { database, host } = context;
-  for (const batch of await database.read(unsentBatches)) {
-    const reply = await host.upload(await credentialsOf(context), batch);
-    await database.write((tx) => acknowledge(tx, batch, reply, tally));
-  }
-  for (let more = true; more;) {
-    const { since, downloadCursor } = await database.read(getDevice);
-    const page = await host.download(await credentialsOf(context), downloadCursor?.after ?? since);
-    await database.write((tx) => takePage(tx, page));
-    more = page.more;
+async function upload(run: Run): Promise<void> {
+  const batches = await run.database.read(unsentBatches);
+  const total = batches.reduce((records, batch) => records + batch.length, 0);
+  let done = 0;
+  run.tally.rejected = 0;
+  for (const batch of batches) {
+    run.onProgress?.({ phase: 'upload', done, total });
+    const reply = await run.host.upload(await credentialsOf(run), batch);
+    await run.database.write((tx) => acknowledge(tx, batch, reply, run.tally));
+    done += batch.length;
   }
 }
 
+/** The next page is on its way while this one is stored. Says whether the download was from the start. */
+async function download(run: Run): Promise<boolean> {
+  const { database, host } = run;
+  const credentials = await credentialsOf(run);
+  const ask = (from: Position, syncToken: string): Promise<DownloadReply> =>
+    host.download({ ...credentials, syncToken }, queryAt(from));
+  let position = await database.read(downloadPosition);
+  let page: DownloadReply | undefined = await ask(position, credentials.syncToken);
+  while (page) {
+    const arrived: DownloadReply = page;
+    position = positionAfter(position, arrived);
+    if (position.total > 0) run.onProgress?.({ phase: 'download', done: position.done, total: position.total });
+    const stored = database.write((tx) => takePage(tx, position, arrived));
+    const next = arrived.more ? ask(position, arrived.syncToken) : undefined;
+    await Promise.allSettled([stored, next]);
+    await stored;
+    page = await next;
+  }
+  return position.since === 0;
+}
+
+/** A download can leave more to do: a route to follow, or a customer that a restored server has lost. */
+async function exchange(run: Run): Promise<void> {
+  await upload(run);
+  const fromStart = await download(run);
+  const hasMore = await run.database.read(async (db) => {
+    const pending = db.selectFrom('outbox').select('id').where('state', '=', 'pending').limit(1);
+    return (fromStart && (await pending.executeTakeFirst())) || (await downloadPosition(db)).newRoutes.length > 0;
+  });
+  if (!hasMore) return;
+  await upload(run);
+  await download(run);
+}
+
 /** Uploads, downloads and logs the run. A failure is logged and thrown, and leaves unsent records pending. */
-export async function runSync(context: SyncContext): Promise<void> {
+export async function runSync(context: SyncContext, onProgress?: Run['onProgress']): Promise<void> {
   const startedAt = context.now().toISOString();
   const tally: UploadTally = { sales: 0, rejected: 0, notes: new Set() };
+  const run = { ...context, tally, onProgress };
   async function log(tx: Db, ok: boolean, message: string): Promise<void> {
     const direction = tally.sales > 0 ? 'up' : 'down';
     const finishedAt = context.now().toISOString();
@@ -40,12 +88,14 @@ export async function runSync(context: SyncContext): Promise<void> {
       .insertInto('syncLog')
       .values({ id: context.newId(), startedAt, finishedAt, direction, records: tally.sales, ok, message })
       .execute();
+    const beyond = tx.selectFrom('syncLog').select('id').where('ok', '=', ok).orderBy('startedAt', 'desc');
+    await tx.deleteFrom('syncLog').where('id', 'in', beyond.limit(-1).offset(LOGGED_RUNS)).execute();
   }
   try {
-    await exchange(context, tally).catch(async (error: unknown) => {
+    await exchange(run).catch(async (error: unknown) => {
       if (!(error instanceof HostError && error.code === 'register_again')) throw error;
       await register(context, await credentialsOf(context), true);
-      await exchange(context, tally);
+      await exchange(run);
     });
   } catch (error) {
     const message = describeError(error);

@@ -1,9 +1,12 @@
 import {
   ACTIVITY_SCHEMAS,
+  type Logo,
   MASTER_SCHEMAS,
   MAX_UPLOAD_RECORDS,
   type MasterKind,
   type RecordKind,
+  type SalesDocument,
+  TRANSFER_BYTES,
   UPLOAD_ORDER,
   type UploadEntry,
   type UploadReply,
@@ -18,8 +21,7 @@ import { UNSENT_STATES } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
 
 const SCHEMAS = { ...MASTER_SCHEMAS, ...ACTIVITY_SCHEMAS };
-/** Small enough to cross a slow link within the timeout, even when signatures hardly compress. */
-const BATCH_CHARACTERS = 250_000;
+const BYTES_PER_LINE = 60;
 
 export interface UploadTally {
   sales: number;
@@ -29,11 +31,19 @@ export interface UploadTally {
 
 const isMaster = (kind: RecordKind): kind is MasterKind => kind in MASTER_SCHEMAS;
 
+/** Roughly what a record takes once compressed. Pictures hardly compress. */
+function packedBytes(record: Record<string, unknown> | null): number {
+  const { lines, signature, image, ...rest } = (record ?? {}) as Partial<SalesDocument & Logo>;
+  return (
+    JSON.stringify(rest).length / 3 + (lines?.length ?? 0) * BYTES_PER_LINE + ((signature ?? image)?.length ?? 0) * 0.75
+  );
+}
+
 /** Everything unsent as of one moment, so that no record goes up ahead of one that it refers to. */
 export async function unsentBatches(db: Db): Promise<UploadEntry[][]> {
   const unsent = await db.selectFrom('outbox').selectAll().where('state', 'in', UNSENT_STATES).execute();
   const batches: UploadEntry[][] = [];
-  let [batch, characters] = [[] as UploadEntry[], Infinity];
+  let [batch, bytes] = [[] as UploadEntry[], Infinity];
   for (const kind of UPLOAD_ORDER) {
     const waiting = unsent.filter((row) => row.kind === kind);
     if (waiting.length === 0) continue;
@@ -50,13 +60,13 @@ export async function unsentBatches(db: Db): Promise<UploadEntry[][]> {
     const records = new Map(rows.map((row) => [keyColumns.map((column) => row[column]).join(':'), row]));
     for (const { id, revision, editedSince, beforeJoin } of waiting) {
       const record = records.get(id) ?? null;
-      const size = JSON.stringify(record).length;
-      if (characters + size > BATCH_CHARACTERS || batch.length === MAX_UPLOAD_RECORDS) {
-        [batch, characters] = [[], 0];
+      const size = packedBytes(record);
+      if (bytes + size > TRANSFER_BYTES || batch.length === MAX_UPLOAD_RECORDS) {
+        [batch, bytes] = [[], 0];
         batches.push(batch);
       }
       batch.push({ kind, id, revision, editedSince, beforeJoin, record });
-      characters += size;
+      bytes += size;
     }
   }
   return batches;
@@ -66,22 +76,38 @@ export async function unsentBatches(db: Db): Promise<UploadEntry[][]> {
 export async function acknowledge(tx: Db, batch: UploadEntry[], reply: UploadReply, tally: UploadTally): Promise<void> {
   const answers = batch.flatMap(({ kind, id, revision }, position) => {
     const result = reply.results[position];
-    return result ? [{ kind, id, revision, ...result, taken: result.status !== 'rejected' }] : [];
+    return result
+      ? [
+          {
+            kind,
+            id,
+            revision,
+            ...result,
+            taken: result.status !== 'rejected',
+            error: result.status === 'replaced' ? null : result.message,
+          },
+        ]
+      : [];
   });
   const { rows: cleared } = await sql<{ kind: string; id: string; revision: number }>`update outbox set
       "reachedHost" = "reachedHost" or value ->> 'taken',
       state = iif(revision = value ->> 'revision', iif(value ->> 'taken', 'synced', 'failed'), state),
-      error = iif(value ->> 'taken', null, value ->> 'message')
+      error = value ->> 'error'
     from json_each(${answers}) where kind = value ->> 'kind' and outbox.id = value ->> 'id'
     returning kind, outbox.id, revision`.execute(tx);
   const latest = new Map(cleared.map(({ kind, id, revision }) => [kind + id, revision]));
   for (const { kind, id, revision, status, message, current } of answers) {
     if (status === 'rejected') tally.rejected++;
-    else if (kind === 'documents' || kind === 'payments') tally.sales++;
-    if (status !== 'replaced' || !isMaster(kind) || latest.get(kind + id) !== revision) continue;
-    if (message) tally.notes.add(`The server’s version replaced an edit made here. ${message}.`);
-    if (current) await storeMaster(tx, kind, [MASTER_SCHEMAS[kind].parse(current)]);
-    else await deleteRows(tx, kind, masterKeyColumns(kind), [id]);
+    else if (status === 'stored' && (kind === 'documents' || kind === 'payments')) tally.sales++;
+    if (latest.get(kind + id) !== revision) continue;
+    if (status === 'dismissed') {
+      tally.notes.add(`${message}.`);
+      await tx.deleteFrom('ledger').where('id', '=', id).execute();
+    } else if (status === 'replaced' && isMaster(kind)) {
+      if (message) tally.notes.add(`The server’s version replaced an edit made here. ${message}.`);
+      if (current) await storeMaster(tx, kind, [MASTER_SCHEMAS[kind].parse(current)]);
+      else await deleteRows(tx, kind, masterKeyColumns(kind), [id]);
+    }
   }
   await updateDevice(tx, { syncToken: reply.syncToken });
 }

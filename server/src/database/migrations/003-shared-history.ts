@@ -1,0 +1,17 @@
+import { type Migration, sql } from 'kysely';
+
+const STATEMENTS = [
+  'alter table devices add column "originId" text',
+  'update devices set "originId" = "installationId"',
+  'alter table "syncTokens" add column stamp bigint not null default 0',
+  ...['documents', 'payments'].flatMap((table) => [
+    `update ${table} set "historyRouteId" = 'none' where "historyRouteId" = ''`,
+    `drop index ${table}_by_route`,
+  ]),
+];
+
+export const sharedHistory: Migration = {
+  async up(db) {
+    for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
+  },
+};

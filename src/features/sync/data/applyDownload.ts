@@ -1,0 +1,161 @@
+import {
+  type Changes,
+  type Columns,
+  DOWNLOAD_SOURCES,
+  type DownloadRows,
+  type DownloadSource,
+  MASTER_KINDS,
+  type MasterKind,
+  type MasterRecords,
+  type Payment,
+  type SalesDocument,
+  balanceOf,
+  masterKey,
+  masterKeyColumns,
+  rowsFrom,
+} from '@route-sales/core';
+import { deleteRows, isAmong, upsertRows } from '@route-sales/sql';
+import { sql } from 'kysely';
+
+import { postToLedger } from '@/features/records/data/activityRecords';
+import { storeMaster } from '@/features/records/data/masterRecords';
+import { UNSENT_STATES } from '@/features/records/data/outbox';
+import type { Db } from '@/services/database/database';
+
+import { adoptAliases } from './adoptAliases';
+import { forgetDownloaded, settleLostRecords } from './freshStart';
+
+/** The keys of the edits and sales that have yet to go up. They are left alone: the server decides on them then. */
+type Unsent = ReadonlySet<string>;
+type Applier<Source extends DownloadSource> = (
+  tx: Db,
+  columns: Columns<DownloadRows[Source]>,
+  unsent: Unsent,
+) => Promise<void>;
+
+async function unsentKeys(tx: Db): Promise<Unsent> {
+  const unsent = await tx.selectFrom('outbox').select(['kind', 'id']).where('state', 'in', UNSENT_STATES).execute();
+  return new Set(unsent.map(({ kind, id }) => kind + id));
+}
+
+function storeUnedited<Kind extends MasterKind>(
+  tx: Db,
+  kind: Kind,
+  records: MasterRecords[Kind][],
+  unsent: Unsent,
+): Promise<void> {
+  const isUnedited = (record: MasterRecords[Kind]): boolean => !unsent.has(kind + masterKey(kind, record));
+  return storeMaster(tx, kind, unsent.size > 0 ? records.filter(isUnedited) : records);
+}
+
+async function storeNumbered<Kind extends 'customers' | 'items'>(
+  tx: Db,
+  kind: Kind,
+  { serial, ...columns }: Columns<DownloadRows[Kind]>,
+  unsent: Unsent,
+): Promise<void> {
+  const records = rowsFrom(columns as Columns<MasterRecords[Kind]>);
+  await upsertRows(
+    tx,
+    'serials',
+    ['serial'],
+    records.map(({ id }, position) => ({ serial: serial[position], id })),
+  );
+  await storeUnedited(tx, kind, records, unsent);
+}
+
+/** Each price is its owner, its item's serial and its amount. SQLite turns the serials back into ids. */
+async function storePrices(
+  tx: Db,
+  kind: 'levelPrices' | 'customerPrices',
+  prices: unknown[][],
+  unsent: Unsent,
+): Promise<void> {
+  const owner = kind === 'levelPrices' ? sql`value ->> 0` : sql`(select id from serials where serial = value ->> 0)`;
+  const unedited = sql`not exists (select 1 from outbox
+    where kind = ${kind} and outbox.id = ${owner} || ':' || item.id and state in (${sql.join(UNSENT_STATES)}))`;
+  await sql`insert into ${sql.id(kind)} (${sql.join(masterKeyColumns(kind).map((column) => sql.id(column)))}, price)
+    select ${owner}, item.id, value ->> 2 from json_each(${prices}) join serials item on item.serial = value ->> 1
+    where ${unsent.size > 0 ? unedited : sql`true`} on conflict do update set price = excluded.price`.execute(tx);
+}
+
+/** The device's own record changes only when it has gone up, and never to an earlier revision. */
+async function storeHistory(
+  tx: Db,
+  kind: 'documents' | 'payments',
+  records: (SalesDocument | Payment)[],
+): Promise<void> {
+  const ids = records.map(({ id }) => id);
+  const queued = tx.selectFrom('outbox').select(['id', 'revision', 'state']).where('kind', '=', kind);
+  const own = new Map((await queued.where(isAmong(tx, 'id', ids)).execute()).map((row) => [row.id, row]));
+  const taken = records.filter(({ id, revision }) => {
+    const here = own.get(id);
+    return !here || (here.state === 'synced' && here.revision <= revision);
+  });
+  await upsertRows(tx, kind, ['id'], taken);
+  const revised = taken.filter(({ id }) => own.has(id));
+  await postToLedger(tx, revised);
+  for (const { id, revision } of revised) {
+    await tx.updateTable('outbox').set({ revision }).where('kind', '=', kind).where('id', '=', id).execute();
+  }
+}
+
+const APPLIERS: { [Source in DownloadSource]: Applier<Source> } = {
+  company: (tx, columns, unsent) => storeUnedited(tx, 'company', rowsFrom(columns), unsent),
+  logo: (tx, columns, unsent) => storeUnedited(tx, 'logo', rowsFrom(columns), unsent),
+  routes: (tx, columns, unsent) => storeUnedited(tx, 'routes', rowsFrom(columns), unsent),
+  priceLevels: (tx, columns, unsent) => storeUnedited(tx, 'priceLevels', rowsFrom(columns), unsent),
+  customers: (tx, columns, unsent) => storeNumbered(tx, 'customers', columns, unsent),
+  items: (tx, columns, unsent) => storeNumbered(tx, 'items', columns, unsent),
+  aliases: (tx, columns) => adoptAliases(tx, rowsFrom(columns)),
+  levelPrices: (tx, { priceLevelId, item, price }, unsent) =>
+    storePrices(
+      tx,
+      'levelPrices',
+      priceLevelId.map((id, n) => [id, item[n], price[n]]),
+      unsent,
+    ),
+  customerPrices: (tx, { customer, item, price }, unsent) =>
+    storePrices(
+      tx,
+      'customerPrices',
+      customer.map((serial, n) => [serial, item[n], price[n]]),
+      unsent,
+    ),
+  async removals(tx, { kind: kinds, id: ids }, unsent) {
+    for (const kind of MASTER_KINDS) {
+      const removed = ids.filter((id, position) => kinds[position] === kind && !unsent.has(kind + id));
+      await deleteRows(tx, kind, masterKeyColumns(kind), removed);
+    }
+  },
+  documents: (tx, columns) => storeHistory(tx, 'documents', rowsFrom(columns)),
+  payments: (tx, columns) => storeHistory(tx, 'payments', rowsFrom(columns)),
+  accounts: (tx, columns) => upsertRows(tx, 'accounts', ['customerId'], rowsFrom(columns)),
+  async receipts(tx, columns) {
+    const receipts = rowsFrom(columns).map(({ id, counted }) => [id, counted, balanceOf(counted)]);
+    await sql`update ledger set counted = value ->> 1, "countedCents" = value ->> 2
+      from json_each(${receipts}) where ledger.id = value ->> 0`.execute(tx);
+  },
+};
+
+/** A row may arrive pages ahead of the customer or item that it names, so these go first. */
+const FIRST_SOURCES: DownloadSource[] = ['customers', 'items', 'aliases'];
+
+/** Applies the staged pages and the last one. `fromStart` replaces all that was downloaded before. */
+export async function applyDownload(tx: Db, lastPage: Changes, fromStart: boolean): Promise<void> {
+  if (fromStart) await forgetDownloaded(tx);
+  const staged = await tx.selectFrom('stagedChanges').select(['position', 'source']).orderBy('position').execute();
+  for (const sources of [FIRST_SOURCES, DOWNLOAD_SOURCES.filter((source) => !FIRST_SOURCES.includes(source))]) {
+    const unsent = await unsentKeys(tx);
+    const apply = (source: DownloadSource, columns: unknown): Promise<void> =>
+      APPLIERS[source](tx, columns as never, unsent);
+    for (const { position, source } of staged) {
+      if (!sources.includes(source as DownloadSource)) continue;
+      const row = tx.selectFrom('stagedChanges').select('columns').where('position', '=', position);
+      await apply(source as DownloadSource, JSON.parse((await row.executeTakeFirstOrThrow()).columns));
+    }
+    for (const source of sources) if (lastPage[source]) await apply(source, lastPage[source]);
+  }
+  await tx.deleteFrom('stagedChanges').execute();
+  if (fromStart) await settleLostRecords(tx);
+}
