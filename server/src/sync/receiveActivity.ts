@@ -36,7 +36,8 @@ function verdictOnNew(sent: Activity, knownCustomers: ReadonlyMap<string, string
 
 function verdictOnHeld(sent: Activity, held: Activity, isOwn: boolean): Verdict {
   const closedReason = ('closedReason' in held && held.closedReason) || ('closedReason' in sent && sent.closedReason);
-  const staysClosed = (record: Activity): Activity => (closedReason ? { ...record, closedReason } : record);
+  const staysClosed = (record: Activity): Activity =>
+    closedReason && 'lines' in record ? { ...record, closedReason } : record;
   // Closing leaves the revision alone, so that the next one from the order's own device is still newer.
   if (!isOwn && onlyClosesOrder(held, sent)) return sameContent(held, sent) ? null : { store: staysClosed(held) };
   const isNewer = sent.revision > held.revision;
