@@ -1,9 +1,8 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Page, PagedList, Row } from '@/components/layout';
-import { SearchPill } from '@/components/ui';
 import { NoMatch, NothingYet } from '@/features/records/components/listParts';
+import { SearchPage } from '@/features/records/components/SearchPage';
 
 import type { ListedCustomer } from '../data/searchCustomers';
 import type { CustomerList } from '../hooks/useCustomerList';
@@ -19,24 +18,11 @@ interface CustomerChooserProps<Customer> {
 
 /** A searchable page of customers, with its empty states. */
 export function CustomerChooser<Customer extends ListedCustomer>(props: CustomerChooserProps<Customer>): ReactElement {
-  const { list, renderItem, onAdd, filters, footer } = props;
-  const { search, refine, narrowed, clear, rows } = list;
-  const toolbar = (
-    <>
-      <Row>
-        <SearchPill label="Search customers" value={search.text} onChangeText={(text) => refine({ text })} />
-      </Row>
-      {filters}
-    </>
-  );
-  const empty = narrowed ? (
-    <NoMatch kind="customers" onClear={clear} />
+  const { onAdd, ...page } = props;
+  const empty = page.list.narrowed ? (
+    <NoMatch kind="customers" onClear={page.list.clear} />
   ) : (
     <NothingYet kind="customers" noun="customer" icon="storefront-outline" onAdd={onAdd} />
   );
-  return (
-    <Page list toolbar={toolbar} footer={footer}>
-      <PagedList from={rows} renderItem={renderItem} empty={empty} />
-    </Page>
-  );
+  return <SearchPage {...page} label="Search customers" empty={empty} />;
 }

@@ -1,10 +1,10 @@
-import { type ReactElement, useMemo } from 'react';
+import type { Route } from '@route-sales/core';
+import { type ReactElement, memo, useMemo } from 'react';
 
 import { ChipStrip } from '@/components/layout';
 import { ChoiceChip, PickChip, type PickOption } from '@/components/ui';
-import { useRoutes } from '@/features/routeSetup/hooks/useRoutes';
 
-import type { CustomerSort } from '../data/searchCustomers';
+import type { CustomerSearch, CustomerSort } from '../data/searchCustomers';
 import type { CustomerList } from '../hooks/useCustomerList';
 
 const SORTS: PickOption<CustomerSort>[] = [
@@ -16,9 +16,12 @@ const SORTS: PickOption<CustomerSort>[] = [
 const ANY_ROUTE = { value: 'any', label: 'All routes' };
 const NO_ROUTE = { value: 'none', label: 'No route' };
 
-export function CustomerFilters({ search, refine }: Pick<CustomerList, 'search' | 'refine'>): ReactElement {
-  const { sort = 'name', routeId, hasBalance = false, inactive = false } = search;
-  const routes = useRoutes().data;
+interface CustomerFiltersProps extends Omit<CustomerSearch, 'text'>, Pick<CustomerList, 'refine'> {
+  routes: Route[] | undefined;
+}
+
+export const CustomerFilters = memo(function CustomerFilters(props: CustomerFiltersProps): ReactElement {
+  const { sort = 'name', routeId, hasBalance = false, inactive = false, routes, refine } = props;
   const routeOptions = useMemo(() => {
     const options = (routes ?? []).map(({ id, name }) => ({ value: id, label: name }));
     if (routeId && !options.some(({ value }) => value === routeId))
@@ -59,4 +62,4 @@ export function CustomerFilters({ search, refine }: Pick<CustomerList, 'search' 
       />
     </ChipStrip>
   );
-}
+});

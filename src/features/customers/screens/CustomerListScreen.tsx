@@ -2,6 +2,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
 
 import { HeaderAddButton } from '@/features/records/components/listParts';
+import { useRoutes } from '@/features/routeSetup/hooks/useRoutes';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { CustomerChooser } from '../components/CustomerChooser';
@@ -13,6 +14,8 @@ import { useCustomerList } from '../hooks/useCustomerList';
 export function CustomerListScreen(): ReactElement {
   const navigation = useRootNavigation();
   const list = useCustomerList();
+  const routes = useRoutes().data;
+  const { text: _, ...filters } = list.search;
   const add = (): void => navigation.navigate('CustomerEdit', { routeId: list.search.routeId ?? undefined });
   const renderItem = useCallback<ListRenderItem<ListedCustomer>>(
     ({ item }) => (
@@ -27,7 +30,7 @@ export function CustomerListScreen(): ReactElement {
         list={list}
         renderItem={renderItem}
         onAdd={add}
-        filters={<CustomerFilters search={list.search} refine={list.refine} />}
+        filters={<CustomerFilters {...filters} routes={routes} refine={list.refine} />}
       />
     </>
   );

@@ -1,8 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
-import { ChipStrip, Page, PagedList, Row } from '@/components/layout';
-import { ActionButton, BlankState, ChoiceChip, Notice, SearchPill, StatusTag, Typography } from '@/components/ui';
+import { ChipStrip } from '@/components/layout';
+import { ActionButton, BlankState, ChoiceChip, Notice, StatusTag, Typography } from '@/components/ui';
 import { ItemRow } from '@/features/items/components/ItemRow';
+import { SearchPage } from '@/features/records/components/SearchPage';
 import type { ScreenProps } from '@/navigation/types';
 
 import { PriceSheet } from '../components/PriceSheet';
@@ -10,20 +12,16 @@ import type { PriceOwner, PricedItem } from '../data/specialPrices';
 import { useSpecialPrices } from '../hooks/useSpecialPrices';
 
 function SpecialPrices({ owner }: { owner: PriceOwner }): ReactElement {
-  const { search, refine, rows, details, setPrice } = useSpecialPrices(owner);
+  const { details, setPrice, ...list } = useSpecialPrices(owner);
+  const { search, refine, rows } = list;
   const [editing, setEditing] = useState<PricedItem | null>(null);
   const lock = details.data?.lock;
   const showEveryItem = (): void => refine({ everyItem: true });
-  const toolbar = (
-    <>
-      <Row>
-        <SearchPill label="Search items" value={search.text} onChangeText={(text) => refine({ text })} />
-      </Row>
-      <ChipStrip>
-        <ChoiceChip label="Special prices" selected={!search.everyItem} onPress={() => refine({ everyItem: false })} />
-        <ChoiceChip label="All items" selected={search.everyItem} onPress={showEveryItem} />
-      </ChipStrip>
-    </>
+  const filters = (
+    <ChipStrip>
+      <ChoiceChip label="Special prices" selected={!search.everyItem} onPress={() => refine({ everyItem: false })} />
+      <ChoiceChip label="All items" selected={search.everyItem} onPress={showEveryItem} />
+    </ChipStrip>
   );
   const footer = lock ? (
     <Notice message={`${lock}.`} />
@@ -43,27 +41,31 @@ function SpecialPrices({ owner }: { owner: PriceOwner }): ReactElement {
       message="Choose an item under All items to give it one."
     />
   );
-  return (
-    <Page list toolbar={toolbar} footer={footer}>
-      <PagedList
-        from={rows}
-        empty={empty}
-        ListHeaderComponent={
-          <Typography variant="heading" color="title">
-            {details.data?.record.name}
-          </Typography>
-        }
-        renderItem={({ item }) => (
-          <ItemRow
-            item={item}
-            price={item.specialPrice ?? item.usualPrice}
-            status={item.specialPrice !== null && <StatusTag label="Special" tone="success" />}
-            onPress={lock === null ? () => setEditing(item) : undefined}
-          />
-        )}
+  const name = details.data?.record.name;
+  const heading = useMemo(
+    () => (
+      <Typography variant="heading" color="title">
+        {name}
+      </Typography>
+    ),
+    [name],
+  );
+  const renderItem = useCallback<ListRenderItem<PricedItem>>(
+    ({ item }) => (
+      <ItemRow
+        item={item}
+        price={item.specialPrice ?? item.usualPrice}
+        status={item.specialPrice !== null && <StatusTag label="Special" tone="success" />}
+        onPress={lock === null ? () => setEditing(item) : undefined}
       />
+    ),
+    [lock],
+  );
+  return (
+    <>
+      <SearchPage label="Search items" {...{ list, renderItem, empty, filters, heading, footer }} />
       {editing && <PriceSheet item={editing} setPrice={setPrice} onClose={() => setEditing(null)} />}
-    </Page>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
+import { useLatest } from '@/hooks/useLatest';
 import { type Paged, usePaged } from '@/hooks/usePaged';
 import type { Db } from '@/services/database/database';
 
@@ -12,6 +13,7 @@ export interface ListSearch<Search, Row> {
   narrowed: boolean;
   /** Drops the text and filters, and keeps the sort. */
   clear: () => void;
+  /** Stays the same while a keystroke waits for its answer, so that the list is drawn once. */
   rows: Paged<Row, Search>;
 }
 
@@ -21,12 +23,19 @@ export function useListSearch<Search extends { text: string; sort?: string }, Ro
   initial: Search,
 ): ListSearch<Search, Row> {
   const [search, setSearch] = useState(initial);
-  const rows = usePaged(query, search);
-  const answered = rows.search ?? search;
+  const paged = usePaged(query, search);
+  const { data, error, reload, search: found, searchKey } = paged;
+  const latest = useLatest(paged);
+  const rows = useMemo(
+    () => ({ data, error, reload, search: found, searchKey, loadMore: () => latest.current.loadMore() }),
+    [data, error, reload, found, searchKey, latest],
+  );
+  const refine = useCallback((changes: Partial<Search>) => setSearch((before) => ({ ...before, ...changes })), []);
+  const answered = found ?? search;
   const fields = Object.keys(answered) as (keyof Search)[];
   return {
     search,
-    refine: (changes) => setSearch((before) => ({ ...before, ...changes })),
+    refine,
     narrowed: fields.some((field) => field !== 'sort' && answered[field] !== initial[field]),
     clear: () => setSearch({ ...initial, sort: search.sort }),
     rows,
