@@ -41,18 +41,23 @@ export function useStored<Args extends unknown[], T>(
           },
           (table) => tablesRead.add(table),
         );
-        if (mounted) setResult({ data, error: null });
+        if (mounted) setResult((last) => (last.data === data && !last.error ? last : { data, error: null }));
       } catch (error) {
         if (mounted) setResult({ data: undefined, error });
       }
     }
 
+    function catchUp(): void {
+      if (mounted && stale && screen?.isFocused() !== false) void refresh();
+    }
+
     const stopWatching = database.subscribe((changed) => {
       if (queued || ![...changed].some((table) => tablesRead.has(table))) return;
-      if (screen?.isFocused() === false) stale = true;
-      else void refresh();
+      stale = true;
+      // A command often leads to another screen, whose queries should not wait behind this one.
+      setTimeout(catchUp);
     });
-    const stopWaiting = screen?.addListener('focus', () => stale && void refresh());
+    const stopWaiting = screen?.addListener('focus', catchUp);
     void refresh();
     return () => {
       mounted = false;

@@ -13,6 +13,6 @@ export function reasonText({ returnReason }: DocumentLine): string | null {
 export function lineFacts(line: DocumentLine, showPrices: boolean): (string | null)[] {
   if (!showPrices) return [line.itemCode, reasonText(line)];
   const price = line.discountPct === '0' ? `${netPriceText(line)} each` : netPriceText(line);
-  if (line.sourceLineNo === undefined) return [price, priceReason(line), reasonText(line)];
-  return [price, line.priceSource === 'override' ? priceReason(line) : null, reasonText(line)];
+  const asInvoiced = line.returnReason !== undefined && line.sourceLineNo !== undefined;
+  return [price, asInvoiced ? 'As invoiced' : priceReason(line), reasonText(line)];
 }
