@@ -1,6 +1,5 @@
 import {
   type DocumentLine,
-  OFFICE_REVIEW_DAYS,
   type OfficePage,
   RECORD_KIND_LABELS,
   type ReviewEntry,
@@ -12,13 +11,12 @@ import {
   paymentTitle,
 } from '@route-sales/core';
 import { isAmong } from '@route-sales/sql';
-import { subDays } from 'date-fns';
 import { type SqlBool, sql } from 'kysely';
 
 import type { Db } from '../database/store';
 import { mapPage, readPage } from './paging';
 
-type ReviewQuery = (db: Db, page: number, now: Date) => Promise<OfficePage<ReviewEntry>>;
+type ReviewQuery = (db: Db, page: number) => Promise<OfficePage<ReviewEntry>>;
 
 function saleTitle(document: Pick<SalesDocument, 'type' | 'number' | 'customerName'>): string {
   return `${documentTitle(document)} · ${document.customerName}`;
@@ -73,16 +71,15 @@ const quarantined: ReviewQuery = async (db, page) => {
   return mapPage(await readPage(held, page), ({ id, kind, reason, receivedAt, prefix }) => ({
     key: `${id}:${prefix}`,
     title: `${RECORD_KIND_LABELS[kind]} from device ${prefix}`,
-    detail: reason,
+    detail: `${reason}\nDecide on the server with "route-sales quarantine accept" or "dismiss" and the id ${id}`,
     at: receivedAt,
     documentId: null,
   }));
 };
 
-/** A stamp is the server's time in microseconds. */
-function reviewedSince(now: Date): number {
-  return subDays(now, OFFICE_REVIEW_DAYS).getTime() * 1_000;
-}
+// Spelled exactly as in the partial indexes, which a query with a bound value could not use.
+const OVERRIDDEN = sql<SqlBool>`lines like '%"priceSource":"override"%'`;
+const VOIDED = sql<SqlBool>`status = 'voided'`;
 
 function describeOverrides(lines: readonly DocumentLine[]): string {
   return lines
@@ -91,14 +88,14 @@ function describeOverrides(lines: readonly DocumentLine[]): string {
     .join('; ');
 }
 
-const overrides: ReviewQuery = async (db, page, now) => {
+const overrides: ReviewQuery = async (db, page) => {
   const query = db
     .selectFrom('documents')
     .select(['id', 'type', 'number', 'customerName', 'createdAt', 'lines'])
-    .where('stamp', '>', reviewedSince(now))
     .where('status', '=', 'finalized')
-    .where(sql<SqlBool>`lines like '%"priceSource":"override"%'`)
-    .orderBy('stamp', 'desc');
+    .where(OVERRIDDEN)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc');
   return mapPage(await readPage(query, page), (document) => ({
     key: document.id,
     title: saleTitle(document),
@@ -109,19 +106,14 @@ const overrides: ReviewQuery = async (db, page, now) => {
 };
 
 /** Payments too: a voided one lowers the cash that a driver must hand in. */
-const voids: ReviewQuery = async (db, page, now) => {
-  const recentVoid = sql<SqlBool>`stamp > ${reviewedSince(now)} and status = 'voided'`;
+const voids: ReviewQuery = async (db, page) => {
   const query = db
     .selectFrom('documents')
-    .where(recentVoid)
-    .select(['id', 'stamp', 'createdAt', 'totalCents as cents', sql<string | null>`id`.as('documentId')])
-    .unionAll(
-      db
-        .selectFrom('payments')
-        .where(recentVoid)
-        .select(['id', 'stamp', 'createdAt', 'amountCents as cents', 'documentId']),
-    )
-    .orderBy('stamp', 'desc');
+    .where(VOIDED)
+    .select(['id', 'createdAt', 'totalCents as cents', sql<string | null>`id`.as('documentId')])
+    .unionAll(db.selectFrom('payments').where(VOIDED).select(['id', 'createdAt', 'amountCents as cents', 'documentId']))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc');
   const records = await readPage(query, page);
   const titles = await titlesOf(
     db,

@@ -84,7 +84,7 @@ export function officeRoutes(app: Api, store: Store): void {
         response: { 200: officeReviewSchema },
       },
     },
-    (request) => store.read((db) => REVIEW_QUERIES[request.params.list](db, request.query.page, store.now())),
+    (request) => store.read((db) => REVIEW_QUERIES[request.params.list](db, request.query.page)),
   );
 
   app.get(

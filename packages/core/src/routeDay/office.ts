@@ -6,8 +6,6 @@ import { routeDaySchema } from '../records/routeDay';
 import { dayTotalsSchema } from './figures';
 
 export const OFFICE_PAGE_ROWS = 30;
-/** How far back the lists of overrides and voids reach. */
-export const OFFICE_REVIEW_DAYS = 90;
 
 export const officePageQuerySchema = z.object({ page: z.coerce.number().int().min(0).max(100_000).default(0) });
 

@@ -1,4 +1,4 @@
-import { OFFICE_REVIEW_DAYS, type ReviewList, formatInstant } from '@route-sales/core';
+import { type ReviewList, formatInstant } from '@route-sales/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +18,8 @@ const WHEN_EMPTY: Record<ReviewList, { emptyTitle: string; emptyMessage: string 
     emptyTitle: 'Nothing in quarantine',
     emptyMessage: 'A record that the server had to reject waits here.',
   },
-  overrides: { emptyTitle: 'No price overrides', emptyMessage: `None in the last ${OFFICE_REVIEW_DAYS} days.` },
-  voids: { emptyTitle: 'No voids', emptyMessage: `None in the last ${OFFICE_REVIEW_DAYS} days.` },
+  overrides: { emptyTitle: 'No price overrides', emptyMessage: 'A sale at a price that a driver typed shows here.' },
+  voids: { emptyTitle: 'No voids', emptyMessage: 'A voided document or payment shows here.' },
 };
 
 export function ReviewRows({ list }: { list: ReviewList }): ReactElement {
