@@ -38,20 +38,14 @@ export async function letterhead(db: Db): Promise<PrintSetting> {
   return { company: await getCompany(db), logo: await getLogo(db), isCopy: false, isPractice: false };
 }
 
-/** A record with no outbox row came from another device, which printed the original. */
+/** A record whose route day is not here came from another device, which printed the original. */
 async function settingFor(
   db: Db,
-  kind: 'documents' | 'payments' | 'routeDays',
-  record: { id: string; isSample: boolean },
+  record: { id: string; routeDayId: string; isSample: boolean },
 ): Promise<PrintSetting> {
-  const unprinted = await db
-    .selectFrom('outbox')
-    .select('id')
-    .where('kind', '=', kind)
-    .where('id', '=', record.id)
-    .where('id', 'not in', (eb) => eb.selectFrom('printed').select('id').where('id', '=', record.id))
-    .executeTakeFirst();
-  return { ...(await letterhead(db)), isCopy: !unprinted, isPractice: record.isSample };
+  const ownDay = await db.selectFrom('routeDays').select('id').where('id', '=', record.routeDayId).executeTakeFirst();
+  const printed = await db.selectFrom('printed').select('id').where('id', '=', record.id).executeTakeFirst();
+  return { ...(await letterhead(db)), isCopy: !ownDay || printed !== undefined, isPractice: record.isSample };
 }
 
 async function changeDue(db: Db, payments: readonly Payment[]): Promise<number> {
@@ -72,7 +66,7 @@ async function documentHandover(db: Db, id: string): Promise<Handover> {
   const standing = { payments, dueCents: await amountDueCents(db, document), source: source ?? null };
   const takenForThis = payments.filter((payment) => payment.documentId === id && document.status === 'finalized');
   return {
-    printout: documentPrintout(document, standing, await settingFor(db, 'documents', document)),
+    printout: documentPrintout(document, standing, await settingFor(db, document)),
     changeDueCents: await changeDue(db, takenForThis),
     customerId: document.customerId,
     email: (
@@ -90,7 +84,7 @@ async function paymentHandover(db: Db, id: string): Promise<Handover> {
     .executeTakeFirstOrThrow();
   const balanceCents = balanceOf(await accountOf(db, customer.id));
   return {
-    printout: paymentPrintout(payment, { ...customer, balanceCents }, await settingFor(db, 'payments', payment)),
+    printout: paymentPrintout(payment, { ...customer, balanceCents }, await settingFor(db, payment)),
     changeDueCents: await changeDue(db, [payment]),
     customerId: customer.id,
     email: customer.email,
@@ -101,7 +95,7 @@ async function settlementHandover(db: Db, id: string): Promise<Handover> {
   const report = await dayReport(db, id);
   const { prefix, user } = await getDevice(db);
   const driver = user?.id === report.day.userId ? user.email : null;
-  const setting = await settingFor(db, 'routeDays', report.day);
+  const setting = await settingFor(db, { ...report.day, routeDayId: id });
   return {
     printout: settlementPrintout(report, { prefix, driver }, setting),
     changeDueCents: 0,

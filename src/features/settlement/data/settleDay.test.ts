@@ -1,6 +1,10 @@
+import { aCompany, rowsOf, syncEach } from '@tests/company';
+import { pay } from '@tests/paying';
 import { addCustomer, addItem, faultyFile, sellingPhone } from '@tests/phone';
 import { collect, openDayId } from '@tests/routeDay';
 import { fillDraft, sell } from '@tests/selling';
+import { DRIVER } from '@tests/server';
+import { syncedPhone } from '@tests/syncedPhone';
 import { expect, test } from 'vitest';
 
 import { startDraft } from '@/features/documents/data/drafts';
@@ -115,4 +119,31 @@ test('reports follow the route day past midnight, and list only the checks that 
   expect(await phone.database.read((db) => checksOfDay(db, dayId))).toMatchObject([
     { checkNo: '1042', customerName: 'Corner Market', amountCents: 4000 },
   ]);
+});
+
+test("another phone's sales and money are no part of the day, though they pay down its invoices", async () => {
+  const { server, customer, phone, sellOn } = await aCompany();
+  const other = await syncedPhone(server, DRIVER);
+  const invoice = await sellOn(phone);
+  await syncEach(phone, other);
+  await pay(other, invoice, 'check', 400, { checkNo: '7' });
+  await sellOn(other);
+  await collect(other, customer.id, 'card', 700, { status: 'pending' });
+  await syncEach(other, phone);
+  expect(await rowsOf(phone, 'payments', 'id')).toHaveLength(2);
+
+  const dayId = await openDayId(phone);
+  const read = (query) => phone.database.read(query);
+  expect(await read(listDays)).toMatchObject([{ id: dayId }]);
+  expect((await read((db) => dayReport(db, dayId))).totals).toMatchObject({
+    netSalesCents: 1080,
+    collectedCents: 0,
+    expectedCashCents: 5000,
+    expectedChecksCents: 0,
+  });
+  expect(await read((db) => checksOfDay(db, dayId))).toEqual([]);
+  expect(await read((db) => looseEndsOf(db, dayId))).toMatchObject({
+    unpaidInvoices: [{ id: invoice.id, unpaidCents: 680 }],
+    pendingCards: [],
+  });
 });
