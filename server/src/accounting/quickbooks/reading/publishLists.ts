@@ -3,6 +3,7 @@ import { chunksOf, isAmong } from '@route-sales/sql';
 
 import type { Change, Db } from '../../../database/store';
 import { loadMaster, removeMaster, saveMaster } from '../../../records/master';
+import { addMarks } from '../../marks';
 import type { MatchRule } from '../../matching';
 import {
   type CompanySetup,
@@ -15,6 +16,7 @@ import {
   loadListed,
   stage,
 } from '../lists';
+import { isOurs } from '../wire/ids';
 import { type Theirs, identify, linkedIds } from './identify';
 import { isUsablePrice } from './listRecords';
 import { type Target, customerOf, itemOf, levelOf } from './masterRecords';
@@ -50,6 +52,8 @@ async function publish<Kind extends LinkedKind, Their extends Theirs>(
       chunk.map(([, id]) => id),
     );
     const converted = chunk.flatMap(([theirs, id]) => convert(theirs, { id, ours: stored.get(id), updatedAt }) ?? []);
+    const recovered = chunk.map(([, id]) => id).filter((id) => isOurs(id) && !stored.has(id));
+    await addMarks(change.db, 'recovered', recovered);
     published += await saveMaster(change, kind, converted as MasterRecords[Kind][]);
   }
   return published;
