@@ -16,7 +16,7 @@ function layer(files, ...patterns) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results', 'playwright-report', 'bench/.work'] },
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results', 'playwright-report', '**/.work'] },
   expo,
   {
     rules: {
