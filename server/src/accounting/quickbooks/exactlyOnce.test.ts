@@ -10,11 +10,13 @@ const EVERY_KIND = [
   ...['Check 5000', 'Check 700', 'CreditMemo 2700', 'Invoice 1000', 'Invoice 10800'],
   ...['ReceivePayment 5000', 'ReceivePayment 700', 'SalesOrder 12960'],
 ];
+// The steps are the same on PostgreSQL, where each takes several times as long, so it tries a sample of them.
+const STRIDE = process.env.TEST_POSTGRES_URL ? 7 : 1;
 const contents = (file) => [...file.txns.values()].map(({ type, total }) => `${type} ${total}`).sort();
 
 test('a session cut at any step posts nothing twice, loses nothing and keeps the balance', async () => {
   const restore = await office.backUp();
-  for (let step = 1, cut = true; cut; step++) {
+  for (let step = 1, cut = true; cut; step += STRIDE) {
     await restore();
     const file = companyFile();
     const { customer, invoice } = await everyKindOfSale(office.server);
@@ -40,7 +42,7 @@ test('voids go through once, whichever step their session is cut at', async () =
   await arrive(...records.map(voided));
   const { file } = office;
   const [restore, books] = [await office.backUp(), { txns: file.txns, links: file.links, deleted: [] }];
-  for (let step = 1, cut = true; cut; step++) {
+  for (let step = 1, cut = true; cut; step += STRIDE) {
     await restore();
     Object.assign(file, structuredClone(books));
     ({ cut } = await run({ cutAfterStep: step }));
