@@ -24,8 +24,9 @@ afterEach(async () => {
   rmSync(folder, { recursive: true });
 });
 
-function serve(...options) {
-  const child = spawn(process.execPath, [...MAIN, 'serve', ...options], { env });
+const serve = (...options) => started(spawn(process.execPath, [...MAIN, 'serve', ...options], { env }));
+
+function started(child) {
   children.push(child);
   return new Promise<any>((resolve, reject) => {
     let printed = '';
@@ -72,6 +73,15 @@ test('two servers that start together make one admin, and one that is stopped fi
 
   const devices = await fetch(`${other.url}/office/devices`, { headers: { authorization: `Bearer ${token}` } });
   expect(devices.status).toBe(200);
+});
+
+test('stopping "npm start" stops the server too', async () => {
+  const { child, url } = await started(spawn('npm', ['start', '--ignore-scripts'], { env }));
+  // The pipes close only once the server, which shares them, has gone.
+  const closed = once(child, 'close');
+  child.kill('SIGTERM');
+  await closed;
+  await expect(fetch(`${url}/health`)).rejects.toThrow('fetch failed');
 });
 
 test('serves HTTPS from certificate files', async () => {

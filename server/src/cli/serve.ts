@@ -17,6 +17,7 @@ import type { WithStore } from './withStore';
 // This file and the bundle made from it are both three folders below the package's root.
 const WEB_ROOT = path.resolve(__dirname, '../../../dist/web');
 const SHUTDOWN_GRACE_MS = 10_000;
+const LAUNCHER = process.ppid;
 
 interface ServeOptions extends Pick<AppOptions, 'trustProxy' | 'logLevel'> {
   host: string;
@@ -41,7 +42,13 @@ function readTls({ tlsCert, tlsKey }: ServeOptions): AppOptions['tls'] {
 
 /** The listeners stay, since npm passes on a signal that the terminal has already delivered. */
 function stopSignal(): Promise<unknown> {
-  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+    // A signal sent to npm alone ends the shell that npm ran this in, and goes no further.
+    if (['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) {
+      setInterval(() => process.ppid !== LAUNCHER && resolve('orphaned'), 250).unref();
+    }
+  });
 }
 
 /** Requests under way are answered, unless they outlast the grace. */
