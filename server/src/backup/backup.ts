@@ -11,6 +11,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
+import { interruptAccounting } from '../accounting/systems';
 import { type Db, type Store, openStore } from '../database/store';
 import { copyTables } from './copyTables';
 
@@ -80,6 +81,7 @@ export function restoreBackup(store: Store, file: string, { replace = false } = 
           throw new RuleError('This database already holds a company. Add --replace to discard it for the backup.');
         }
         await backup.read((from) => copyTables(from, db));
+        await interruptAccounting(db);
       }),
     );
   });
