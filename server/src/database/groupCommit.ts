@@ -4,6 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 
 /** Few enough that the first of a group is not kept long, and other servers get their turn. */
 const WRITES_PER_COMMIT = 16;
+/** Microseconds in all, on an idle server. */
+const QUIET_TURNS = 8;
 
 type Work<Tables, T> = (tx: Kysely<Tables>) => Promise<T>;
 type Outcome = PromiseSettledResult<unknown>;
@@ -25,6 +27,15 @@ async function runEach<Tables>(tx: Kysely<Tables>, works: readonly Work<Tables, 
   return outcomes;
 }
 
+/** SQLite never yields, and Node accepts one connection in each turn of its loop, so a crowd needs turns to gather. */
+async function whileGrowing(works: readonly unknown[]): Promise<void> {
+  for (let quietTurns = 0; quietTurns < QUIET_TURNS && works.length < WRITES_PER_COMMIT;) {
+    const before = works.length;
+    await setImmediate();
+    quietTurns = works.length > before ? 0 : quietTurns + 1;
+  }
+}
+
 /**
  * Runs writes one at a time, each all or nothing. Those that are waiting together share a commit, which is much of
  * what a write costs, and none is answered until that commit is on disk.
@@ -36,8 +47,7 @@ export function groupCommit<Tables>(db: Kysely<Tables>): <T>(work: Work<Tables, 
   function newGroup(): NonNullable<typeof gathering> {
     const works: Work<Tables, unknown>[] = [];
     const outcomes = turn.runExclusive(async () => {
-      // SQLite never yields, so without this no second request could be read before the first had committed.
-      await setImmediate();
+      await whileGrowing(works);
       if (gathering?.works === works) gathering = undefined;
       return db.transaction().execute((tx) => runEach(tx, works));
     });
