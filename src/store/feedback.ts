@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
-import type { ButtonVariant } from '@/components/ui/ActionButton';
+import type { ActionLook } from '@/components/ui/ActionButton';
 
 export interface Question<Value extends string = string> {
   title: string;
   message?: string;
-  choices: readonly { value: Value; label: string; variant?: ButtonVariant }[];
+  choices: readonly { value: Value; label: string; variant?: ActionLook }[];
   cancelLabel?: string;
 }
 

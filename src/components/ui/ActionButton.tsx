@@ -15,12 +15,12 @@ const VARIANTS = {
   danger: { fill: 'dangerTint', edge: 'dangerTint', ink: 'danger' },
 } as const satisfies Record<string, Record<string, PaletteColor>>;
 
-export type ButtonVariant = keyof typeof VARIANTS;
+export type ActionLook = keyof typeof VARIANTS;
 
 interface ActionButtonProps {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: ActionLook;
   size?: 'regular' | 'compact';
   icon?: GlyphName;
   /** Shows only the icon; the label stays its accessible name. */

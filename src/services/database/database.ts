@@ -17,6 +17,8 @@ export interface Database {
   write<T>(work: (tx: Db) => Promise<T>): Promise<T>;
   /** Hears which tables each commit changed. Returns the way to stop. */
   subscribe(listener: (tables: ReadonlySet<string>) => void): () => void;
+  /** Goes up with each statement that writes the table, committed or not. While it stands, nothing has changed. */
+  writesTo(table: keyof Tables): number;
   close(): Promise<void>;
 }
 
@@ -55,6 +57,7 @@ async function isUpToDate(db: Db): Promise<boolean> {
 export async function openDatabase(file: SqliteFile): Promise<Database> {
   const queue = new Mutex();
   const listeners = new Set<(tables: ReadonlySet<string>) => void>();
+  const writes = new Map<string, number>();
   let watch: { pattern: RegExp; onTable?: (table: string) => void } = { pattern: TABLES_READ };
 
   const watchedFile: SqliteFile = {
@@ -76,7 +79,13 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
     async write(work) {
       const changed = new Set<string>();
       const result = await queue.runExclusive(() => {
-        watch = { pattern: TABLES_WRITTEN, onTable: (table) => changed.add(table) };
+        watch = {
+          pattern: TABLES_WRITTEN,
+          onTable: (table) => {
+            changed.add(table);
+            writes.set(table, (writes.get(table) ?? 0) + 1);
+          },
+        };
         return db.transaction().execute(work);
       });
       for (const listener of [...listeners]) listener(changed);
@@ -86,6 +95,7 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    writesTo: (table) => writes.get(table) ?? 0,
     close: () => queue.runExclusive(() => db.destroy()),
   };
 }

@@ -17,7 +17,9 @@ export interface PricedDraft extends DocumentTotals {
 }
 
 function withCurrentItem(line: DraftLine, quote: Quote | undefined): DraftLine {
-  return quote ? { ...line, itemCode: quote.itemCode, itemName: quote.itemName, taxable: quote.taxable } : line;
+  const { itemCode, itemName, taxable } = quote ?? line;
+  const same = itemCode === line.itemCode && itemName === line.itemName && taxable === line.taxable;
+  return same ? line : { ...line, itemCode, itemName, taxable };
 }
 
 /**

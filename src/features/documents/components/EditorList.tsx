@@ -120,7 +120,7 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}
-        drawDistance={100}
+        drawDistance={50}
         onEndReached={search.loadMore}
         ListHeaderComponent={priceNotice || null}
         ListEmptyComponent={<Blank searching={searching} error={search.error} />}

@@ -18,7 +18,14 @@ interface LineCardProps {
   onOpen: (lineNo: number, focusQuantity: boolean) => void;
 }
 
-function Line({ line, note, showPrices, onStep, onRemove, onOpen }: LineCardProps): ReactElement {
+export const LineCard = memo(function LineCard({
+  line,
+  note,
+  showPrices,
+  onStep,
+  onRemove,
+  onOpen,
+}: LineCardProps): ReactElement {
   const { lineNo, itemName, qty } = line;
   const lastOne = Number(qty) <= 1;
   return (
@@ -70,10 +77,7 @@ function Line({ line, note, showPrices, onStep, onRemove, onOpen }: LineCardProp
       </View>
     </View>
   );
-}
-
-/** Each edit rereads the draft, so a line that has not changed is known by its content. */
-export const LineCard = memo(Line, (before, after) => JSON.stringify(before) === JSON.stringify(after));
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -15,7 +15,7 @@ import { setPreferences } from '@/features/settings/data/preferences';
 
 import { addItem, repeatSale } from './addLines';
 import { quoteLines } from './draftFacts';
-import { discardDraft, discardIfBlank, findDraft, getDraft, setDraftDetails, startDraft } from './drafts';
+import { discardDraft, discardIfBlank, findDraft, getDraft, setDraftDetails, startDraft, storeDraft } from './drafts';
 import { changeLine, repriceDraft, restoreLine, stepLine } from './editLines';
 import { editorSetting, searchQuotes } from './editorView';
 import { finalizeDraft } from './finalize';
@@ -53,6 +53,16 @@ test('rapid scans and taps each count', async () => {
     ...Array.from({ length: 2 }, () => stepLine(phone, id, 1, -1)),
   ]);
   expect(shown(await read(getDraft, id))).toEqual(['25 Cola at 10']);
+});
+
+test('an edit builds on what something else has written to the draft, and never revives a discarded one', async () => {
+  const { phone, read, draftOf } = await aStop();
+  const id = await draftOf(1);
+  await phone.database.write(async (tx) => storeDraft(tx, phone, { ...(await getDraft(tx, id)), note: 'Back door' }));
+  await stepLine(phone, id, 1, 1);
+  expect(await read(getDraft, id)).toMatchObject({ note: 'Back door', lines: [{ qty: '2' }] });
+  await discardDraft(phone, id);
+  await expect(stepLine(phone, id, 1, 1)).rejects.toThrow('finalized or discarded');
 });
 
 test('an edit shows before it is saved, and is taken back if saving fails', async () => {

@@ -1,7 +1,7 @@
 import { BLANK_DRAFT, type Draft, type DraftBody, type DocumentType, RuleError, isBlank } from '@route-sales/core';
 import { upsertRows } from '@route-sales/sql';
 
-import type { DataContext, Db } from '@/services/database/database';
+import type { DataContext, Database, Db } from '@/services/database/database';
 import type { DraftRow } from '@/services/database/tables';
 
 export type DraftStart = Pick<Draft, 'type' | 'customerId' | 'sourceDocumentId'>;
@@ -13,6 +13,10 @@ export function draftOf({ id, type, customerId, sourceDocumentId, body }: DraftR
 export async function findDraft(db: Db, id: string): Promise<Draft | null> {
   const row = await db.selectFrom('drafts').selectAll().where('id', '=', id).executeTakeFirst();
   return row ? draftOf(row) : null;
+}
+
+export async function hasDraft(db: Db, id: string): Promise<boolean> {
+  return (await db.selectFrom('drafts').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
 }
 
 export async function getDraft(db: Db, id: string): Promise<Draft> {
@@ -52,23 +56,35 @@ export interface EditingContext extends DataContext {
   showDraft?: (draft: Draft) => void;
 }
 
+const lastEdits = new WeakMap<Database, { draft: Draft; writes: number }>();
+
+/** Spares a long draft being read and parsed again after each edit, unless something else has written a draft since. */
+export async function currentDraft(db: Db, database: Database, id: string): Promise<Draft | null> {
+  const last = lastEdits.get(database);
+  return last?.draft.id === id && last.writes === database.writesTo('drafts') ? last.draft : findDraft(db, id);
+}
+
 /** One edit, read and saved in one transaction, so that edits made in quick succession each count. */
 export async function editDraft(
   context: EditingContext,
   id: string,
   edit: (draft: Draft, tx: Db) => Draft | Promise<Draft>,
 ): Promise<Draft> {
+  const { database } = context;
   let replaced: Draft | null = null;
   try {
-    return await context.database.write(async (tx) => {
-      const before = await getDraft(tx, id);
-      const after = await edit(before, tx);
-      if (after === before) return before;
-      replaced = before;
-      context.showDraft?.(after);
-      await storeDraft(tx, context, after);
-      return after;
+    const saved = await database.write(async (tx) => {
+      const before = (await currentDraft(tx, database, id)) ?? (await getDraft(tx, id));
+      const draft = await edit(before, tx);
+      if (draft !== before) {
+        replaced = before;
+        context.showDraft?.(draft);
+        await storeDraft(tx, context, draft);
+      }
+      return { draft, writes: database.writesTo('drafts') };
     });
+    lastEdits.set(database, saved);
+    return saved.draft;
   } catch (error) {
     if (replaced) context.showDraft?.(replaced);
     throw error;

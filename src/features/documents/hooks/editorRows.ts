@@ -38,16 +38,21 @@ function shownPrice({ draft, preferences }: Editor, quote: Quote): string | null
   return preferences.showPrices && draft.type !== 'return' ? formatPrice(quote.listPrice) : null;
 }
 
+// The list draws a row again only when it is another object, and an edit leaves the other lines as they are.
+const lastRows = new WeakMap<DraftLine, EditorRow & { kind: 'line' }>();
+
+function lineRow(line: DraftLine, note: string | null): EditorRow {
+  const last = lastRows.get(line);
+  const row = last?.note === note ? last : { key: `line ${line.lineNo}`, kind: 'line' as const, line, note };
+  lastRows.set(line, row);
+  return row;
+}
+
 function lineRows({ draft, priced, source, returnable }: Editor): EditorRow[] {
   const limits = returnable
     ? new Map(returnable.lines.map(({ sold, qtyLeft }) => [sold.lineNo, `Up to ${qtyLeft}`]))
     : new Map(source?.lines.map(({ lineNo, qty }) => [lineNo, `Ordered ${qty}`]));
-  return (priced ?? draft).lines.map((line) => ({
-    key: `line ${line.lineNo}`,
-    kind: 'line',
-    line,
-    note: limits.get(line.sourceLineNo ?? 0) ?? null,
-  }));
+  return (priced ?? draft).lines.map((line) => lineRow(line, limits.get(line.sourceLineNo ?? 0) ?? null));
 }
 
 function returnOffers({ draft, returnable }: Editor, text: string): EditorRow[] {

@@ -7,7 +7,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { Db } from '@/services/database/database';
 import { dismissToast } from '@/store/feedback';
 
-import { type EditingContext, discardIfBlank, findDraft } from '../data/drafts';
+import { type EditingContext, currentDraft, discardIfBlank, hasDraft } from '../data/drafts';
 
 export interface OpenedDraft extends Loadable<Draft | null> {
   /** Edits made with this show before their commit, which is most of a tap's time. */
@@ -22,11 +22,15 @@ export function useDraft(draftId: string): OpenedDraft {
   const context = useDataContext();
   const navigation = useRootNavigation();
   const [shown, showDraft] = useState<Draft | null>(null);
-  const readAndShow = useCallback(async (db: Db, id: string): Promise<boolean> => {
-    const stored = await findDraft(db, id);
-    if (stored) showDraft((current) => (JSON.stringify(current) === JSON.stringify(stored) ? current : stored));
-    return stored !== null;
-  }, []);
+  const readAndShow = useCallback(
+    async (db: Db, id: string): Promise<boolean> => {
+      // The first of these is what has `useStored` watch the table.
+      const stored = (await hasDraft(db, id)) && (await currentDraft(db, context.database, id));
+      if (stored) showDraft(stored);
+      return Boolean(stored);
+    },
+    [context],
+  );
   const { data: exists, error, reload } = useStored(readAndShow, draftId);
   const editing = useMemo(() => ({ ...context, showDraft }), [context]);
 

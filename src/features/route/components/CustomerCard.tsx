@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import { openDirections } from '@/services/maps';
 
 import type { CustomerStanding } from '../data/customerStanding';
-import { STOP_TAGS } from './StopCard';
+import { STOP_TAGS } from './StopEntry';
 
 export function CustomerCard({ standing }: { standing: CustomerStanding }): ReactElement {
   const { customer, priceLevel, account, stop } = standing;

@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { DayCard } from '../components/DayCard';
-import { StopCard } from '../components/StopCard';
+import { StopEntry } from '../components/StopEntry';
 import type { RoutePlan } from '../data/stops';
 import { useRoutePlan } from '../hooks/useStops';
 
@@ -70,7 +70,7 @@ function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
         data={stops}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <StopCard stop={item} onPress={() => navigation.navigate('CustomerDetail', { customerId: item.id })} />
+          <StopEntry stop={item} onPress={() => navigation.navigate('CustomerDetail', { customerId: item.id })} />
         )}
         ListHeaderComponent={
           <>

@@ -16,9 +16,11 @@ interface ItemScannerProps {
   allowInactive?: boolean;
 }
 
-function ScanTally({ scanned }: { scanned: readonly ScannedItem[] }): ReactElement {
+const AIMING_HINT = 'Point at a barcode. To add one more, move away and point at it again.';
+
+function ScanTally({ scanned }: { scanned: readonly ScannedItem[] }): ReactElement | null {
   const last = scanned.at(-1);
-  if (!last) return <Notice message="Point at a barcode. To add one more, move away and point at it again." />;
+  if (!last) return null;
   const times = scanned.filter((item) => item.id === last.id).length;
   return <Notice tone="success" title={`${last.name} × ${times}`} message={countOf(scanned.length, 'scan')} />;
 }
@@ -47,6 +49,7 @@ export const ItemScanner = memo(function ItemScanner({
       open={scanned !== null}
       onOpenChange={(open) => setScanned(open ? [] : null)}
       onCode={onCode}
+      hint={continuous && !scanned?.length ? AIMING_HINT : undefined}
       status={continuous && <ScanTally scanned={scanned ?? []} />}
       footer={continuous ? <ActionButton label="Done" onPress={close} /> : undefined}
     />

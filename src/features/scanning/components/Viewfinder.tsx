@@ -6,7 +6,7 @@ import { corner, palette, space } from '@/config/tokens';
 import { BarcodeCamera, useCameraAccess } from '@/services/camera';
 
 /** The live picture with its torch, or why there is none. */
-export function Viewfinder({ onScan }: { onScan: (code: string) => void }): ReactElement {
+export function Viewfinder({ onScan, hint }: { onScan: (code: string) => void; hint?: string }): ReactElement {
   const access = useCameraAccess();
   const { height } = useWindowDimensions();
   const [torch, setTorch] = useState(false);
@@ -23,18 +23,21 @@ export function Viewfinder({ onScan }: { onScan: (code: string) => void }): Reac
     );
   }
   return (
-    <View style={[styles.frame, { height: height * 0.32 }]}>
-      {access === 'granted' && <BarcodeCamera torch={torch} onScan={onScan} onFailure={() => setFailed(true)} />}
-      <View style={styles.aim} />
-      <ActionButton
-        label={torch ? 'Turn torch off' : 'Turn torch on'}
-        icon={torch ? 'flashlight' : 'flashlight-outline'}
-        iconOnly
-        variant={torch ? 'primary' : 'tinted'}
-        onPress={() => setTorch(!torch)}
-        style={styles.torch}
-      />
-    </View>
+    <>
+      <View style={[styles.frame, { height: height * 0.32 }]}>
+        {access === 'granted' && <BarcodeCamera torch={torch} onScan={onScan} onFailure={() => setFailed(true)} />}
+        <View style={styles.aim} />
+        <ActionButton
+          label={torch ? 'Turn torch off' : 'Turn torch on'}
+          icon={torch ? 'flashlight' : 'flashlight-outline'}
+          iconOnly
+          variant={torch ? 'primary' : 'tinted'}
+          onPress={() => setTorch(!torch)}
+          style={styles.torch}
+        />
+      </View>
+      {hint && <Notice message={hint} />}
+    </>
   );
 }
 

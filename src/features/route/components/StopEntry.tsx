@@ -14,7 +14,7 @@ export const STOP_TAGS: Record<StopState['status'], StatusTagProps> = {
   skipped: { label: 'Skipped', tone: 'warning', icon: 'play-skip-forward' },
 };
 
-export function StopCard({ stop, onPress }: { stop: Stop; onPress: () => void }): ReactElement {
+export function StopEntry({ stop, onPress }: { stop: Stop; onPress: () => void }): ReactElement {
   const { name, address, position, status, reason, waitingOrders } = stop;
   const tag = STOP_TAGS[status];
   const detail = reason ?? address.replace(/\s*\n\s*/g, ', ');
