@@ -7,13 +7,14 @@ import { Notice, Panel, StatusTag, Typography } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevice';
 
 import type { DocumentView } from '../data/documentView';
-import { ORDER_TAGS, VOID_TAG, syncTag } from './documentTags';
+import { DISMISSED_TAG, ORDER_TAGS, VOID_TAG, syncTag } from './documentTags';
 
 export function DocumentHead({ view }: { view: DocumentView }): ReactElement {
-  const { document, sync, orderState, source } = view;
+  const { document, sync, dismissed, orderState, source } = view;
   const { type, status, poNumber, note, closedReason } = document;
   const standing = status === 'voided' ? VOID_TAG : { label: 'Finalized', tone: 'success' as const };
-  const syncing = syncTag(sync.state, useDevice().mode === 'synced');
+  const hasHost = useDevice().mode === 'synced';
+  const syncing = dismissed ? DISMISSED_TAG : syncTag(sync.state, hasHost);
   const facts = [
     `${formatDate(document.localDate)} at ${formatTime(document.createdAt)}`,
     type === 'invoice' && `${termsLabel(document.terms)} · Due ${formatDate(document.dueDate)}`,
@@ -38,7 +39,11 @@ export function DocumentHead({ view }: { view: DocumentView }): ReactElement {
         {note && <Typography>{note}</Typography>}
       </Panel>
       {sync.error && (
-        <Notice tone={sync.state === 'failed' ? 'danger' : 'warning'} title="Not synced yet" message={sync.error} />
+        <Notice
+          tone={sync.state === 'failed' ? 'danger' : 'warning'}
+          title={dismissed ? 'It does not count' : 'Not synced yet'}
+          message={sync.error}
+        />
       )}
       {closedReason !== null && <Notice tone="neutral" title="Closed without delivery" message={closedReason} />}
       {type === 'return' && status === 'finalized' && source?.status === 'voided' && (

@@ -13,6 +13,8 @@ export const DOCUMENT_ICONS: Record<DocumentType, GlyphName> = {
 
 export const VOID_TAG: StatusTagProps = { label: 'Void', tone: 'danger' };
 
+export const DISMISSED_TAG: StatusTagProps = { label: 'Dismissed', tone: 'danger' };
+
 export const ORDER_TAGS: Record<OrderState, StatusTagProps> = {
   waiting: { label: 'To deliver', tone: 'info' },
   delivered: { label: 'Delivered', tone: 'success' },
@@ -36,6 +38,7 @@ export function syncTag(state: SyncState | null | undefined, hasHost: boolean): 
 /** The one thing that a row has room to say. */
 export function rowTag(document: DocumentSummary, hasHost: boolean): StatusTagProps | null {
   if (document.status === 'voided') return VOID_TAG;
+  if (document.dismissed) return DISMISSED_TAG;
   if (document.type === 'order' && document.syncState !== 'failed') {
     return ORDER_TAGS[orderState(document, Boolean(document.deliveredAs))];
   }

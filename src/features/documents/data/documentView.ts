@@ -4,12 +4,14 @@ import { paymentsOfDocument } from '@/features/payments/data/documentPayments';
 import { type SyncStatus, syncStatusOf } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
 
+import { wasDismissed } from './dismissed';
 import { type DocumentSummary, type StoredDocument, documentSummaries, getDocument, returnableOn } from './documents';
 import { voidRefusal } from './undoDocument';
 
 export interface DocumentView {
   document: StoredDocument;
   sync: SyncStatus;
+  dismissed: boolean;
   /** The order that it delivers, or the invoice that it is against. */
   source: DocumentSummary | null;
   /** The invoices and returns made from it, voids included. */
@@ -28,15 +30,18 @@ export async function documentView(db: Db, id: string): Promise<DocumentView> {
     .where((eb) => eb.or([eb('sourceDocumentId', '=', id), eb('id', '=', sourceDocumentId ?? '')]))
     .execute();
   const followers = related.filter((other) => other.id !== sourceDocumentId);
-  const stands = status === 'finalized';
-  const followed = followers.some((follower) => follower.status === 'finalized');
+  const sync = await syncStatusOf(db, 'documents', id);
+  const dismissed = wasDismissed(sync);
+  const stands = status === 'finalized' && !dismissed;
+  const followed = followers.some((follower) => follower.status === 'finalized' && !follower.dismissed);
   const money = (await paymentsOfDocument(db, id)).filter((paid) => paid.status === 'approved' && isMoney(paid.method));
   return {
     document,
-    sync: await syncStatusOf(db, 'documents', id),
+    sync,
+    dismissed,
     source: related.find((other) => other.id === sourceDocumentId) ?? null,
     followers,
-    orderState: type === 'order' ? orderState(document, followed) : null,
+    orderState: type === 'order' && !dismissed ? orderState(document, followed) : null,
     canVoid: stands && (await voidRefusal(db, document)) === null,
     takesReturns: stands && type === 'invoice' && linesStillOut(await returnableOn(db, document)).length > 0,
     moneyCents: Math.abs(sumCents(money, (payment) => shareOf(payment, id))),

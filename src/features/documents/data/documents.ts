@@ -1,8 +1,10 @@
 import { type Returnable, RuleError, type SalesDocument, returnableOf } from '@route-sales/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Db } from '@/services/database/database';
 import type { SyncState, Tables } from '@/services/database/tables';
+
+import { notDismissed } from './dismissed';
 
 export type StoredDocument = SalesDocument & { isSample: boolean };
 
@@ -25,6 +27,8 @@ export interface DocumentSummary extends Pick<StoredDocument, 'id' | (typeof SUM
   syncState?: SyncState | null;
   /** For an order: the number of the invoice that delivered it. */
   deliveredAs?: string | null;
+  /** 1 if the office threw it out. */
+  dismissed?: number;
 }
 
 /** Newest first. Add a `where` to choose the documents. */
@@ -45,8 +49,10 @@ export function documentSummaries(db: Db): SelectQueryBuilder<Tables, 'documents
         .whereRef('delivery.sourceDocumentId', '=', 'documents.id')
         .where('delivery.type', '=', 'invoice')
         .where('delivery.status', '=', 'finalized')
+        .where(notDismissed('delivery'))
         .limit(1)
         .as('deliveredAs'),
+      sql<number>`not ${notDismissed('documents')}`.as('dismissed'),
     ])
     .orderBy('createdAt', 'desc')
     .orderBy((eb) => eb.fn('length', ['number']), 'desc')
@@ -70,6 +76,7 @@ export function documentsFrom(db: Db, sourceId: string): Promise<StoredDocument[
     .selectAll()
     .where('sourceDocumentId', '=', sourceId)
     .where('status', '=', 'finalized')
+    .where(notDismissed('documents'))
     .execute();
 }
 

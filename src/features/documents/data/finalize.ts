@@ -18,6 +18,7 @@ import { requireOpenDay } from '@/features/route/data/openDay';
 import { getPreferences } from '@/features/settings/data/preferences';
 import type { DataContext, Db } from '@/services/database/database';
 
+import { checkNotDismissed } from './dismissed';
 import { type StoredDocument, documentsFrom, findDocument } from './documents';
 import { type StoredFacts, draftFacts, isPractice } from './draftFacts';
 import { deleteDraft, editDraft, getDraft } from './drafts';
@@ -28,6 +29,7 @@ const COUNTERS = { order: 'nextOrderNo', invoice: 'nextInvoiceNo', return: 'next
 async function checkSource(db: Db, draft: Draft, { source, returnable }: StoredFacts): Promise<void> {
   if (draft.sourceDocumentId === null) return;
   if (!source) throw new RuleError('The document that this draft came from is no longer on this device');
+  await checkNotDismissed(db, source);
   if (!returnable) return checkOrderWaiting(source, await documentsFrom(db, source.id));
   checkTakesReturns(source);
   const quantities = new Map(draft.lines.map((line) => [line.sourceLineNo, line.qty]));

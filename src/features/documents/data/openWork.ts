@@ -3,6 +3,7 @@ import { type RawBuilder, type SqlBool, sql } from 'kysely';
 
 import type { Db } from '@/services/database/database';
 
+import { notDismissed } from './dismissed';
 import { type DocumentSummary, documentSummaries } from './documents';
 import { draftOf } from './drafts';
 
@@ -35,8 +36,9 @@ export async function listDrafts(db: Db, customerId?: string): Promise<DraftSumm
 
 // Its first three tests are those of the index `open_orders`.
 const IS_WAITING_ORDER: RawBuilder<SqlBool> = sql`documents.type = 'order' and documents.status = 'finalized'
-  and documents."closedReason" is null and not exists (select 1 from documents as delivery
-    where delivery."sourceDocumentId" = documents.id and delivery.status = 'finalized')`;
+  and documents."closedReason" is null and ${notDismissed('documents')}
+  and not exists (select 1 from documents as delivery
+    where delivery."sourceDocumentId" = documents.id and delivery.status = 'finalized' and ${notDismissed('delivery')})`;
 
 /** How many orders wait for delivery, by customer id. */
 export async function waitingOrderCounts(db: Db): Promise<Map<string, number>> {

@@ -1,5 +1,6 @@
 import { RuleError, isMoney, negated, shareOf } from '@route-sales/core';
 
+import { wasDismissed } from '@/features/documents/data/dismissed';
 import { reviseActivity } from '@/features/records/data/activityRecords';
 import { findOpenDay } from '@/features/route/data/openDay';
 import type { DataContext, Db } from '@/services/database/database';
@@ -25,11 +26,11 @@ export async function undoWayOf(db: Db, payment: StoredPayment): Promise<UndoWay
   if (payment.status !== 'approved' || (await isReversed(db, payment))) return null;
   const own = await db
     .selectFrom('outbox')
-    .select('reachedHost')
+    .select(['state', 'error', 'reachedHost'])
     .where('kind', '=', 'payments')
     .where('id', '=', payment.id)
     .executeTakeFirst();
-  if (!own) return null;
+  if (!own || wasDismissed(own)) return null;
   if (!own.reachedHost && (await findOpenDay(db))?.id === payment.routeDayId) return 'void';
   return payment.reversesPaymentId ? null : 'reverse';
 }
