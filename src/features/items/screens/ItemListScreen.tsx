@@ -8,7 +8,7 @@ import { usePreferences } from '@/features/settings/hooks/usePreferences';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { ItemFilters } from '../components/ItemFilters';
-import { ItemRow } from '../components/ItemRow';
+import { ItemEntry } from '../components/ItemEntry';
 import type { ListedItem } from '../data/searchItems';
 import { useCategories, useItemList } from '../hooks/useItemList';
 
@@ -23,7 +23,7 @@ export function ItemListScreen(): ReactElement {
   const add = (): void => navigation.navigate('ItemEdit');
   const open = useCallback(({ id }: { id: string }) => navigation.navigate('ItemEdit', { itemId: id }), [navigation]);
   const renderItem = useCallback<ListRenderItem<ListedItem>>(
-    ({ item }) => <ItemRow item={item} price={showPrices ? item.basePrice : null} onPress={() => open(item)} />,
+    ({ item }) => <ItemEntry item={item} price={showPrices ? item.basePrice : null} onPress={() => open(item)} />,
     [open, showPrices],
   );
   const scanner = useMemo(() => <ItemScanner allowInactive onItem={open} />, [open]);

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { ChipStrip } from '@/components/layout';
 import { ActionButton, BlankState, ChoiceChip, Notice, StatusTag, Typography } from '@/components/ui';
-import { ItemRow } from '@/features/items/components/ItemRow';
+import { ItemEntry } from '@/features/items/components/ItemEntry';
 import { SearchPage } from '@/features/records/components/SearchPage';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -52,7 +52,7 @@ function SpecialPrices({ owner }: { owner: PriceOwner }): ReactElement {
   );
   const renderItem = useCallback<ListRenderItem<PricedItem>>(
     ({ item }) => (
-      <ItemRow
+      <ItemEntry
         item={item}
         price={item.specialPrice ?? item.usualPrice}
         status={item.specialPrice !== null && <StatusTag label="Special" tone="success" />}

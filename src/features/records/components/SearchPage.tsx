@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { Page, PagedList, Row } from '@/components/layout';
 import { SearchPill } from '@/components/ui';
@@ -22,8 +22,8 @@ interface SearchPageProps<Search, Found> {
   footer?: ReactNode;
 }
 
-/** A keystroke redraws every row that is ready, so only a few are kept beyond the screen. */
-const DRAW_DISTANCE = 100;
+/** How far beyond the screen rows are kept ready. A keystroke redraws them all, so there are none until it scrolls. */
+const DRAW_DISTANCE = { still: 0, scrolled: 250 };
 /** A screenful is drawn in two steps, not in six. */
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
@@ -35,6 +35,8 @@ export function SearchPage<Search extends { text: string }, Found extends { id: 
 ): ReactElement {
   const { list, label, renderItem, beside, filters, heading, footer } = props;
   const { search, refine, rows } = list;
+  const [scrolledSearch, setScrolledSearch] = useState<string | null | undefined>(null);
+  const scrolled = scrolledSearch === rows.searchKey;
   const empty = rows.data?.length === 0 ? props.empty : NOTHING;
   const field = useMemo(
     () => <SearchPill label={label} value={search.text} onChangeText={(text) => refine({ text } as Partial<Search>)} />,
@@ -47,11 +49,12 @@ export function SearchPage<Search extends { text: string }, Found extends { id: 
         renderItem={renderItem}
         empty={empty}
         ListHeaderComponent={heading}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={scrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.still}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledSearch(rows.searchKey)}
         overrideProps={FIRST_DRAW}
       />
     ),
-    [rows, renderItem, empty, heading],
+    [rows, renderItem, empty, heading, scrolled],
   );
   const toolbar = (
     <>

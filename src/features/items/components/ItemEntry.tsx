@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { EntryRow, StatusTag } from '@/components/ui';
 
-interface ItemRowProps {
+interface ItemEntryProps {
   item: Pick<Item, 'name' | 'code' | 'category' | 'active'>;
   /** The base price or a customer's own; null while prices are hidden. */
   price: string | null;
@@ -14,7 +14,7 @@ interface ItemRowProps {
   onPress?: () => void;
 }
 
-export function ItemRow({ item, price, status, ...row }: ItemRowProps): ReactElement {
+export function ItemEntry({ item, price, status, ...row }: ItemEntryProps): ReactElement {
   return (
     <EntryRow
       {...row}
