@@ -19,6 +19,7 @@ import {
 } from '@route-sales/core';
 import { isAmong } from '@route-sales/sql';
 
+import { completeRecovered } from '../accounting/recovered';
 import type { Change, Db } from '../database/store';
 import type { Edited } from '../database/tables';
 import { type StoredMaster, loadMaster, removeMaster, saveMaster } from '../records/master';
@@ -55,6 +56,7 @@ async function editsOf(change: Change, sender: Sender, kind: MasterKind, checked
   const resolved = checked
     .filter(({ entry }) => !aliases.has(entry.id))
     .map(({ entry, record }) => ({ entry, ...withAliasesResolved({ key: entry.id, record }, aliases) }));
+  await completeRecovered(change, kind, resolved);
   const keys = resolved.map(({ key }) => key);
   const [held, removals] = [await loadMaster(change.db, kind, keys), await loadRemovals(change.db, kind, keys)];
   const edits = resolved.map((sent) => ({
