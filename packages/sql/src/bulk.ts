@@ -28,12 +28,20 @@ export function isAmong<Tables>(db: Kysely<Tables>, column: string, values: read
     : sql<SqlBool>`${sql.ref(column)} = any(array(select json_array_elements_text(${list}::json)))`;
 }
 
-function sqliteRows(rows: readonly Record<string, unknown>[], columns: readonly string[]): RawBuilder<unknown> {
-  const tuples = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
-  const values = sql.raw(columns.map((_, position) => `value ->> ${position}`).join(', '));
+/** Selects from a JSON array of rows, each an array of `width` values. In `where`, a row is called `value`. */
+export function selectTuples(
+  tuples: RawBuilder<unknown>,
+  width: number,
+  where: RawBuilder<unknown> = sql`true`,
+): RawBuilder<unknown> {
+  const values = sql.raw(Array.from({ length: width }, (_, position) => `value ->> ${position}`).join(', '));
   // The offset keeps the subquery apart, so that a row is parsed once and not once for each column. Without a where
   // clause, SQLite takes the "on" that follows for a join's.
-  return sql`select ${values} from (select jsonb(value) as value from json_each(${tuples}) limit -1 offset 0) where true`;
+  return sql`select ${values} from (select jsonb(value) as value from json_each(${tuples}) limit -1 offset 0) where ${where}`;
+}
+
+function sqliteRows(rows: readonly Record<string, unknown>[], columns: readonly string[]): RawBuilder<unknown> {
+  return selectTuples(sql`${JSON.stringify(rows.map((row) => columns.map((column) => row[column])))}`, columns.length);
 }
 
 function postgresRows(table: string, rows: readonly object[], columns: readonly string[]): RawBuilder<unknown> {
@@ -51,6 +59,23 @@ function boundRows(rows: readonly Record<string, unknown>[], columns: readonly s
   return sql`${{ toOperationNode: () => ValuesNode.create(lists) }}`;
 }
 
+/** Inserts or updates the rows that `source` selects or lists. */
+export async function upsertFrom<Tables>(
+  db: Kysely<Tables>,
+  table: keyof Tables & string,
+  keyColumns: readonly string[],
+  columns: readonly string[],
+  source: RawBuilder<unknown>,
+): Promise<void> {
+  const list = (names: readonly string[]): RawBuilder<unknown> => sql.join(names.map((name) => sql.id(name)));
+  const updates = columns
+    .filter((column) => !keyColumns.includes(column))
+    .map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
+  const onConflict = updates.length > 0 ? sql`update set ${sql.join(updates)}` : sql`nothing`;
+  await sql`insert into ${sql.id(table)} (${list(columns)}) ${source}
+    on conflict (${list(keyColumns)}) do ${onConflict}`.execute(db);
+}
+
 /**
  * Inserts or updates many rows. Flat rows go as one JSON parameter, several times faster than binding each value;
  * rows that hold lists are bound, since the database would parse each list again for every column.
@@ -63,11 +88,6 @@ export async function upsertRows<Tables>(
   rows: readonly object[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  const list = (names: readonly string[]): RawBuilder<unknown> => sql.join(names.map((name) => sql.id(name)));
-  const updates = columns
-    .filter((column) => !keyColumns.includes(column))
-    .map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
-  const onConflict = updates.length > 0 ? sql`update set ${sql.join(updates)}` : sql`nothing`;
   const bound = Object.values(rows[0] ?? {}).some(Array.isArray);
   for (const chunk of chunksOf(
     rows as readonly Record<string, unknown>[],
@@ -78,8 +98,7 @@ export async function upsertRows<Tables>(
       : isSqlite(db)
         ? sqliteRows(chunk, columns)
         : postgresRows(table, chunk, columns);
-    await sql`insert into ${sql.id(table)} (${list(columns)}) ${source}
-      on conflict (${list(keyColumns)}) do ${onConflict}`.execute(db);
+    await upsertFrom(db, table, keyColumns, columns, source);
   }
 }
 

@@ -80,7 +80,11 @@ export async function buildApp(store: Store, options: AppOptions = {}): Promise<
   app.addHook('preValidation', limitBodyShape);
   if (webRoot) await app.register(browserApp, { root: webRoot });
 
-  await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip', 'identity'] });
+  await app.register(compress, {
+    zlibOptions: { level: 4 },
+    encodings: ['gzip'],
+    requestEncodings: ['gzip', 'identity'],
+  });
   await app.register(rateLimit, { global: false });
   await describeApi(app);
   for (const routes of [healthRoute, authRoutes, officeRoutes, accountingRoutes]) routes(app, store);

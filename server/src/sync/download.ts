@@ -1,4 +1,5 @@
-import type { Changes, DownloadQuery, DownloadReply } from '@route-sales/core';
+import { type Changes, type DownloadQuery, type DownloadReply, rowCount } from '@route-sales/core';
+import { selectColumns } from '@route-sales/sql';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Db } from '../database/store';
@@ -38,15 +39,6 @@ async function pageEnd(db: Db, sources: ChangeSource[], latest: number, pageByte
   }
 }
 
-async function readColumns(db: Db, source: ChangeSource, until: number): Promise<object | undefined> {
-  const { name, fields, joins, where } = source;
-  const { rows } = await sql<Record<string, unknown>>`
-    select ${sql.join(fields.map(([field, value]) => sql`${value} as ${sql.id(field)}`))}
-    from ${sql.id(name)} changed ${joins} where ${where} and changed.stamp <= ${until}`.execute(db);
-  if (rows.length === 0) return undefined;
-  return Object.fromEntries(fields.map(([field]) => [field, rows.map((row) => row[field])]));
-}
-
 /** The next rows in stamp order, from one snapshot. A row that changes meanwhile gets a later stamp and comes again. */
 export async function readPage(
   db: Db,
@@ -63,9 +55,10 @@ export async function readPage(
 
   const until = await pageEnd(db, sources, latest, pageBytes);
   const changes: Record<string, object> = {};
-  for (const source of sources) {
-    const columns = await readColumns(db, source, until);
-    if (columns) changes[source.name] = columns;
+  for (const { name, fields, joins, where } of sources) {
+    const rows = sql`from ${sql.id(name)} changed ${joins} where ${where} and changed.stamp <= ${until}`;
+    const columns = await selectColumns(db, fields, rows);
+    if (rowCount(columns) > 0) changes[name] = columns;
   }
   const page = { changes: changes as Changes, until, more: until < latest };
   if (!page.more || query.after !== undefined) return page;

@@ -12,6 +12,7 @@ import {
   withAliasesResolved,
 } from '@route-sales/core';
 import { isAmong, upsertRows } from '@route-sales/sql';
+import { z } from 'zod';
 
 import { type Arrival, postArrivals } from '../accounting/arrivals';
 import type { Change, Db } from '../database/store';
@@ -23,6 +24,8 @@ import type { Sender } from './receiveMaster';
 
 type Activity = ActivityRecords[ActivityKind];
 type Held = Activity & Uploaded;
+
+const SCHEMAS = { ...ACTIVITY_SCHEMAS, documents: z.compile(ACTIVITY_SCHEMAS.documents) };
 
 /** What to do with a record: refuse it, store this version of it, or leave things as they are. */
 type Verdict = { fault: string } | { store: Activity } | null;
@@ -85,7 +88,7 @@ export async function receiveActivity(
   entries: UploadEntry[],
 ): Promise<Answers> {
   const { db } = change;
-  const { checked, answers } = checkEntries<Activity>(entries, ACTIVITY_SCHEMAS[kind], ({ id }) => id);
+  const { checked, answers } = checkEntries<Activity>(entries, SCHEMAS[kind], ({ id }) => id);
   const ids = checked.map(({ entry }) => entry.id);
   const heldRows = (await db
     .selectFrom(kind)

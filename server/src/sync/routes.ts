@@ -6,6 +6,7 @@ import {
   downloadReplySchema,
   registerReplySchema,
   registerRequestSchema,
+  unpackLines,
   uploadReplySchema,
   uploadRequestSchema,
 } from '@route-sales/core';
@@ -42,7 +43,7 @@ export function syncRoutes(app: Api, store: Store, pageBytes = TRANSFER_BYTES): 
       await requireLicense(store, header(request, LICENSE_HEADER));
       const caller = await requireDevice(store.db, session, header(request, SYNC_TOKEN_HEADER));
       return store.write(async (change) => {
-        const { records } = request.body;
+        const records = request.body.records.map(unpackLines);
         const answers = await receiveRecords(change, { ...caller, role: session.user.role }, records);
         await updateQuarantine(change, caller.deviceId, records, answers);
         const results = records.map((entry) => answers.get(entry) ?? STORED);

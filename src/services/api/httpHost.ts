@@ -6,17 +6,19 @@ import {
   downloadReplySchema,
   hostInfoSchema,
   loginReplySchema,
+  packLines,
   refusalSchema,
   registerReplySchema,
   uploadReplySchema,
 } from '@route-sales/core';
 import { type AxiosAdapter, create } from 'axios';
-import { gzipSync, strToU8 } from 'fflate';
-import type { z } from 'zod';
+import { z } from 'zod';
 
+import { gzip } from '../compression/gzip';
 import { type Credentials, type Host, HostError } from './host';
 
 const client = create({ timeout: 20_000, validateStatus: null, headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION } });
+const pageSchema = z.compile(downloadReplySchema);
 
 /** A GET, or with a body a compressed POST. */
 export async function callHost<Reply>(
@@ -33,11 +35,10 @@ export async function callHost<Reply>(
     [SYNC_TOKEN_HEADER]: syncToken,
   };
   const packed = { ...headers, 'content-type': 'application/json', 'content-encoding': 'gzip' };
-  // axios sends a view's whole buffer, so the bytes are copied to one of their own.
   const sent =
     body === undefined
       ? client.get(url, { headers, adapter })
-      : client.post(url, gzipSync(strToU8(JSON.stringify(body))).slice().buffer, { headers: packed, adapter });
+      : client.post(url, await gzip(JSON.stringify(body)), { headers: packed, adapter });
   const { status, data } = await sent.catch(() => {
     throw new HostError('unreachable', 'The host did not answer. Check the signal and the host URL.');
   });
@@ -56,8 +57,8 @@ export function httpHost(hostUrl: string, adapter?: AxiosAdapter): Host {
     describe: () => call('/health', hostInfoSchema),
     login: (request) => call('/auth/login', loginReplySchema, {}, request),
     register: (credentials, request) => call('/sync/register', registerReplySchema, credentials, request),
-    upload: (credentials, records) => call('/sync/upload', uploadReplySchema, credentials, { records }),
-    download: (credentials, params) =>
-      call(client.getUri({ url: '/sync/download', params }), downloadReplySchema, credentials),
+    upload: (credentials, records) =>
+      call('/sync/upload', uploadReplySchema, credentials, { records: records.map(packLines) }),
+    download: (credentials, params) => call(client.getUri({ url: '/sync/download', params }), pageSchema, credentials),
   };
 }

@@ -1,6 +1,7 @@
 import type {
   ActivityRecords,
   DocumentType,
+  DownloadSource,
   LedgerEntry,
   MasterRecords,
   Printer,
@@ -140,7 +141,7 @@ export interface Tables {
   ledger: LedgerRow;
   outbox: OutboxRow;
   /** Pages of an unfinished download. Only the sync engine reads them. */
-  stagedChanges: { position: Generated<number>; source: string; columns: string };
+  stagedChanges: { position: Generated<number>; source: DownloadSource; columns: string };
   /** The server's short numbers for customers and items, which downloaded prices refer to. */
   serials: { serial: number; id: string };
   syncLog: SyncLogRow;

@@ -7,6 +7,7 @@ import { MASTER_KINDS, MASTER_SCHEMAS } from '../records/master';
 import { paymentSchema } from '../records/payment';
 import { userSchema } from '../records/user';
 import { ALIAS_KINDS } from './aliases';
+import { type Columns, columnsSchema } from './columns';
 import { licenseSchema } from './protocol';
 import { keyField } from './upload';
 
@@ -55,29 +56,7 @@ export type DownloadSource = keyof typeof DOWNLOAD_ROWS;
 export type DownloadRows = { [Source in DownloadSource]: z.infer<(typeof DOWNLOAD_ROWS)[Source]> };
 export const DOWNLOAD_SOURCES = Object.keys(DOWNLOAD_ROWS) as DownloadSource[];
 
-/** Rows as one array a field, which compresses to half the size of one object a row. */
-export type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
 export type Changes = { [Source in DownloadSource]?: Columns<DownloadRows[Source]> };
-
-export function rowCount(columns: object): number {
-  return (Object.values(columns)[0] as unknown[]).length;
-}
-
-export function rowsFrom<Row>(columns: Columns<Row>): Row[] {
-  const fields = Object.keys(columns) as (keyof Row)[];
-  return Array.from({ length: rowCount(columns) }, (_, position) => {
-    const row = {} as Row;
-    for (const field of fields) row[field] = columns[field][position] as Row[keyof Row];
-    return row;
-  });
-}
-
-function columnsSchema({ shape }: z.ZodObject): z.ZodType {
-  const columns = Object.entries(shape).map(([field, schema]) => [field, z.array(schema)] as const);
-  return z
-    .object(Object.fromEntries(columns))
-    .refine((read) => Object.values(read).every(({ length }) => length === rowCount(read)), 'must be of one length');
-}
 
 const changesSchema = z.object(
   Object.fromEntries(DOWNLOAD_SOURCES.map((source) => [source, columnsSchema(DOWNLOAD_ROWS[source]).optional()])),

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import { MAX_DOCUMENT_LINES } from '../money/entry';
 import { ACTIVITY_KINDS } from '../records/activity';
+import { type DocumentLine, type SalesDocument, documentLineSchema } from '../records/document';
 import { MASTER_KINDS } from '../records/master';
+import { columnsFrom } from './columns';
 
 export const MAX_UPLOAD_RECORDS = 500;
 /** Every kind after the kinds that it refers to. */
@@ -33,3 +36,28 @@ export const uploadReplySchema = z.object({ results: z.array(uploadResultSchema)
 export type UploadEntry = z.infer<typeof uploadEntrySchema>;
 export type UploadResult = z.infer<typeof uploadResultSchema>;
 export type UploadReply = z.infer<typeof uploadReplySchema>;
+
+const LINE_FIELDS = Object.keys(documentLineSchema.shape) as (keyof DocumentLine)[];
+
+/** A document's lines travel as columns. A field that a line lacks is null, and one that all lack is left out. */
+export function packLines(entry: UploadEntry): UploadEntry {
+  if (entry.kind !== 'documents' || !entry.record) return entry;
+  const { lines } = entry.record as SalesDocument;
+  const used = LINE_FIELDS.filter((field) => lines.some((line) => line[field] !== undefined));
+  return { ...entry, record: { ...entry.record, lines: columnsFrom(lines, used) } };
+}
+
+/** The reverse of `packLines`. Anything else is passed on as it is, for the record's schema to judge. */
+export function unpackLines(entry: UploadEntry): UploadEntry {
+  const columns = (entry.record as { lines?: Record<string, unknown[] | undefined> } | null)?.lines;
+  if (entry.kind !== 'documents' || !Array.isArray(columns?.lineNo)) return entry;
+  const lines = columns.lineNo.slice(0, MAX_DOCUMENT_LINES + 1).map((_, position) => {
+    const line: Record<string, unknown> = {};
+    for (const field of LINE_FIELDS) {
+      const value = columns[field]?.[position] ?? null;
+      if (value !== null) line[field] = value;
+    }
+    return line;
+  });
+  return { ...entry, record: { ...(entry.record as object), lines } };
+}

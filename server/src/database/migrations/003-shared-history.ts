@@ -4,6 +4,7 @@ const STATEMENTS = [
   'alter table devices add column "originId" text',
   'update devices set "originId" = "installationId"',
   'alter table "syncTokens" add column stamp bigint not null default 0',
+  ...['customers', 'items'].map((table) => `create unique index ${table}_serials on ${table} (id, serial)`),
   ...['documents', 'payments'].flatMap((table) => [
     `update ${table} set "historyRouteId" = 'none' where "historyRouteId" = ''`,
     `drop index ${table}_by_route`,

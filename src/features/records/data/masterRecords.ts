@@ -21,7 +21,7 @@ function searchText(...fields: (string | null | undefined)[]): string {
 }
 
 /** The columns that exist only to find a record quickly. */
-const LOOKUP_COLUMNS: { [Kind in MasterKind]?: (record: MasterRecords[Kind]) => object } = {
+export const LOOKUP_COLUMNS: { [Kind in MasterKind]?: (record: MasterRecords[Kind]) => object } = {
   customers: ({ name, code, address, phone }: Customer) => ({
     search: searchText(name, code, address, phone, phone?.replace(/\D/g, '')),
   }),

@@ -1,7 +1,5 @@
 import {
-  type Changes,
   type Columns,
-  DOWNLOAD_SOURCES,
   type DownloadRows,
   type DownloadSource,
   MASTER_KINDS,
@@ -23,6 +21,7 @@ import { UNSENT_STATES } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
 
 import { adoptAliases } from './adoptAliases';
+import { type BulkSource, applyBulk, isBulk } from './bulkChanges';
 import { forgetDownloaded, settleLostRecords } from './freshStart';
 
 /** The keys of the edits and sales that have yet to go up. They are left alone: the server decides on them then. */
@@ -48,37 +47,6 @@ function storeUnedited<Kind extends MasterKind>(
   return storeMaster(tx, kind, unsent.size > 0 ? records.filter(isUnedited) : records);
 }
 
-async function storeNumbered<Kind extends 'customers' | 'items'>(
-  tx: Db,
-  kind: Kind,
-  { serial, ...columns }: Columns<DownloadRows[Kind]>,
-  unsent: Unsent,
-): Promise<void> {
-  const records = rowsFrom(columns as Columns<MasterRecords[Kind]>);
-  await upsertRows(
-    tx,
-    'serials',
-    ['serial'],
-    records.map(({ id }, position) => ({ serial: serial[position], id })),
-  );
-  await storeUnedited(tx, kind, records, unsent);
-}
-
-/** Each price is its owner, its item's serial and its amount. SQLite turns the serials back into ids. */
-async function storePrices(
-  tx: Db,
-  kind: 'levelPrices' | 'customerPrices',
-  prices: unknown[][],
-  unsent: Unsent,
-): Promise<void> {
-  const owner = kind === 'levelPrices' ? sql`value ->> 0` : sql`(select id from serials where serial = value ->> 0)`;
-  const unedited = sql`not exists (select 1 from outbox
-    where kind = ${kind} and outbox.id = ${owner} || ':' || item.id and state in (${sql.join(UNSENT_STATES)}))`;
-  await sql`insert into ${sql.id(kind)} (${sql.join(masterKeyColumns(kind).map((column) => sql.id(column)))}, price)
-    select ${owner}, item.id, value ->> 2 from json_each(${prices}) join serials item on item.serial = value ->> 1
-    where ${unsent.size > 0 ? unedited : sql`true`} on conflict do update set price = excluded.price`.execute(tx);
-}
-
 /** The device's own record changes only when it has gone up, and never to an earlier revision. */
 async function storeHistory(
   tx: Db,
@@ -100,28 +68,12 @@ async function storeHistory(
   }
 }
 
-const APPLIERS: { [Source in DownloadSource]: Applier<Source> } = {
+const APPLIERS: { [Source in Exclude<DownloadSource, BulkSource>]: Applier<Source> } = {
   company: (tx, columns, unsent) => storeUnedited(tx, 'company', rowsFrom(columns), unsent),
   logo: (tx, columns, unsent) => storeUnedited(tx, 'logo', rowsFrom(columns), unsent),
   routes: (tx, columns, unsent) => storeUnedited(tx, 'routes', rowsFrom(columns), unsent),
   priceLevels: (tx, columns, unsent) => storeUnedited(tx, 'priceLevels', rowsFrom(columns), unsent),
-  customers: (tx, columns, unsent) => storeNumbered(tx, 'customers', columns, unsent),
-  items: (tx, columns, unsent) => storeNumbered(tx, 'items', columns, unsent),
   aliases: (tx, columns) => adoptAliases(tx, rowsFrom(columns)),
-  levelPrices: (tx, { priceLevelId, item, price }, unsent) =>
-    storePrices(
-      tx,
-      'levelPrices',
-      priceLevelId.map((id, n) => [id, item[n], price[n]]),
-      unsent,
-    ),
-  customerPrices: (tx, { customer, item, price }, unsent) =>
-    storePrices(
-      tx,
-      'customerPrices',
-      customer.map((serial, n) => [serial, item[n], price[n]]),
-      unsent,
-    ),
   async removals(tx, { kind: kinds, id: ids }, unsent) {
     for (const kind of MASTER_KINDS) {
       const removed = ids.filter((id, position) => kinds[position] === kind && !unsent.has(kind + id));
@@ -141,21 +93,20 @@ const APPLIERS: { [Source in DownloadSource]: Applier<Source> } = {
 /** A row may arrive pages ahead of the customer or item that it names, so these go first. */
 const FIRST_SOURCES: DownloadSource[] = ['customers', 'items', 'aliases'];
 
-/** Applies the staged pages and the last one. `fromStart` replaces all that was downloaded before. */
-export async function applyDownload(tx: Db, lastPage: Changes, fromStart: boolean): Promise<void> {
-  if (fromStart) await forgetDownloaded(tx);
+/** Applies the staged pages. `fromStart` replaces all that was downloaded before. */
+export async function applyDownload(tx: Db, fromStart: boolean): Promise<void> {
+  const hadRecords = fromStart && (await forgetDownloaded(tx));
   const staged = await tx.selectFrom('stagedChanges').select(['position', 'source']).orderBy('position').execute();
-  for (const sources of [FIRST_SOURCES, DOWNLOAD_SOURCES.filter((source) => !FIRST_SOURCES.includes(source))]) {
+  for (const goesFirst of [true, false]) {
+    const pieces = staged.filter(({ source }) => FIRST_SOURCES.includes(source) === goesFirst);
+    if (pieces.length === 0) continue;
     const unsent = await unsentKeys(tx);
-    const apply = (source: DownloadSource, columns: unknown): Promise<void> =>
-      APPLIERS[source](tx, columns as never, unsent);
-    for (const { position, source } of staged) {
-      if (!sources.includes(source as DownloadSource)) continue;
-      const row = tx.selectFrom('stagedChanges').select('columns').where('position', '=', position);
-      await apply(source as DownloadSource, JSON.parse((await row.executeTakeFirstOrThrow()).columns));
+    for (const { position, source } of pieces) {
+      const piece = tx.selectFrom('stagedChanges').select('columns').where('position', '=', position);
+      if (isBulk(source)) await applyBulk(tx, source, sql`${piece}`, unsent.size > 0);
+      else await APPLIERS[source](tx, JSON.parse((await piece.executeTakeFirstOrThrow()).columns) as never, unsent);
     }
-    for (const source of sources) if (lastPage[source]) await apply(source, lastPage[source]);
   }
   await tx.deleteFrom('stagedChanges').execute();
-  if (fromStart) await settleLostRecords(tx);
+  if (hadRecords) await settleLostRecords(tx);
 }

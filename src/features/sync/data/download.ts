@@ -1,10 +1,18 @@
-import { type DownloadQuery, type DownloadReply, MAX_FOLLOWED_ROUTES, NO_ROUTE, rowCount } from '@route-sales/core';
+import {
+  DOWNLOAD_SOURCES,
+  type DownloadQuery,
+  type DownloadReply,
+  MAX_FOLLOWED_ROUTES,
+  NO_ROUTE,
+  rowCount,
+} from '@route-sales/core';
 
 import { getDevice, updateDevice } from '@/features/records/data/device';
 import type { Db } from '@/services/database/database';
 import type { DownloadCursor } from '@/services/database/tables';
 
 import { applyDownload } from './applyDownload';
+import { isBulk, prepareBulk } from './bulkChanges';
 
 /** In a company this small, a user without a route of their own sees the history of all. */
 const FEW_ROUTES = 5;
@@ -54,12 +62,13 @@ export function positionAfter(position: Position, { changes, until, total }: Dow
 /** Pages wait in staging until the last one, so that nothing is ever priced from half of a download. */
 export async function takePage(tx: Db, position: Position, page: DownloadReply): Promise<void> {
   const { changes, until, syncToken, license, user } = page;
-  if (page.more) {
-    const staged = Object.entries(changes).map(([source, columns]) => ({ source, columns: JSON.stringify(columns) }));
-    if (staged.length > 0) await tx.insertInto('stagedChanges').values(staged).execute();
-    return updateDevice(tx, { syncToken, downloadCursor: position });
+  for (const source of DOWNLOAD_SOURCES) {
+    if (!changes[source]) continue;
+    const columns = JSON.stringify(isBulk(source) ? prepareBulk(source, changes) : changes[source]);
+    await tx.insertInto('stagedChanges').values({ source, columns }).execute();
   }
-  if (position.done > 0 || position.since === 0) await applyDownload(tx, changes, position.since === 0);
+  if (page.more) return updateDevice(tx, { syncToken, downloadCursor: position });
+  if (position.done > 0 || position.since === 0) await applyDownload(tx, position.since === 0);
   const signedIn = (await getDevice(tx)).user !== null;
   await updateDevice(tx, {
     since: until,

@@ -13,8 +13,11 @@ function queued(kind: RecordKind, unsentOnly: boolean): RawBuilder<unknown> {
   return sql`(select id from outbox where kind = ${kind} ${state})`;
 }
 
-/** A download from the start brings all that the server has, and a restored server may have less than it once sent. */
-export async function forgetDownloaded(tx: Db): Promise<void> {
+/**
+ * A download from the start brings all that the server has, and a restored server may have less than it once sent.
+ * Customers and items stay for now; it says whether there are any.
+ */
+export async function forgetDownloaded(tx: Db): Promise<boolean> {
   for (const kind of MASTER_KINDS) {
     if (kind === 'customers' || kind === 'items') continue;
     const key = sql.join(
@@ -29,6 +32,7 @@ export async function forgetDownloaded(tx: Db): Promise<void> {
   await tx.deleteFrom('serials').execute();
   await tx.deleteFrom('accounts').execute();
   await tx.updateTable('ledger').set({ counted: [], countedCents: 0 }).execute();
+  return (await sql`select 1 from customers union all select 1 from items limit 1`.execute(tx)).rows.length > 0;
 }
 
 async function idsInUse(tx: Db): Promise<Set<string>> {

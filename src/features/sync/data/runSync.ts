@@ -24,6 +24,9 @@ interface Run extends SyncContext {
 
 const LOGGED_RUNS = 1_000;
 
+/** Lets a request leave, and the screen draw, before more work holds the thread. */
+const nextTurn = (): Promise<void> => new Promise((resume) => setTimeout(resume));
+
 export async function credentialsOf({ database, secrets }: SyncContext): Promise<Credentials> {
   const { licenseKey, syncToken } = await database.read(getDevice);
   return { token: (await secrets.get('session')) ?? '', licenseKey: licenseKey ?? '', syncToken: syncToken ?? '' };
@@ -54,8 +57,10 @@ async function download(run: Run): Promise<boolean> {
     const arrived: DownloadReply = page;
     position = positionAfter(position, arrived);
     if (position.total > 0) run.onProgress?.({ phase: 'download', done: position.done, total: position.total });
-    const stored = database.write((tx) => takePage(tx, position, arrived));
     const next = arrived.more ? ask(position, arrived.syncToken) : undefined;
+    const stored = (next ? nextTurn() : Promise.resolve()).then(() =>
+      database.write((tx) => takePage(tx, position, arrived)),
+    );
     await Promise.allSettled([stored, next]);
     await stored;
     page = await next;

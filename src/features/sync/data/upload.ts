@@ -21,7 +21,7 @@ import { UNSENT_STATES } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
 
 const SCHEMAS = { ...MASTER_SCHEMAS, ...ACTIVITY_SCHEMAS };
-const BYTES_PER_LINE = 60;
+const BYTES_PER_LINE = 45;
 
 export interface UploadTally {
   sales: number;
@@ -35,7 +35,7 @@ const isMaster = (kind: RecordKind): kind is MasterKind => kind in MASTER_SCHEMA
 function packedBytes(record: Record<string, unknown> | null): number {
   const { lines, signature, image, ...rest } = (record ?? {}) as Partial<SalesDocument & Logo>;
   return (
-    JSON.stringify(rest).length / 3 + (lines?.length ?? 0) * BYTES_PER_LINE + ((signature ?? image)?.length ?? 0) * 0.75
+    JSON.stringify(rest).length / 4 + (lines?.length ?? 0) * BYTES_PER_LINE + ((signature ?? image)?.length ?? 0) * 0.75
   );
 }
 

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+/** Rows as one array a field, which is shorter than one object a row and compresses better. */
+export type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
+
+export function rowCount(columns: object): number {
+  return (Object.values(columns)[0] as unknown[]).length;
+}
+
+export function columnsFrom<Row>(rows: readonly Row[], fields: readonly (keyof Row)[]): Columns<Row> {
+  return Object.fromEntries(fields.map((field) => [field, rows.map((row) => row[field])])) as Columns<Row>;
+}
+
+export function rowsFrom<Row>(columns: Columns<Row>): Row[] {
+  const fields = Object.keys(columns) as (keyof Row)[];
+  return Array.from({ length: rowCount(columns) }, (_, position) => {
+    const row = {} as Row;
+    for (const field of fields) row[field] = columns[field][position] as Row[keyof Row];
+    return row;
+  });
+}
+
+export function columnsSchema({ shape }: z.ZodObject): z.ZodType {
+  const columns = Object.entries(shape).map(([field, schema]) => [field, z.array(schema)] as const);
+  return z
+    .object(Object.fromEntries(columns))
+    .refine((read) => Object.values(read).every(({ length }) => length === rowCount(read)), 'must be of one length');
+}
