@@ -1,7 +1,10 @@
 import { UNNAMED_COMPANY, newCompany } from '@route-sales/core';
 
-import { expect, fill, screenshot, tap, test, text } from '../support/app';
-import { hostDetails } from '../support/sync';
+import { ADMIN, DRIVER } from '../../tests/server';
+import { expect, figure, fill, openTab, screenshot, tap, test, text } from '../support/app';
+import { arriveAtStop } from '../support/day';
+import { openCustomer } from '../support/selling';
+import { heldDocuments, hostDetails, invoiceOnce, syncIdle, syncNow } from '../support/sync';
 
 test('a wrong host URL, password or license key each says which, and a new server asks for the company', async ({
   page,
@@ -29,4 +32,26 @@ test('a wrong host URL, password or license key each says which, and a new serve
   await expect
     .poll(() => server.store.db.selectFrom('company').select(['name', 'taxRate']).execute())
     .toEqual([{ name: 'Hilltop Snacks', taxRate: '0.08' }]);
+  await syncIdle(page);
+});
+
+test('a standalone phone joins a host with its sales, and keeps its numbers', async ({ page, server }) => {
+  await arriveAtStop(page, 'C1,,Cola,10');
+  await invoiceOnce(page, 'Corner Market', 'Cola');
+  await openTab(page, 'Settings');
+  await tap(page, /Connect to a host/);
+  await fill(page, hostDetails(server, DRIVER));
+  await tap(page, 'Connect');
+  await expect(text(page, /^This device holds routes/)).toBeVisible();
+  await screenshot(page, 'connect');
+  await fill(page, { 'E-mail': ADMIN });
+  await tap(page, 'Connect');
+  await expect.poll(() => heldDocuments(server)).toMatchObject([{ number: 'R07-1', totalCents: 1000 }]);
+
+  await syncIdle(page);
+  await invoiceOnce(page, 'Corner Market', 'Cola');
+  await syncNow(page);
+  expect(await heldDocuments(server)).toMatchObject([{ number: 'R07-1' }, { number: 'R07-2', totalCents: 1080 }]);
+  await openCustomer(page, 'Corner Market');
+  await expect(figure(page, 'Balance')).toHaveText('$20.80');
 });

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { startRelay } from '../../tests/relay';
-import { expect, figure, fill, openTab, screenshot, tap, test, text } from '../support/app';
-import { payByCheck } from '../support/paying';
-import { openCustomer } from '../support/selling';
+import { DRIVER } from '../../tests/server';
+import { button, expect, figure, fill, openTab, screenshot, tap, test, text } from '../support/app';
+import { leaveUnpaid, openStop, payByCheck } from '../support/paying';
+import { finalize, openCustomer, writeDocument } from '../support/selling';
 import { heldDocuments, invoiceOnce, joinHost, startSyncedDay, stockHost, syncNow } from '../support/sync';
 
 test('the queue names a rejected invoice and says why, and a retry sends it', async ({ page, server }) => {
@@ -80,4 +82,42 @@ test('a check taken while a download is on its way stays off the balance', async
   await syncNow(page);
   await openCustomer(page, 'Corner Market');
   await expect(figure(page, 'Balance')).toHaveText('$160.00');
+});
+
+test('an order taken on one phone is delivered from another, at the ordered price', async ({
+  page,
+  server,
+  browser,
+}) => {
+  const route = { id: randomUUID(), name: 'North', active: true };
+  await server.save('routes', [route]);
+  await stockHost(server, { routeId: route.id });
+  await joinHost(page, server);
+  await startSyncedDay(page);
+  await openStop(page, 'Corner Market');
+  await writeDocument(page, { Cola: 3 }, 'order');
+  await syncNow(page);
+  const [cola] = await server.store.db.selectFrom('items').selectAll().execute();
+  await server.save('items', [{ ...cola, basePrice: '12' }]);
+
+  const truck = await (await browser.newContext()).newPage();
+  await truck.goto(server.url);
+  await joinHost(truck, server, DRIVER);
+  await startSyncedDay(truck);
+  await openStop(truck, 'Corner Market');
+  await tap(truck, /^Order \w{3}-1/);
+  await tap(truck, 'Convert to invoice');
+  await finalize(truck);
+  await leaveUnpaid(truck);
+  await tap(truck, 'Done');
+  await syncNow(truck);
+  await truck.context().close();
+  const [order, invoice] = await heldDocuments(server);
+  expect(invoice).toMatchObject({ type: 'invoice', sourceDocumentId: order.id, totalCents: 3240 });
+
+  await syncNow(page);
+  await openStop(page, 'Corner Market');
+  await expect(figure(page, 'Balance')).toHaveText('$32.40');
+  await tap(page, 'Sales history');
+  await expect(button(page, /^Order \w{3}-1/)).toContainText('Delivered');
 });

@@ -11,7 +11,7 @@ import { httpHost } from '@/services/api/httpHost';
 import { addLicense } from '../../../../server/src/licenses/licenses';
 import { changeHost } from './changeHost';
 import { signInAt } from './signInAt';
-import { signOut } from './signOut';
+import { signOut, signOutIfCopied } from './signOut';
 
 async function aServer() {
   const server = await startServer();
@@ -50,6 +50,20 @@ test('a wrong address or key names its field and changes nothing', async () => {
     await expect(changeHost(phone, { ...settings, [field]: value })).rejects.toMatchObject(refusal);
   }
   expect(await device()).toMatchObject(settings);
+});
+
+test('only a database that has left its phone is signed out, and it then gets a prefix of its own', async () => {
+  const { phone, settings, device } = await aPhone();
+  await signOutIfCopied(phone);
+  await signOutIfCopied({ ...phone, secrets: { get: () => Promise.reject(new Error('locked')) } });
+  const original = await device();
+  expect(original.user).toMatchObject({ email: ADMIN });
+
+  await phone.secrets.set('installation', '');
+  await signOutIfCopied(phone);
+  expect((await device()).user).toBeNull();
+  await signInAt(phone, { ...settings, email: ADMIN, password: PASSWORD }, vi.fn());
+  expect((await device()).prefix).not.toBe(original.prefix);
 });
 
 test('after a sign-out another user signs in over the cable, and sends the work that was left', async () => {

@@ -1,20 +1,22 @@
 import { z } from 'zod';
 
 const ADDRESS = /^https?:\/\/(\[[\da-f:]+\]|[\w.-]+)(:\d{1,5})?(\/[^\s?#]*)?$/i;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const LOCAL_HOSTS = [
-  /^(localhost|[\w.-]+\.local)$/,
-  /^(127|10)(\.\d+){3}$/,
+  LOOPBACK,
+  /^[\w.-]+\.local$/,
+  /^10(\.\d+){3}$/,
   // 169.254 is what two ends of a cable give themselves when nothing hands out addresses.
   /^(192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}$/,
-  /^\[(::1|f[cd][\da-f]{2}:[\da-f:]*)\]$/,
+  /^\[f[cd][\da-f]{2}:[\da-f:]*\]$/,
 ];
 
 export const isUnencrypted = (url: string): boolean => /^\s*http:/i.test(url);
 
-function isLocal(url: string): boolean {
-  const name = ADDRESS.exec(url)?.[1]?.toLowerCase() ?? '';
-  return LOCAL_HOSTS.some((pattern) => pattern.test(name));
-}
+const hostNameOf = (url: string): string => ADDRESS.exec(url.trim())?.[1]?.toLowerCase() ?? '';
+const isLocal = (url: string): boolean => LOCAL_HOSTS.some((pattern) => pattern.test(hostNameOf(url)));
+
+export const isLoopback = (url: string): boolean => LOOPBACK.test(hostNameOf(url));
 
 function addressEntry(advice: string): z.ZodType<string, string> {
   return z

@@ -9,7 +9,7 @@ import type { DeviceRow } from '@/services/database/tables';
 import { showToast } from '@/store/feedback';
 
 import { type HostSettings, changeHost } from '../data/changeHost';
-import { cableUrlEntry, hostUrlEntry, isUnencrypted, licenseKeyEntry } from '../data/hostUrl';
+import { cableUrlEntry, hostUrlEntry, isLoopback, isUnencrypted, licenseKeyEntry } from '../data/hostUrl';
 import { useHostContext } from './useHostContext';
 
 const schema = z.object({ hostUrl: hostUrlEntry, cableUrl: cableUrlEntry, licenseKey: licenseKeyEntry });
@@ -17,7 +17,10 @@ const schema = z.object({ hostUrl: hostUrlEntry, cableUrl: cableUrlEntry, licens
 export const useHostSettings = (): Loadable<DeviceRow> => useStored(getDevice);
 
 export function encryptionWarning(url: string): string | null {
-  return isUnencrypted(url) ? 'This link is not encrypted. Use it only on a cable or a network that you trust.' : null;
+  if (!isUnencrypted(url)) return null;
+  return isLoopback(url)
+    ? 'This link is not encrypted, but it stays on this device.'
+    : 'This link is not encrypted. Use it only on a cable or a network that you trust.';
 }
 
 export function useHostForm(device: DeviceRow, onSaved: () => void): EntryForm<z.input<typeof schema>, HostSettings> {

@@ -23,7 +23,7 @@ function askToChangeCompany(): Promise<boolean> {
   return askToConfirm({
     title: 'Change to another company?',
     message:
-      'That host is not the one this device has been using. Changing erases the customers, items, drafts and sales ' +
+      'That host is not the one this device has been using. Changing erases the customers, items and sales ' +
       'kept on this device, and downloads the new company’s. The old host keeps everything that has synced.',
     confirmLabel: 'Erase and change',
     destructive: true,

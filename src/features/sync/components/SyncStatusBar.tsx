@@ -15,6 +15,11 @@ import { SyncFailureNotice } from './SyncFailureNotice';
 import { SyncNowButton } from './SyncNowButton';
 import { lastSyncText, progressText } from './syncText';
 
+function NetworkTag(): ReactElement {
+  const online = useSyncStatus((status) => status.online);
+  return <StatusTag label={online ? 'Online' : 'Offline'} tone={online ? 'success' : 'neutral'} />;
+}
+
 /** Always one line, so that a sync never moves the stops under the driver's thumb. */
 function ActivityLine(): ReactElement {
   const lastSync = lastSyncText(useLastSyncedAt(), useToday());
@@ -34,7 +39,6 @@ function ActivityLine(): ReactElement {
 
 function HostStatus(): ReactElement {
   const navigation = useRootNavigation();
-  const online = useSyncStatus((status) => status.online);
   const failure = useSyncStatus((status) => status.failure);
   const [unsynced, failed] = [useUnsyncedCount(), useFailedCount()];
   const openQueue = (): void => navigation.navigate('SyncQueue');
@@ -43,7 +47,7 @@ function HostStatus(): ReactElement {
       <Row>
         <Pressable role="button" onPress={openQueue} style={({ pressed }) => [styles.facts, pressed && styles.pressed]}>
           <Row wrap style={styles.line}>
-            <StatusTag label={online ? 'Online' : 'Offline'} tone={online ? 'success' : 'neutral'} />
+            <NetworkTag />
             {unsynced !== undefined && (
               <StatusTag
                 label={`${unsynced.toLocaleString('en-US')} unsynced`}
@@ -66,8 +70,17 @@ function HostStatus(): ReactElement {
   );
 }
 
-export function SyncStatusBar(): ReactElement | null {
-  return useDevice().mode === 'synced' ? <HostStatus /> : null;
+export function SyncStatusBar(): ReactElement {
+  const { mode } = useDevice();
+  if (mode === 'synced') return <HostStatus />;
+  return (
+    <Row>
+      <NetworkTag />
+      <Typography variant="caption" style={styles.activity}>
+        {mode === 'sample' ? 'Sample data never syncs' : 'Standalone: nothing to sync'}
+      </Typography>
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { formatShortDate, formatTime, localDateOf } from '@route-sales/core';
 
-import type { SyncProgress } from '../hooks/syncStatus';
+import type { SyncProgress } from '../data/runSync';
 
 export function progressText(progress: SyncProgress | null): string {
   if (!progress) return 'Contacting the host…';

@@ -3,11 +3,7 @@ import { create } from 'zustand';
 import { HostError } from '@/services/api/host';
 import { describeError } from '@/services/errors/describeError';
 
-export interface SyncProgress {
-  phase: 'upload' | 'download';
-  done: number;
-  total: number;
-}
+import type { SyncProgress } from '../data/runSync';
 
 export interface SyncFailure {
   /** Null when the fault is not an answer of the host's, or the lack of one. */

@@ -27,7 +27,7 @@ async function syncOnce(context: DataContext, stop: AbortSignal): Promise<void> 
     if (device.mode !== 'synced' || !device.user) return;
     useSyncStatus.setState({ running: true });
     const host = deferredHost(() => chooseHost(httpHost, device).then(httpHost), stop);
-    await runSync({ ...context, host, secrets });
+    await runSync({ ...context, host, secrets }, (progress) => useSyncStatus.setState({ progress }));
     useSyncStatus.setState(NO_FAILURE);
   } catch (error) {
     if (!stop.aborted) noteFailure(error);

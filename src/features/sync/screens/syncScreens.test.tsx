@@ -104,6 +104,13 @@ test('Settings shows the host, the license and the user, and changing company as
   await shows('1 unsynced');
 });
 
+test('a database restored from another phone sells nothing until it has signed in', async () => {
+  await openWithASale({ installationId: COMPANY_ROW_ID });
+  await shows('Sign in to start your route.');
+  await shows('1 transaction saved on this device will sync once you sign in.');
+  expect(screen.queryByText('Keep working offline')).toBeNull();
+});
+
 test.each([
   ['license_required', 'License required', /Ask the office to renew/],
   ['protocol', 'An update is needed', 'Update the app.'],
@@ -123,8 +130,14 @@ test('a driver cannot sell before the first download has ended and the company h
   await shows('The host is out of reach');
   expect(screen.queryByLabelText('Customers')).toBeNull();
 
-  runSync.mockImplementation(arrives(UNNAMED_COMPANY));
+  let finish;
+  runSync.mockImplementation((_, onProgress) => {
+    onProgress({ phase: 'download', done: 16_250, total: 65_000 });
+    return new Promise((resolve) => (finish = resolve)).then(arrives(UNNAMED_COMPANY));
+  });
   await press('Try again');
+  await shows('Receiving 16,250 of 65,000');
+  await act(async () => finish());
   await shows('Waiting for the office');
   expect(screen.queryByLabelText('Customers')).toBeNull();
 
