@@ -1,29 +1,66 @@
-import type { UploadEntry, UploadResult } from '@route-sales/core';
+import {
+  ACTIVITY_SCHEMAS,
+  type ActivityRecords,
+  MASTER_SCHEMAS,
+  type MasterRecords,
+  type RecordKind,
+  type UploadEntry,
+  type UploadResult,
+  type User,
+  arithmeticFault,
+  masterKey,
+} from '@route-sales/core';
 import { z } from 'zod';
+
+export interface Sender {
+  deviceId: string;
+  role: User['role'];
+  /** An admin has accepted the record from quarantine. */
+  excused?: boolean;
+}
+
+type AnyRecord = (MasterRecords & ActivityRecords)[RecordKind] | null;
+
+/** A well-formed record. Null removes master data. */
+export interface Checked<Record = AnyRecord> {
+  sender: Sender;
+  entry: UploadEntry;
+  record: Record;
+  wrongFigure?: string | null;
+}
 
 /** An entry without an answer here was stored. */
 export type Answers = Map<UploadEntry, UploadResult>;
 
-export interface Checked<Record> {
-  entry: UploadEntry;
-  record: Record;
+export interface CheckedUpload {
+  sender: Sender;
+  entries: UploadEntry[];
+  checked: Checked[];
+  answers: Answers;
 }
 
 export const STORED: UploadResult = { status: 'stored' };
 
-/** Gives the entries that are well formed, and rejects each of the others with the field at fault. */
-export function checkEntries<Record>(
-  entries: readonly UploadEntry[],
-  schema: z.ZodType<Record>,
-  keyOf: (record: Record, entry: UploadEntry) => string,
-): { checked: Checked<Record>[]; answers: Answers } {
+const SCHEMAS: Record<RecordKind, z.ZodType<AnyRecord>> = {
+  ...MASTER_SCHEMAS,
+  ...ACTIVITY_SCHEMAS,
+  documents: z.compile(ACTIVITY_SCHEMAS.documents),
+};
+
+/** All that can be judged without the database, so that it holds up no other writer. */
+export function checkUpload(sender: Sender, entries: UploadEntry[]): CheckedUpload {
   const answers: Answers = new Map();
-  const checked = entries.flatMap((entry) => {
-    const parsed = schema.safeParse(entry.record);
-    if (parsed.success && keyOf(parsed.data, entry) === entry.id) return [{ entry, record: parsed.data }];
-    const message = parsed.error ? z.prettifyError(parsed.error) : 'id differs from the record’s';
-    answers.set(entry, { status: 'rejected', message });
+  const checked = entries.flatMap((entry): Checked[] => {
+    if (entry.record === null && entry.kind in MASTER_SCHEMAS) return [{ sender, entry, record: null }];
+    const { data: record, error } = SCHEMAS[entry.kind].safeParse(entry.record);
+    if (record && ('id' in record ? record.id : masterKey(entry.kind as 'levelPrices', record as never)) === entry.id) {
+      return [{ sender, entry, record, wrongFigure: 'lines' in record ? arithmeticFault(record) : null }];
+    }
+    answers.set(entry, {
+      status: 'rejected',
+      message: error ? z.prettifyError(error) : 'id differs from the record’s',
+    });
     return [];
   });
-  return { checked, answers };
+  return { sender, entries, checked, answers };
 }

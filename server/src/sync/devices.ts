@@ -1,4 +1,6 @@
 import type { RegisterReply, RegisterRequest } from '@route-sales/core';
+import { isAmong } from '@route-sales/sql';
+import { sql } from 'kysely';
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { randomSecret } from '../auth/secrets';
@@ -26,18 +28,32 @@ export interface Caller {
   tokenStamp: number;
 }
 
-export async function issueSyncToken(change: Change, { deviceId, tokenStamp }: Caller): Promise<string> {
-  const { db, now } = change;
-  const token = randomSecret(12);
-  await db
-    .deleteFrom('syncTokens')
-    .where('deviceId', '=', deviceId)
-    .where('stamp', '<', tokenStamp - TOKEN_GRACE)
-    .execute();
-  const issued = { deviceId, token, issuedAt: now.toISOString(), stamp: change.nextStamp() };
+/** A new token for each caller. Those that it let go of a while ago are forgotten. */
+export async function issueSyncTokens(change: Change, callers: readonly Caller[]): Promise<string[]> {
+  const { db } = change;
+  const issuedAt = change.now.toISOString();
+  const issued = callers.map(({ deviceId }) => ({
+    deviceId,
+    token: randomSecret(12),
+    issuedAt,
+    stamp: change.nextStamp(),
+  }));
+  const outlived = callers.map(
+    ({ deviceId, tokenStamp }) => sql`"deviceId" = ${deviceId} and stamp < ${tokenStamp - TOKEN_GRACE}`,
+  );
+  await sql`delete from "syncTokens" where ${sql.join(outlived, sql` or `)}`.execute(db);
   await db.insertInto('syncTokens').values(issued).execute();
-  await db.updateTable('devices').set({ lastSyncAt: now.toISOString() }).where('id', '=', deviceId).execute();
-  return token;
+  const callerIds = isAmong(
+    db,
+    'id',
+    callers.map(({ deviceId }) => deviceId),
+  );
+  await db.updateTable('devices').set({ lastSyncAt: issuedAt }).where(callerIds).execute();
+  return issued.map(({ token }) => token);
+}
+
+export async function issueSyncToken(change: Change, caller: Caller): Promise<string> {
+  return (await issueSyncTokens(change, [caller]))[0] as string;
 }
 
 export async function registerDevice(
@@ -76,9 +92,16 @@ export async function requireDevice(db: Db, { deviceId }: Session, token: string
   return found;
 }
 
-/** The devices whose records this one may revise: itself, and those that hold a copy of the same database. */
-export async function devicesOfSameOrigin(db: Db, deviceId: string): Promise<Set<string>> {
-  const origin = db.selectFrom('devices').select('originId').where('id', '=', deviceId);
-  const kin = await db.selectFrom('devices').select('id').where('originId', '=', origin).execute();
-  return new Set([deviceId, ...kin.map(({ id }) => id)]);
+/** Devices of one origin hold copies of one database, and may revise each other's records. */
+export async function originsOf(db: Db, of: readonly { deviceId: string }[]): Promise<Map<string, string>> {
+  const ids = [...new Set(of.map(({ deviceId }) => deviceId))];
+  const devices =
+    ids.length > 1
+      ? await db
+          .selectFrom('devices')
+          .select(['id', 'originId'])
+          .where(isAmong(db, 'id', ids))
+          .execute()
+      : [];
+  return new Map(devices.map(({ id, originId }) => [id, originId ?? id]));
 }

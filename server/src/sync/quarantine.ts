@@ -3,49 +3,39 @@ import { isAmong, upsertRows } from '@route-sales/sql';
 
 import type { Change } from '../database/store';
 import type { QuarantineRow } from '../database/tables';
-import type { Answers } from './checkEntries';
-import { receiveRecords } from './upload';
+import { type Answers, type CheckedUpload, checkUpload } from './checkEntries';
+import { receiveRecords } from './receiveRecords';
 
 const DISMISSED = 'The office dismissed this record';
 
 /** Keeps what was rejected, forgets what has since been taken, and answers what the office has dismissed as such. */
-export async function updateQuarantine(
-  change: Change,
-  deviceId: string,
-  records: UploadEntry[],
-  answers: Answers,
-): Promise<void> {
-  const { db, now } = change;
-  const ids = records.map(({ id }) => id);
+export async function updateQuarantine({ db, now }: Change, uploads: CheckedUpload[], answers: Answers): Promise<void> {
+  const sent = uploads.flatMap(({ sender: { deviceId }, entries }) => entries.map((entry) => ({ deviceId, entry })));
   const earlier = await db
     .selectFrom('quarantine')
-    .select(['id', 'revision', 'state'])
-    .where('deviceId', '=', deviceId)
-    .where(isAmong(db, 'id', ids))
+    .select(['id', 'deviceId', 'revision', 'state'])
+    .where(
+      isAmong(
+        db,
+        'id',
+        sent.map(({ entry }) => entry.id),
+      ),
+    )
     .execute();
-  const dismissedAt = new Map(
-    earlier.filter(({ state }) => state === 'dismissed').map(({ id, revision }) => [id, revision]),
-  );
+  const kept = new Map(earlier.map((row) => [row.deviceId + row.id, row]));
   const held = new Map<string, QuarantineRow>();
-  for (const [entry, { status, message: reason = '' }] of answers) {
-    if (status !== 'rejected') continue;
+  for (const { deviceId, entry } of sent) {
     const { kind, id, revision } = entry;
-    if (revision <= (dismissedAt.get(id) ?? 0)) answers.set(entry, { status: 'dismissed', message: DISMISSED });
-    else
-      held.set(id, {
-        kind,
-        id,
-        revision,
-        deviceId,
-        sent: JSON.stringify(entry),
-        reason,
-        state: 'held',
-        receivedAt: now.toISOString(),
-      });
-  }
-  if (earlier.length > 0) {
-    const undecided = db.deleteFrom('quarantine').where('deviceId', '=', deviceId).where('state', '=', 'held');
-    await undecided.where(isAmong(db, 'id', ids)).execute();
+    const [answer, before] = [answers.get(entry), kept.get(deviceId + id)];
+    if (answer?.status !== 'rejected') {
+      if (before?.state === 'held')
+        await db.deleteFrom('quarantine').where('id', '=', id).where('deviceId', '=', deviceId).execute();
+    } else if (before?.state === 'dismissed' && revision <= before.revision) {
+      answers.set(entry, { status: 'dismissed', message: DISMISSED });
+    } else {
+      const details = { sent: JSON.stringify(entry), reason: answer.message ?? '', receivedAt: now.toISOString() };
+      held.set(deviceId + id, { kind, id, revision, deviceId, state: 'held', ...details });
+    }
   }
   await upsertRows(db, 'quarantine', ['id', 'deviceId'], [...held.values()]);
 }
@@ -57,7 +47,8 @@ export async function decideQuarantined(change: Change, id: string, state: 'acce
   if (rows.length === 0) throw new RuleError(`No record with the id ${id} awaits a decision`);
   for (const { deviceId, sent } of state === 'accepted' ? rows : []) {
     const entry = JSON.parse(sent) as UploadEntry;
-    const answer = (await receiveRecords(change, { deviceId, role: 'admin', excused: true }, [entry])).get(entry);
+    const upload = checkUpload({ deviceId, role: 'admin', excused: true }, [entry]);
+    const answer = upload.answers.get(entry) ?? (await receiveRecords(change, [upload])).get(entry);
     if (answer?.status === 'rejected') {
       throw new RuleError(
         `It cannot be stored: ${answer.message}. Dismiss it, and enter it again if it is a real sale.`,

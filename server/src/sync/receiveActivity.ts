@@ -1,10 +1,7 @@
 import {
-  ACTIVITY_SCHEMAS,
   type ActivityKind,
   type ActivityRecords,
   NO_ROUTE,
-  type UploadEntry,
-  arithmeticFault,
   onlyClosesOrder,
   postingsOf,
   revisionFault,
@@ -12,29 +9,28 @@ import {
   withAliasesResolved,
 } from '@route-sales/core';
 import { isAmong, upsertRows } from '@route-sales/sql';
-import { z } from 'zod';
 
 import { type Arrival, postArrivals } from '../accounting/arrivals';
 import type { Change, Db } from '../database/store';
 import type { Uploaded } from '../database/tables';
 import { aliasesIn } from './aliases';
-import { type Answers, checkEntries } from './checkEntries';
-import { devicesOfSameOrigin } from './devices';
-import type { Sender } from './receiveMaster';
+import type { Answers, Checked } from './checkEntries';
+import { originsOf } from './devices';
 
 type Activity = ActivityRecords[ActivityKind];
 type Held = Activity & Uploaded;
-
-const SCHEMAS = { ...ACTIVITY_SCHEMAS, documents: z.compile(ACTIVITY_SCHEMAS.documents) };
+type Receipt = Pick<Held, 'id' | 'deviceId'>;
 
 /** What to do with a record: refuse it, store this version of it, or leave things as they are. */
 type Verdict = { fault: string } | { store: Activity } | null;
 
-function verdictOnNew(sent: Activity, knownCustomers: ReadonlyMap<string, string>, { excused }: Sender): Verdict {
-  if ('customerId' in sent && !knownCustomers.has(sent.customerId))
+function verdictOnNew(
+  { record, wrongFigure, sender }: Checked<Activity>,
+  customers: ReadonlyMap<string, string>,
+): Verdict {
+  if ('customerId' in record && !customers.has(record.customerId))
     return { fault: 'The server does not know this customer' };
-  const fault = 'lines' in sent && !excused ? arithmeticFault(sent) : null;
-  return fault ? { fault } : { store: sent };
+  return wrongFigure && !sender.excused ? { fault: wrongFigure } : { store: record };
 }
 
 function verdictOnHeld(sent: Activity, held: Activity, isOwn: boolean): Verdict {
@@ -61,34 +57,36 @@ async function routesOfCustomers(db: Db, records: readonly Activity[]): Promise<
   return new Map(customers.map(({ id, routeId }) => [id, routeId ?? NO_ROUTE]));
 }
 
-/** Tells the sender, and every device that sent a record before it changed, what the account now counts for it. */
+/** Tells each sender, and every device that sent a record before it changed, what the account now counts for it. */
 async function issueReceipts(
   change: Change,
-  deviceId: string,
-  taken: Map<string, Held>,
+  senders: Receipt[],
+  held: Map<string, Held>,
   revisedIds: string[],
 ): Promise<void> {
   const { db } = change;
-  const earlier = db.selectFrom('receipts').select(['id', 'deviceId']).where('deviceId', '!=', deviceId);
-  const others = revisedIds.length > 0 ? await earlier.where(isAmong(db, 'id', revisedIds)).execute() : [];
-  const receipts = [...[...taken.keys()].map((id) => ({ id, deviceId })), ...others].flatMap((receipt) => {
-    const record = taken.get(receipt.id);
-    return record && 'customerId' in record
-      ? [{ ...receipt, counted: postingsOf(record), stamp: change.nextStamp() }]
-      : [];
-  });
-  await upsertRows(db, 'receipts', ['id', 'deviceId'], receipts);
+  const earlier = db
+    .selectFrom('receipts')
+    .select(['id', 'deviceId'])
+    .where(isAmong(db, 'id', revisedIds));
+  const receipts = new Map<string, object>();
+  for (const { id, deviceId } of [...senders, ...(revisedIds.length > 0 ? await earlier.execute() : [])]) {
+    const record = held.get(id);
+    if (!record || !('customerId' in record)) continue;
+    receipts.set(deviceId + id, { id, deviceId, counted: postingsOf(record), stamp: change.nextStamp() });
+  }
+  await upsertRows(db, 'receipts', ['id', 'deviceId'], [...receipts.values()]);
 }
 
 /** Stores each new record or revision once, with its customer's account and what that account counts for it. */
 export async function receiveActivity(
   change: Change,
-  sender: Sender,
   kind: ActivityKind,
-  entries: UploadEntry[],
-): Promise<Answers> {
+  checked: Checked<Activity>[],
+  answers: Answers,
+): Promise<void> {
+  if (checked.length === 0) return;
   const { db } = change;
-  const { checked, answers } = checkEntries<Activity>(entries, SCHEMAS[kind], ({ id }) => id);
   const ids = checked.map(({ entry }) => entry.id);
   const heldRows = (await db
     .selectFrom(kind)
@@ -97,44 +95,51 @@ export async function receiveActivity(
     .execute()) as Held[];
   const aliases = await aliasesIn(db, () => [checked.map(({ record }) => record), heldRows]);
   const held = new Map(heldRows.map((row) => [row.id, withAliasesResolved(row, aliases)]));
-  const sentRecords = checked.map(({ record }) => withAliasesResolved(record, aliases));
-  const routeOf = await routesOfCustomers(db, sentRecords);
-  const kin = held.size > 0 ? await devicesOfSameOrigin(db, sender.deviceId) : new Set();
-  const [taken, rows] = [new Map<string, Held>(), new Map<string, Held>()];
-  const arrivals: Arrival[] = [];
+  const resolved = checked.map((sent) => ({ ...sent, record: withAliasesResolved(sent.record, aliases) }));
+  const routeOf = await routesOfCustomers(
+    db,
+    resolved.map(({ record }) => record),
+  );
+  const originOf = await originsOf(db, [...checked.map(({ sender }) => sender), ...heldRows]);
+  const [rows, senders, arrivals] = [new Map<string, Held>(), [] as Receipt[], [] as Arrival[]];
 
-  checked.forEach(({ entry }, position) => {
-    const [sent, before] = [sentRecords[position] as Activity, held.get(entry.id)];
+  for (const sent of resolved) {
+    const { entry, record, sender } = sent;
+    const { deviceId } = sender;
+    const before = held.get(entry.id);
     const verdict = before
-      ? verdictOnHeld(sent, before, sender.excused || kin.has(before.deviceId))
-      : verdictOnNew(sent, routeOf, sender);
-    if (verdict && 'fault' in verdict) return void answers.set(entry, { status: 'rejected', message: verdict.fault });
-    if (!verdict) return void taken.set(entry.id, before as Held);
+      ? verdictOnHeld(record, before, sender.excused || originOf.get(before.deviceId) === originOf.get(deviceId))
+      : verdictOnNew(sent, routeOf);
+    if (verdict && 'fault' in verdict) {
+      answers.set(entry, { status: 'rejected', message: verdict.fault });
+      continue;
+    }
+    senders.push({ id: entry.id, deviceId });
+    if (!verdict) continue;
 
     const { store } = verdict;
     const row: Held = {
       ...store,
-      deviceId: before?.deviceId ?? sender.deviceId,
+      deviceId: before?.deviceId ?? deviceId,
       stamp: change.nextStamp(),
       receivedAt: before?.receivedAt ?? change.now.toISOString(),
       beforeJoin: before?.beforeJoin ?? entry.beforeJoin,
       ...('customerId' in store && {
         historyRouteId: routeOf.get(store.customerId),
-        editedBy: store === sent ? sender.deviceId : null,
+        editedBy: store === record ? deviceId : null,
       }),
     };
-    for (const byId of [held, taken, rows]) byId.set(entry.id, row);
+    for (const byId of [held, rows]) byId.set(entry.id, row);
     if ('customerId' in row)
       arrivals.push({ record: row, counted: before && 'customerId' in before ? postingsOf(before) : [] });
-  });
+  }
 
   await upsertRows(db, kind, ['id'], [...rows.values()]);
   await issueReceipts(
     change,
-    sender.deviceId,
-    taken,
+    senders,
+    held,
     heldRows.map(({ id }) => id).filter((id) => rows.has(id)),
   );
   await postArrivals(change, arrivals);
-  return answers;
 }

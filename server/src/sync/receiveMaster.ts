@@ -7,12 +7,9 @@ import {
   type MasterKind,
   type MasterRecords,
   UNNAMED_COMPANY,
-  type UploadEntry,
   type UploadResult,
-  type User,
   changedFields,
   fieldLock,
-  masterKey,
   matchKey,
   mayCreate,
   withAliasesResolved,
@@ -24,14 +21,7 @@ import type { Change, Db } from '../database/store';
 import type { Edited } from '../database/tables';
 import { type StoredMaster, loadMaster, removeMaster, saveMaster } from '../records/master';
 import { aliasTwins, aliasesIn, itemsByCode } from './aliases';
-import { type Answers, type Checked, STORED, checkEntries } from './checkEntries';
-
-export interface Sender {
-  deviceId: string;
-  role: User['role'];
-  /** An admin has accepted the record from quarantine. */
-  excused?: boolean;
-}
+import { type Answers, type Checked, STORED, type Sender } from './checkEntries';
 
 type Master = MasterRecords[MasterKind];
 type Sent = Checked<Master | null>;
@@ -55,7 +45,7 @@ async function editsOf(change: Change, sender: Sender, kind: MasterKind, checked
   const aliases = await aliasesIn(change.db, () => checked.map(({ entry, record }) => [entry.id, record]));
   const resolved = checked
     .filter(({ entry }) => !aliases.has(entry.id))
-    .map(({ entry, record }) => ({ entry, ...withAliasesResolved({ key: entry.id, record }, aliases) }));
+    .map(({ entry, record }) => ({ sender, entry, ...withAliasesResolved({ key: entry.id, record }, aliases) }));
   await completeRecovered(change, kind, resolved);
   const keys = resolved.map(({ key }) => key);
   const [held, removals] = [await loadMaster(change.db, kind, keys), await loadRemovals(change.db, kind, keys)];
@@ -99,10 +89,10 @@ export async function receiveMaster(
   change: Change,
   sender: Sender,
   kind: MasterKind,
-  entries: UploadEntry[],
-): Promise<Answers> {
-  const keyOf = (record: Master | null, { id }: UploadEntry): string => (record ? masterKey(kind, record) : id);
-  const { checked, answers } = checkEntries<Master | null>(entries, MASTER_SCHEMAS[kind].nullable(), keyOf);
+  checked: Sent[],
+  answers: Answers,
+): Promise<void> {
+  if (checked.length === 0) return;
   const edits = await editsOf(change, sender, kind, checked);
   const clashes = kind === 'items' ? await codeClashes(change.db, edits) : new Set();
   const saved = new Map<number, { records: Master[]; removed: string[] }>();
@@ -131,5 +121,4 @@ export async function receiveMaster(
     await saveMaster(change, kind, records, { editedBy: sender.deviceId, editRevision });
     await removeMaster(change, kind, removed, { editedBy: sender.deviceId, editRevision });
   }
-  return answers;
 }

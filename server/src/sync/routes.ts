@@ -16,15 +16,16 @@ import { requireSession } from '../auth/sessions';
 import type { Store } from '../database/store';
 import type { Api } from '../http/api';
 import { requireLicense } from '../licenses/licenses';
-import { STORED } from './checkEntries';
+import { checkUpload } from './checkEntries';
 import { issueSyncToken, registerDevice, requireDevice } from './devices';
 import { readPage } from './download';
-import { updateQuarantine } from './quarantine';
-import { receiveRecords } from './upload';
+import { uploadReceiver } from './upload';
 
 const header = (request: Pick<FastifyRequest, 'headers'>, name: string): string => String(request.headers[name] ?? '');
 
 export function syncRoutes(app: Api, store: Store, pageBytes = TRANSFER_BYTES): void {
+  const receiveUpload = uploadReceiver(store);
+
   app.post(
     '/sync/register',
     { schema: { body: registerRequestSchema, response: { 200: registerReplySchema } } },
@@ -42,13 +43,8 @@ export function syncRoutes(app: Api, store: Store, pageBytes = TRANSFER_BYTES): 
       const session = await requireSession(store, request);
       await requireLicense(store, header(request, LICENSE_HEADER));
       const caller = await requireDevice(store.db, session, header(request, SYNC_TOKEN_HEADER));
-      return store.write(async (change) => {
-        const records = request.body.records.map(unpackLines);
-        const answers = await receiveRecords(change, { ...caller, role: session.user.role }, records);
-        await updateQuarantine(change, caller.deviceId, records, answers);
-        const results = records.map((entry) => answers.get(entry) ?? STORED);
-        return { results, syncToken: await issueSyncToken(change, caller) };
-      });
+      const sender = { deviceId: caller.deviceId, role: session.user.role };
+      return receiveUpload({ ...checkUpload(sender, request.body.records.map(unpackLines)), caller });
     },
   );
 

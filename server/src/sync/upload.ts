@@ -1,21 +1,40 @@
-import { ACTIVITY_KINDS, MASTER_KINDS, type UploadEntry } from '@route-sales/core';
+import type { UploadReply } from '@route-sales/core';
 
-import type { Change } from '../database/store';
-import type { Answers } from './checkEntries';
-import { flagSales } from './flagSales';
-import { receiveActivity } from './receiveActivity';
-import { type Sender, receiveMaster } from './receiveMaster';
+import { inGroups } from '../database/inGroups';
+import type { Change, Store } from '../database/store';
+import { type CheckedUpload, STORED } from './checkEntries';
+import { type Caller, issueSyncTokens } from './devices';
+import { updateQuarantine } from './quarantine';
+import { receiveRecords } from './receiveRecords';
 
-/** Takes each kind after the kinds that it refers to, whatever order they were sent in. */
-export async function receiveRecords(change: Change, sender: Sender, records: UploadEntry[]): Promise<Answers> {
-  const startStamp = change.nextStamp();
-  const answers: Answers = new Map();
-  async function receive(kind: string, work: (entries: UploadEntry[]) => Promise<Answers>): Promise<void> {
-    const entries = records.filter((entry) => entry.kind === kind);
-    if (entries.length > 0) for (const [entry, answer] of await work(entries)) answers.set(entry, answer);
+type Upload = CheckedUpload & { caller: Caller };
+
+async function receiveUploads(change: Change, uploads: Upload[]): Promise<UploadReply[]> {
+  const answers = new Map([
+    ...uploads.flatMap((upload) => [...upload.answers]),
+    ...(await receiveRecords(change, uploads)),
+  ]);
+  await updateQuarantine(change, uploads, answers);
+  const tokens = await issueSyncTokens(
+    change,
+    uploads.map(({ caller }) => caller),
+  );
+  return uploads.map(({ entries }, position) => ({
+    results: entries.map((entry) => answers.get(entry) ?? STORED),
+    syncToken: tokens[position] ?? '',
+  }));
+}
+
+/** Uploads that wait together share one set of statements. Should that fail, each is tried alone. */
+export function uploadReceiver(store: Store): (upload: Upload) => Promise<UploadReply> {
+  async function receive(uploads: Upload[]): Promise<PromiseSettledResult<UploadReply>[]> {
+    try {
+      const replies = await store.write((change) => receiveUploads(change, uploads));
+      return replies.map((value) => ({ status: 'fulfilled', value }));
+    } catch (reason) {
+      if (uploads.length === 1) return [{ status: 'rejected', reason }];
+      return (await Promise.all(uploads.map((upload) => receive([upload])))).flat();
+    }
   }
-  for (const kind of MASTER_KINDS) await receive(kind, (entries) => receiveMaster(change, sender, kind, entries));
-  for (const kind of ACTIVITY_KINDS) await receive(kind, (entries) => receiveActivity(change, sender, kind, entries));
-  await flagSales(change, startStamp);
-  return answers;
+  return inGroups(receive);
 }
