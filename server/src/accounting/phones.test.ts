@@ -141,3 +141,19 @@ test('a void that a phone sends again after a restore counts once', async () => 
   await expectBalance([phone], 0);
   expect([posted(), await status()]).toMatchObject([['Invoice 0'], SETTLED]);
 });
+
+test('a customer that a restore lost keeps its place, although QuickBooks gave it back first', async () => {
+  const phone = await syncedPhone(office.server);
+  const restore = await office.backUp();
+  const customer = await addCustomer(phone, { name: 'Deli', stopOrder: 4, lat: 1.5, lng: 2.5 });
+  await sellOn(phone, { customer });
+  await expectBalance([phone], 1_080, customer);
+  await restore();
+  await run();
+  await expectBalance([phone], 1_080, customer);
+  expect((await rowsOf(office.server, 'customers', 'name', 'stopOrder', 'lat'))[0]).toEqual({
+    name: 'Deli',
+    stopOrder: 4,
+    lat: 1.5,
+  });
+});
