@@ -44,7 +44,9 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
     useCallback(() => setSheet({ kind: 'details' }), []),
   );
 
-  const showTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
+  const showTop = useCallback(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, []);
   const addScanned = useSteady((itemId: string) => {
     showTop();
     return commands.add({ itemId });

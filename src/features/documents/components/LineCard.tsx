@@ -87,6 +87,8 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     borderColor: palette.border,
     backgroundColor: palette.card,
+    // A scan moves every line down. With a transform of its own, a browser need not paint the card again.
+    transform: [{ translateY: 0 }],
   },
   text: { flex: 1, gap: 2, paddingVertical: space.sm, paddingLeft: space.gap, paddingRight: space.xs },
   end: { gap: space.xs, paddingVertical: space.sm },
