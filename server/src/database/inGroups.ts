@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { setImmediate } from 'node:timers/promises';
 
 /** Few enough that the first of a group is not kept long, and other servers get their turn. */
-const GROUP_SIZE = 16;
+const GROUP_SIZE = 40;
 /** Microseconds in all, on an idle server. */
 const QUIET_TURNS = 8;
 

@@ -16,20 +16,31 @@ export interface DocumentTotals {
 
 const ZERO = Decimal(0);
 const HUNDRED = Decimal(100);
+/** A few quantities and discounts make up most lines, and working one out is most of a line's arithmetic. */
+const knownPercents = new Map<string, Decimal>();
 
 function wholeCents(cents: Decimal): number {
   return Number(cents.toFixed(0, Decimal.roundHalfUp));
 }
 
-export function lineTotalCents({ qty, unitPrice, discountPct }: LineAmounts): number {
-  const [quantity, price, discount] = [Decimal(qty), Decimal(unitPrice), Decimal(discountPct)];
+/** Quantity × the percent that is kept. Times a price in dollars, it is in cents. */
+function chargedPercent(qty: string, discountPct: string): Decimal {
+  const [quantity, discount] = [Decimal(qty), Decimal(discountPct)];
   if (quantity.lte(ZERO)) throw new RuleError('Quantity must be more than 0', 'qty');
-  if (price.lt(ZERO)) throw new RuleError('Price must be 0 or more', 'unitPrice');
   if (discount.lt(ZERO) || discount.gt(HUNDRED)) {
     throw new RuleError('Discount must be between 0 and 100', 'discountPct');
   }
-  // Dollars × the percent that is kept is already in cents.
-  return wholeCents(quantity.times(price).times(HUNDRED.minus(discount)));
+  return quantity.times(HUNDRED.minus(discount));
+}
+
+export function lineTotalCents({ qty, unitPrice, discountPct }: LineAmounts): number {
+  const key = `${qty} ${discountPct}`;
+  const charged = knownPercents.get(key) ?? chargedPercent(qty, discountPct);
+  if (knownPercents.size < 1_000) knownPercents.set(key, charged);
+  const cents = charged.times(unitPrice);
+  if (unitPrice.startsWith('-') && Decimal(unitPrice).lt(ZERO))
+    throw new RuleError('Price must be 0 or more', 'unitPrice');
+  return wholeCents(cents);
 }
 
 /** Tax is rounded once per document, and once per member of a tax group. Pass no rates for an exempt customer. */

@@ -1,4 +1,5 @@
 export * from './aliases';
+export * from './batches';
 export * from './columns';
 export * from './download';
 export * from './protocol';

@@ -1,3 +1,4 @@
+import { isSqlite } from '@route-sales/sql';
 import { type Migration, sql } from 'kysely';
 
 const STATEMENTS = [
@@ -14,5 +15,7 @@ const STATEMENTS = [
 export const sharedHistory: Migration = {
   async up(db) {
     for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
+    // By default PostgreSQL compresses every row over 2 kB, which doubles the time to store an invoice.
+    if (!isSqlite(db)) await sql`alter table documents set (toast_tuple_target = 8160)`.execute(db);
   },
 };

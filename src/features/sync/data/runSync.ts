@@ -1,4 +1,4 @@
-import { type DownloadReply, countOf } from '@route-sales/core';
+import { type DownloadReply, countOf, sendInBatches } from '@route-sales/core';
 
 import { getDevice } from '@/features/records/data/device';
 import { type Credentials, HostError } from '@/services/api/host';
@@ -8,7 +8,7 @@ import { describeError } from '@/services/errors/describeError';
 
 import { type Position, downloadPosition, positionAfter, queryAt, takePage } from './download';
 import { type SyncContext, register } from './registration';
-import { type UploadTally, acknowledge, unsentBatches } from './upload';
+import { type UploadTally, acknowledge, unsentEntries } from './upload';
 
 /** Counts records. */
 export interface SyncProgress {
@@ -33,16 +33,15 @@ export async function credentialsOf({ database, secrets }: SyncContext): Promise
 }
 
 async function upload(run: Run): Promise<void> {
-  const batches = await run.database.read(unsentBatches);
-  const total = batches.reduce((records, batch) => records + batch.length, 0);
-  let done = 0;
+  const entries = await run.database.read(unsentEntries);
   run.tally.rejected = 0;
-  for (const batch of batches) {
-    run.onProgress?.({ phase: 'upload', done, total });
+  await sendInBatches(entries, async (batch, done) => {
+    run.onProgress?.({ phase: 'upload', done, total: entries.length });
+    const startedAt = run.now().getTime();
     const reply = await run.host.upload(await credentialsOf(run), batch);
     await run.database.write((tx) => acknowledge(tx, batch, reply, run.tally));
-    done += batch.length;
-  }
+    return run.now().getTime() - startedAt;
+  });
 }
 
 /** The next page is on its way while this one is stored. Says whether the download was from the start. */

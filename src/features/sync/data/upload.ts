@@ -1,12 +1,8 @@
 import {
   ACTIVITY_SCHEMAS,
-  type Logo,
   MASTER_SCHEMAS,
-  MAX_UPLOAD_RECORDS,
   type MasterKind,
   type RecordKind,
-  type SalesDocument,
-  TRANSFER_BYTES,
   UPLOAD_ORDER,
   type UploadEntry,
   type UploadReply,
@@ -21,7 +17,6 @@ import { UNSENT_STATES } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
 
 const SCHEMAS = { ...MASTER_SCHEMAS, ...ACTIVITY_SCHEMAS };
-const BYTES_PER_LINE = 45;
 
 export interface UploadTally {
   sales: number;
@@ -31,19 +26,10 @@ export interface UploadTally {
 
 const isMaster = (kind: RecordKind): kind is MasterKind => kind in MASTER_SCHEMAS;
 
-/** Roughly what a record takes once compressed. Pictures hardly compress. */
-function packedBytes(record: Record<string, unknown> | null): number {
-  const { lines, signature, image, ...rest } = (record ?? {}) as Partial<SalesDocument & Logo>;
-  return (
-    JSON.stringify(rest).length / 4 + (lines?.length ?? 0) * BYTES_PER_LINE + ((signature ?? image)?.length ?? 0) * 0.75
-  );
-}
-
 /** Everything unsent as of one moment, so that no record goes up ahead of one that it refers to. */
-export async function unsentBatches(db: Db): Promise<UploadEntry[][]> {
+export async function unsentEntries(db: Db): Promise<UploadEntry[]> {
   const unsent = await db.selectFrom('outbox').selectAll().where('state', 'in', UNSENT_STATES).execute();
-  const batches: UploadEntry[][] = [];
-  let [batch, bytes] = [[] as UploadEntry[], Infinity];
+  const entries: UploadEntry[] = [];
   for (const kind of UPLOAD_ORDER) {
     const waiting = unsent.filter((row) => row.kind === kind);
     if (waiting.length === 0) continue;
@@ -59,17 +45,10 @@ export async function unsentBatches(db: Db): Promise<UploadEntry[][]> {
     );
     const records = new Map(rows.map((row) => [keyColumns.map((column) => row[column]).join(':'), row]));
     for (const { id, revision, editedSince, beforeJoin } of waiting) {
-      const record = records.get(id) ?? null;
-      const size = packedBytes(record);
-      if (bytes + size > TRANSFER_BYTES || batch.length === MAX_UPLOAD_RECORDS) {
-        [batch, bytes] = [[], 0];
-        batches.push(batch);
-      }
-      batch.push({ kind, id, revision, editedSince, beforeJoin, record });
-      bytes += size;
+      entries.push({ kind, id, revision, editedSince, beforeJoin, record: records.get(id) ?? null });
     }
   }
-  return batches;
+  return entries;
 }
 
 /** An answer clears only the revision that was sent: a record changed meanwhile stays pending. */
