@@ -44,10 +44,9 @@ async function advanceSession(world: World): Promise<void> {
   if (cut) world.fault('cut accounting session', `at the ${cut}`);
   if (cut === 'server') await server.restart();
   world.oracle.checkServer('office');
-  // A restored server has forgotten the session, or where it had got to.
-  if (refusal && !cut && !/ticket is unknown|No request is waiting|does not answer/.test(refusal.message))
+  if (refusal && !cut)
     throw refusal;
-  await session.finish(call, cut || refusal ? new Error('cut') : undefined);
+  await session.finish(call, cut ? new Error('cut') : undefined);
   const error = session.outcome?.error as Error;
   if (error && error.message !== 'cut') throw error;
   if (session.outcome) books.session = null;
