@@ -104,11 +104,11 @@ export async function advanceSync(world: World, phone: Phone): Promise<void> {
   await world.oracle.checkPhone(phone);
 }
 
-/** Runs the sync under way, or a new one, to its end. It signs in first if it must. */
+/** Without faults: runs the sync under way, or a new one, to its end, signing in if it must. */
 export async function finishSync(world: World, phone: Phone): Promise<void> {
   for (let calls = 0; calls < CALLS_IN_A_SYNC; calls++) {
     await advanceSync(world, phone);
-    if (!phone.conversation && (phone.errand === 'sync' || phone.needsSignIn)) return;
+    if (!phone.conversation && phone.errand === 'sync' && !phone.needsSignIn) return;
   }
   throw new Violation('other', `${phone.name}'s sync does not end`);
 }
