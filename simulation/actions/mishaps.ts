@@ -13,6 +13,7 @@ import { usePhone } from './using';
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
 const MOST_PHONES = 5;
+const ADMINS = USERS.filter(({ role }) => role === 'admin');
 
 export async function setLicense({ server, templates }: World, validUntil: string): Promise<void> {
   await changeLicense(server.store.db, templates.licenseKey, (license) => ({ ...license, validUntil }));
@@ -20,7 +21,7 @@ export async function setLicense({ server, templates }: World, validUntil: strin
 
 /** A company that has sold on its own, with one customer and one item that the host has too. It joins at its first sync. */
 export async function addStandalonePhone(world: World): Promise<void> {
-  const phone = await world.addPhone(world.random.pick(USERS).email);
+  const phone = await world.addPhone(world.random.pick(ADMINS).email);
   const { context } = phone;
   const taken = world.random.pick(world.server.inspector.rows('select prefix from devices order by prefix'))?.prefix;
   const prefix = taken && world.random.chance(0.3) ? taken : `${100 + world.unique()}`;
@@ -80,7 +81,7 @@ export const MISHAPS: Action[] = [
     weight: 1,
     async run(world) {
       const phone = world.random.pick(world.phones);
-      if (phone.conversation) return;
+      if (phone.conversation || phone.needsSignIn) return;
       Object.assign(phone, { email: world.random.pick(USERS).email, needsSignIn: true });
       world.note(`${phone.name} is handed to ${phone.email}`);
     },

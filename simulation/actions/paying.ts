@@ -1,4 +1,5 @@
 import { chargeCard, checkCard, setCardReader } from '@/features/payments/data/cards';
+import { listPendingCards } from '@/features/payments/data/pendingCards';
 import { refundCredit, takePayment } from '@/features/payments/data/takePayment';
 import { undoPayment } from '@/features/payments/data/undoPayment';
 import { type CardReader, NO_ANSWER } from '@/services/cardReader/cardReader';
@@ -39,7 +40,7 @@ export const PAYING: Command[] = [
   {
     weight: 2,
     async run(world, phone) {
-      const pending = anyRow(world, phone, `select id from payments where status = 'pending' order by id`);
+      const pending = world.random.pick(await phone.context.database.read(listPendingCards));
       if (pending)
         return `finds card ${pending.id} ${(await checkCard(phone.context, SLOW_READER, pending.id)).status}`;
       const request = anyRequest(world, phone);
