@@ -20,3 +20,9 @@ Object.assign(crypto, {
   scrypt: (password, salt, length, ...rest) => rest.at(-1)(null, crypto.scryptSync(password, salt, length, { N: 2 })),
 });
 syncBuiltinESMExports();
+
+// Code that only yields its turn goes on at a fixed place among other events, which a real timer does not promise.
+const realTimeout = globalThis.setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (work, delay, ...rest) => (delay === undefined ? setImmediate(work) : realTimeout(work, delay, ...rest)),
+});

@@ -111,8 +111,8 @@ export const MISHAPS: Action[] = [
     async run(world) {
       if (!world.server.backup) return takeBackup(world);
       world.fault('restored server');
-      // The Web Connector gives up after two minutes, so no session lasts from a backup until its restore.
-      if (world.books) world.books.session = null;
+      // Putting a disk back stops the server, which ends the Web Connector's session.
+      if (world.books && world.server.backup === 'disk') world.books.session = null;
       await world.server.restore();
       world.oracle.serverRestored();
     },

@@ -8,6 +8,9 @@ import type { Inspector } from '../world/files';
 import { Violation } from './Violation';
 import { describe, holdingsOf, stageOf } from './holdings';
 
+const WAITS = `type = 'order' and status = 'finalized' and "closedReason" is null
+  and not exists (select 1 from documents where "sourceDocumentId" = d.id and status = 'finalized')`;
+
 function requireSame(what: string, phone: Phone, ours: string[], servers: string[]): void {
   const missing = servers.find((row) => !ours.includes(row));
   const extra = ours.find((row) => !servers.includes(row));
@@ -39,8 +42,7 @@ function requireSameHistory({ server, oracle }: World, phone: Phone): void {
   oracle.requireHeld(activity.values(), oracle.server, `${phone.name} has synced, but the server`);
   const onRoute = server.inspector.rows(
     `select d.id from documents d join customers c on c.id = "customerId" join users u on u."routeId" = c."routeId"
-      where u.email = ? and type = 'order' and status = 'finalized' and "closedReason" is null
-      and not exists (select 1 from documents where "sourceDocumentId" = d.id and status = 'finalized')`,
+      where u.email = ? and ${WAITS}`,
     phone.email,
   );
   oracle.requireHeld(
@@ -48,6 +50,9 @@ function requireSameHistory({ server, oracle }: World, phone: Phone): void {
     { activity },
     phone.name,
   );
+  const waiting = (inspector: Inspector): string[] => inspector.rows(`select id from documents d where ${WAITS}`).map(({ id }) => id);
+  const stale = waiting(phone.inspector).find((id) => !waiting(server.inspector).includes(id));
+  if (stale) throw new Violation('lost', `${phone.name} would deliver ${describe(activity.get(stale))} again`);
   for (const record of activity.values()) {
     const latest = oracle.server.activity.get(record.id);
     if (record.kind !== 'day' && stageOf(record) < stageOf(latest)) {

@@ -12,17 +12,22 @@ export interface Call<Request, Reply> {
 export class Conversation<Request, Reply> {
   readonly calls: Call<Request, Reply>[] = [];
   outcome: { error: unknown } | null = null;
+  private wake = (): void => undefined;
 
   begin(run: Promise<unknown>): Promise<void> {
-    run.then(
-      () => (this.outcome = { error: null }),
-      (error) => (this.outcome = { error }),
-    );
+    const end = (error: unknown): void => {
+      this.outcome = { error };
+      this.wake();
+    };
+    run.then(() => end(null), end);
     return this.standstill();
   }
 
   send(request: Request): Promise<Reply> {
-    return new Promise((resolve, reject) => this.calls.push({ request, resolve, reject }));
+    return new Promise((resolve, reject) => {
+      this.calls.push({ request, resolve, reject });
+      this.wake();
+    });
   }
 
   /** Hands over the reply, or with an error breaks the connection. */
@@ -34,7 +39,8 @@ export class Conversation<Request, Reply> {
   }
 
   private async standstill(): Promise<void> {
-    do await setImmediate();
-    while (!this.outcome && this.calls.length === 0);
+    if (!this.outcome && this.calls.length === 0) await new Promise<void>((wake) => (this.wake = wake));
+    // The client may store one page while it waits for the next.
+    for (let turn = 0; turn < 2; turn++) await setImmediate();
   }
 }
