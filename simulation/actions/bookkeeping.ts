@@ -44,9 +44,9 @@ async function advanceSession(world: World): Promise<void> {
   if (cut) world.fault('cut accounting session', `at the ${cut}`);
   if (cut === 'server') await server.restart();
   world.oracle.checkServer('office');
-  if (refusal && !cut)
-    throw refusal;
-  await session.finish(call, cut ? new Error('cut') : undefined);
+  // A restore ends the session.
+  if (refusal && !cut && !refusal.message.includes('ticket is unknown')) throw refusal;
+  await session.finish(call, cut || refusal ? new Error('cut') : undefined);
   const error = session.outcome?.error as Error;
   if (error && error.message !== 'cut') throw error;
   if (session.outcome) books.session = null;

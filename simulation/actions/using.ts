@@ -19,7 +19,7 @@ async function openDay(world: World, phone: Phone): Promise<void> {
 /** One thing that the phone's user does, whether or not a sync is under way. The battery may die in the middle. */
 export async function usePhone(world: World, phone: Phone): Promise<void> {
   const { random, oracle } = world;
-  if (!phone.admitsUser) return;
+  if (!(await phone.admitsUser())) return;
   const crashes = random.chance(world.faultRate / 4);
   if (crashes) phone.fuse.blowAfter(random.between(0, 60));
   await oracle.watchUser(phone, async () => {

@@ -50,7 +50,8 @@ function requireSameHistory({ server, oracle }: World, phone: Phone): void {
     { activity },
     phone.name,
   );
-  const waiting = (inspector: Inspector): string[] => inspector.rows(`select id from documents d where ${WAITS}`).map(({ id }) => id);
+  const waiting = (inspector: Inspector): string[] =>
+    inspector.rows(`select id from documents d where ${WAITS}`).map(({ id }) => id);
   const stale = waiting(phone.inspector).find((id) => !waiting(server.inspector).includes(id));
   if (stale) throw new Violation('lost', `${phone.name} would deliver ${describe(activity.get(stale))} again`);
   for (const record of activity.values()) {

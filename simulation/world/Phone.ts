@@ -2,6 +2,8 @@ import type { SqliteFile } from '@route-sales/sql';
 import { openSqliteFile } from '@route-sales/sql/node';
 import type { AxiosAdapter } from 'axios';
 
+import { signOutIfCopied } from '@/features/auth/data/signOut';
+import { stageOf } from '@/features/setup/data/stage';
 import type { SyncContext } from '@/features/sync/data/registration';
 import { httpHost } from '@/services/api/httpHost';
 import { openDatabase } from '@/services/database/database';
@@ -47,6 +49,7 @@ export class Phone {
         set: async (name, value) => (fuse.burn(), void this.secrets.set(name, value)),
       },
     };
+    await signOutIfCopied(this.context);
     this.inspector = new Inspector(this.path);
   }
 
@@ -63,10 +66,8 @@ export class Phone {
   }
 
   /** Until then, the app shows only its set-up or sign-in screen. */
-  get admitsUser(): boolean {
-    const { mode } = this.inspector.rows('select mode from device')[0];
-    if (mode === 'standalone') return true;
-    return this.secrets.has('session') && mode === 'synced' && this.inspector.rows('select 1 from company').length > 0;
+  async admitsUser(): Promise<boolean> {
+    return (await this.context.database.read(stageOf)) === 'ready';
   }
 
   private readonly adapter: AxiosAdapter = async (config) => {
