@@ -2,6 +2,7 @@ import {
   ADMIN_ONLY,
   ALIAS_KINDS,
   type AliasKind,
+  type CustomerPrice,
   type Item,
   MASTER_SCHEMAS,
   type MasterKind,
@@ -32,6 +33,11 @@ interface Edit extends Sent {
   /** The server's last word on the record: its stored row, or its removal. */
   last?: Edited;
 }
+
+const PRICED = [
+  ['customers', 'customerId'],
+  ['items', 'itemId'],
+] as const;
 
 const mayHaveTwin = (kind: MasterKind): kind is AliasKind => (ALIAS_KINDS as readonly string[]).includes(kind);
 
@@ -84,6 +90,24 @@ async function codeClashes(db: Db, edits: Edit[]): Promise<Set<Edit>> {
   );
 }
 
+/** A price for a customer or item that a restored server has lost would be stored where no download finds it. */
+async function orphanPrices(db: Db, edits: Edit[]): Promise<Set<Edit>> {
+  const orphans = new Set<Edit>();
+  for (const [kind, field] of PRICED) {
+    const named = edits.filter(({ record }) => record && field in record);
+    if (named.length === 0) continue;
+    const idOf = ({ record }: Edit): string => (record as CustomerPrice)[field];
+    const found = await db
+      .selectFrom(kind)
+      .select('id')
+      .where(isAmong(db, 'id', named.map(idOf)))
+      .execute();
+    const known = new Set(found.map(({ id }) => id));
+    for (const edit of named) if (!known.has(idOf(edit))) orphans.add(edit);
+  }
+  return orphans;
+}
+
 /** The server's master data wins: an edit is taken only if made on the current version by someone who may make it. */
 export async function receiveMaster(
   change: Change,
@@ -95,6 +119,7 @@ export async function receiveMaster(
   if (checked.length === 0) return;
   const edits = await editsOf(change, sender, kind, checked);
   const clashes = kind === 'items' ? await codeClashes(change.db, edits) : new Set();
+  const orphans = await orphanPrices(change.db, edits);
   const saved = new Map<number, { records: Master[]; removed: string[] }>();
 
   function take(edit: Edit): UploadResult {
@@ -106,6 +131,7 @@ export async function receiveMaster(
     if (repeated) return { status: 'replaced', current };
     const message = clashes.has(edit) ? 'Another item has this code' : refusalOf(kind, sender, edit);
     if (message) return { status: 'replaced', message, current };
+    if (orphans.has(edit)) return { status: 'rejected', message: 'The server does not know this customer or item' };
 
     const ofRevision = saved.get(entry.revision) ?? { records: [], removed: [] };
     saved.set(entry.revision, ofRevision);

@@ -40,11 +40,13 @@ async function idsInUse(tx: Db): Promise<Set<string>> {
     tx.selectFrom('drafts').select(['customerId', 'body']).execute(),
     tx.selectFrom('documents').select('customerId').union(tx.selectFrom('payments').select('customerId')).execute(),
     sql`select distinct value ->> 'itemId' as id from documents, json_each(lines)`.execute(tx).then(({ rows }) => rows),
+    tx.selectFrom('customerPrices').select(['customerId', 'itemId']).execute(),
+    tx.selectFrom('levelPrices').select('itemId').execute(),
   ]);
   return new Set(idsIn(uses));
 }
 
-/** Of the customers and items that the server did not send, those in a sale go up to it, and the rest go. */
+/** Of the customers and items that the server did not send, those in a sale or a price go up to it, and the rest go. */
 export async function settleLostRecords(tx: Db): Promise<void> {
   let inUse: Set<string> | undefined;
   for (const kind of SOLD_KINDS) {
