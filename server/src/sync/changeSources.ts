@@ -60,13 +60,19 @@ function historyFilter(db: Db, name: DownloadSource, deviceId: string, query: Do
   const uploadedHere = (id: Sql): Sql =>
     sql`exists (select 1 from receipts where receipts.id = ${id} and receipts."deviceId" = ${deviceId})`;
   const isDocument = name === 'documents';
-  const isRecent = sql`changed."localDate" >= ${subDays(now, HISTORY_DAYS + 1)
+  const firstDay = subDays(now, HISTORY_DAYS + 1)
     .toISOString()
-    .slice(0, 10)}`;
+    .slice(0, 10);
+  // An earlier page may have brought it while it was still open.
+  const changedMeanwhile = sql`changed.stamp > ${query.began ?? Number.MAX_SAFE_INTEGER}`;
+  const isRecent = sql`changed."localDate" >= ${firstDay} or ${changedMeanwhile}`;
+  // A phone with a wrong date can deliver today's order last year.
+  const followsRecent = sql`exists (select 1 from documents source
+    where source.id = changed."sourceDocumentId" and source."localDate" >= ${firstDay})`;
   return sql`coalesce(changed."editedBy", '') != ${deviceId} and (
     changed.stamp > ${query.since} and (${onRoutes(query.routes)} or ${uploadedHere(sql`changed.id`)}
       or ${uploadedHere(isDocument ? sql`changed."sourceDocumentId"` : sql`changed."reversesPaymentId"`)})
-    or ${onRoutes(query.newRoutes)} and (${isRecent} ${isDocument ? sql`or ${STILL_OPEN}` : sql``}))`;
+    or ${onRoutes(query.newRoutes)} and (${isRecent} ${isDocument ? sql`or ${followsRecent} or ${STILL_OPEN}` : sql``}))`;
 }
 
 export function changeSources(db: Db, deviceId: string, query: DownloadQuery, now: Date): ChangeSource[] {

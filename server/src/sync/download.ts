@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../database/store';
 import { type ChangeSource, changeSources } from './changeSources';
 
-export type Page = Pick<DownloadReply, 'changes' | 'until' | 'more' | 'total'>;
+export type Page = Pick<DownloadReply, 'changes' | 'until' | 'more' | 'total' | 'began'>;
 
 const from = ({ name, where }: ChangeSource): RawBuilder<unknown> => sql`from ${sql.id(name)} changed where ${where}`;
 
@@ -62,5 +62,9 @@ export async function readPage(
   }
   const page = { changes: changes as Changes, until, more: until < latest };
   if (!page.more || query.after !== undefined) return page;
-  return { ...page, total: sum(await askEach(db, sources, (source) => sql`select count(*) ${from(source)}`)) };
+  return {
+    ...page,
+    began: latest,
+    total: sum(await askEach(db, sources, (source) => sql`select count(*) ${from(source)}`)),
+  };
 }

@@ -26,6 +26,7 @@ export type Mode = 'standalone' | 'synced' | 'sample';
 export interface DownloadCursor {
   since: number;
   after?: number;
+  began?: number;
   routes?: string[];
   newRoutes?: string[];
   /** Rows so far, and in all. */

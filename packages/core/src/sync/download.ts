@@ -27,6 +27,7 @@ const routeListField = z
 export const downloadQuerySchema = z.object({
   since: stampField.default(0).describe('The `until` of the last page of the last completed download'),
   after: stampField.optional().describe('The `until` of the previous page of this download'),
+  began: stampField.optional().describe('The `began` of the first page of this download'),
   routes: routeListField.optional().describe('Routes whose history the device holds as of `since`'),
   newRoutes: routeListField.optional().describe('Routes whose history it wants from the start'),
 });
@@ -67,6 +68,7 @@ export const downloadReplySchema = z.object({
   until: z.int().describe('The timestamp that this page reaches'),
   more: z.boolean(),
   total: z.int().optional().describe('On the first of several pages: how many rows there are to come'),
+  began: z.int().optional().describe('On the first of several pages: the latest timestamp when it was read'),
   syncToken: z.string(),
   license: licenseSchema,
   user: userSchema,

@@ -59,7 +59,6 @@ export function deleteRecord({ database }: DataContext, kind: NamedKind, id: str
     if (lock) throw new RuleError(lock);
     if (await isUsed(tx, kind, id)) throw new RuleError(`This ${RECORD_NOUNS[kind]} is in use. Deactivate it instead.`);
     await removePricesOf(tx, kind, id);
-    if (kind === 'customers') await tx.deleteFrom('accounts').where('customerId', '=', id).execute();
     await removeMaster(tx, kind, [id], stored.isSample);
   });
 }

@@ -23,6 +23,7 @@ import type { Db } from '@/services/database/database';
 import { adoptAliases } from './adoptAliases';
 import { type BulkSource, applyBulk, isBulk } from './bulkChanges';
 import { forgetDownloaded, settleLostRecords } from './freshStart';
+import { forgetMovedHistory } from './movedHistory';
 
 /** The keys of the edits and sales that have yet to go up. They are left alone: the server decides on them then. */
 type Unsent = ReadonlySet<string>;
@@ -94,7 +95,7 @@ const APPLIERS: { [Source in Exclude<DownloadSource, BulkSource>]: Applier<Sourc
 const FIRST_SOURCES: DownloadSource[] = ['customers', 'items', 'aliases'];
 
 /** Applies the staged pages. `fromStart` replaces all that was downloaded before. */
-export async function applyDownload(tx: Db, fromStart: boolean): Promise<void> {
+export async function applyDownload(tx: Db, fromStart: boolean, followedRoutes: string[]): Promise<void> {
   const hadRecords = fromStart && (await forgetDownloaded(tx));
   const staged = await tx.selectFrom('stagedChanges').select(['position', 'source']).orderBy('position').execute();
   for (const goesFirst of [true, false]) {
@@ -108,5 +109,6 @@ export async function applyDownload(tx: Db, fromStart: boolean): Promise<void> {
     }
   }
   await tx.deleteFrom('stagedChanges').execute();
+  if (staged.some(({ source }) => source === 'customers')) await forgetMovedHistory(tx, followedRoutes);
   if (hadRecords) await settleLostRecords(tx);
 }

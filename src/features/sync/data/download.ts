@@ -17,7 +17,7 @@ import { isBulk, prepareBulk } from './bulkChanges';
 /** In a company this small, a user without a route of their own sees the history of all. */
 const FEW_ROUTES = 5;
 
-export type Position = Required<Omit<DownloadCursor, 'after'>> & Pick<DownloadCursor, 'after'>;
+export type Position = Required<Omit<DownloadCursor, 'after' | 'began'>> & DownloadCursor;
 
 /** The user's route, the routes that days were run on, and every route that the device has followed before. */
 async function routesToFollow(db: Db): Promise<string[]> {
@@ -50,13 +50,25 @@ export async function downloadPosition(db: Db): Promise<Position> {
   return { since, routes, newRoutes: wanted.filter((id) => !routes.includes(id)), done: 0, total: 0 };
 }
 
-export function queryAt({ since, after, routes, newRoutes }: Position): DownloadQuery {
-  return { since, after, routes: routes.join() || undefined, newRoutes: newRoutes.join() || undefined };
+export function queryAt({ since, after, began, routes, newRoutes }: Position): DownloadQuery {
+  return { since, after, began, routes: routes.join() || undefined, newRoutes: newRoutes.join() || undefined };
 }
 
-export function positionAfter(position: Position, { changes, until, total }: DownloadReply): Position {
+export function positionAfter(position: Position, { changes, until, total, began }: DownloadReply): Position {
   const done = Object.values(changes).reduce((rows, columns) => rows + rowCount(columns), position.done);
-  return { ...position, after: until, done, total: Math.max(done, total ?? position.total) };
+  return {
+    ...position,
+    after: until,
+    began: began ?? position.began,
+    done,
+    total: Math.max(done, total ?? position.total),
+  };
+}
+
+/** The download may hold sales to a customer who was deleted here after the upload. The server will give it back. */
+export async function awaitsDeletedCustomer(db: Db): Promise<boolean> {
+  const edited = db.selectFrom('outbox').select('id').where('state', '=', 'pending').where('kind', '=', 'customers');
+  return (await edited.where('id', 'not in', db.selectFrom('customers').select('id')).executeTakeFirst()) !== undefined;
 }
 
 /** Pages wait in staging until the last one, so that nothing is ever priced from half of a download. */
@@ -68,11 +80,12 @@ export async function takePage(tx: Db, position: Position, page: DownloadReply):
     await tx.insertInto('stagedChanges').values({ source, columns }).execute();
   }
   if (page.more) return updateDevice(tx, { syncToken, downloadCursor: position });
-  if (position.done > 0 || position.since === 0) await applyDownload(tx, position.since === 0);
+  const followed = [...position.routes, ...position.newRoutes];
+  if (position.done > 0 || position.since === 0) await applyDownload(tx, position.since === 0, followed);
   const signedIn = (await getDevice(tx)).user !== null;
   await updateDevice(tx, {
     since: until,
-    historyRouteIds: [...position.routes, ...position.newRoutes],
+    historyRouteIds: followed,
     downloadCursor: null,
     syncToken,
     premium: license.premium,

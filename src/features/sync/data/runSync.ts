@@ -6,7 +6,7 @@ import type { Db } from '@/services/database/database';
 import type { SyncLogRow } from '@/services/database/tables';
 import { describeError } from '@/services/errors/describeError';
 
-import { type Position, downloadPosition, positionAfter, queryAt, takePage } from './download';
+import { type Position, awaitsDeletedCustomer, downloadPosition, positionAfter, queryAt, takePage } from './download';
 import { type SyncContext, register } from './registration';
 import { type UploadTally, acknowledge, unsentEntries } from './upload';
 
@@ -58,10 +58,14 @@ async function download(run: Run): Promise<boolean> {
     if (position.total > 0) run.onProgress?.({ phase: 'download', done: position.done, total: position.total });
     const next = arrived.more ? ask(position, arrived.syncToken) : undefined;
     const stored = (next ? nextTurn() : Promise.resolve()).then(() =>
-      database.write((tx) => takePage(tx, position, arrived)),
+      database.write(async (tx) => {
+        if (!arrived.more && (await awaitsDeletedCustomer(tx))) return false;
+        await takePage(tx, position, arrived);
+        return true;
+      }),
     );
     await Promise.allSettled([stored, next]);
-    await stored;
+    if (!(await stored)) return upload(run).then(() => download(run));
     page = await next;
   }
   return position.since === 0;

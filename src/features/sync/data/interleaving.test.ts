@@ -1,0 +1,115 @@
+import { aCompany, rowsOf, syncEach } from '@tests/company';
+import { balance, pay } from '@tests/paying';
+import { addMaster, anItem } from '@tests/phone';
+import { DRIVER } from '@tests/server';
+import { syncedPhone } from '@tests/syncedPhone';
+import { subDays } from 'date-fns';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { finalizeDraft } from '@/features/documents/data/finalize';
+import { startDelivery } from '@/features/documents/data/fromDocument';
+import { waitingOrderCounts } from '@/features/documents/data/openWork';
+import { closeOrder } from '@/features/documents/data/undoDocument';
+import { deleteRecord } from '@/features/records/data/removal';
+
+import { changeUser } from '../../../../server/src/auth/users';
+import { restoreBackup, writeBackup } from '../../../../server/src/backup/backup';
+import { runSync } from './runSync';
+
+const lastYear = (phone) => ({ ...phone, now: () => subDays(new Date(), 365) });
+const waitingOrders = async (phone) => (await phone.database.read(waitingOrderCounts)).size;
+
+/** Does `meanwhile` once, after the server has read the first page that `when` accepts. */
+function interrupted(phone, when, meanwhile) {
+  let done = false;
+  async function download(...request) {
+    const page = await phone.host.download(...request);
+    if (!done && (done = Boolean(when(page)))) await meanwhile();
+    return page;
+  }
+  return { ...phone, host: { ...phone.host, download } };
+}
+
+/** A driver whose next sync is the first to follow the route. */
+async function newToRoute(server, routeId) {
+  const other = { id: randomUUID(), name: 'South', active: true };
+  await server.save('routes', [other]);
+  await changeUser(server.store, DRIVER, { routeId: other.id });
+  const driver = await syncedPhone(server, DRIVER);
+  await changeUser(server.store, DRIVER, { routeId });
+  return driver;
+}
+
+async function backedUp({ store }) {
+  const folder = mkdtempSync(`${tmpdir()}/backup-`);
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  await writeBackup(store, `${folder}/copy`);
+  return () => restoreBackup(store, `${folder}/copy`, { replace: true });
+}
+
+test('an old order that is closed between two pages of its route’s first download does not wait', async () => {
+  const { server, route, phone, sellOn } = await aCompany({ pageBytes: 300 });
+  const driver = await newToRoute(server, route.id);
+  const order = await sellOn(lastYear(phone), 'order');
+  await runSync(phone);
+  for (let sales = 0; sales < 3; sales++) await sellOn(phone);
+  await runSync(phone);
+  const close = () => closeOrder(phone, order.id, 'Shut').then(() => runSync(phone));
+  await runSync(interrupted(driver, ({ changes, more }) => more && changes.documents?.id.includes(order.id), close));
+  expect(await rowsOf(driver, 'documents', 'closedReason')).toContainEqual({ closedReason: 'Shut' });
+});
+
+test('an order that a phone with the wrong date has delivered does not wait on a new phone', async () => {
+  const { server, route, phone, sellOn } = await aCompany();
+  const driver = await newToRoute(server, route.id);
+  const order = await sellOn(phone, 'order');
+  const invoice = await finalizeDraft(lastYear(phone), await startDelivery(phone, order.id));
+  await pay(phone, invoice, 'cash', invoice.totalCents);
+  await syncEach(phone, driver);
+  expect([(await rowsOf(driver, 'documents', 'id')).length, await waitingOrders(driver)]).toEqual([2, 0]);
+});
+
+test('the orders of a customer leave with it for another route, and come back with it', async () => {
+  const { server, route, customer, phone, sellOn } = await aCompany();
+  const driver = await newToRoute(server, route.id);
+  await sellOn(phone, 'order');
+  const own = await sellOn(driver);
+  await syncEach(phone, driver);
+  const far = { id: randomUUID(), name: 'East', active: true };
+  await server.save('routes', [far]);
+  await server.save('customers', [{ ...customer, routeId: far.id }]);
+  await runSync(driver);
+  expect([await rowsOf(driver, 'documents', 'id'), await balance(driver, customer)]).toEqual([[{ id: own.id }], 1080]);
+  await server.save('customers', [customer]);
+  await runSync(driver);
+  expect(await waitingOrders(driver)).toBe(1);
+});
+
+test('a customer who is deleted while a sale to them downloads comes back inactive, with the sale', async () => {
+  const { server, customer, phone, sellOn } = await aCompany();
+  const seller = await syncedPhone(server);
+  await sellOn(seller);
+  await runSync(seller);
+  await runSync(interrupted(phone, Boolean, () => deleteRecord(phone, 'customers', customer.id)));
+  expect([await rowsOf(phone, 'customers', 'active'), await balance(phone, customer)]).toEqual([
+    [{ active: false }],
+    1080,
+  ]);
+});
+
+test('a price brings back the item that a restored server has lost, and reaches every phone', async () => {
+  const { server, customer, phone } = await aCompany();
+  const restore = await backedUp(server);
+  const item = anItem();
+  await server.save('items', [item]);
+  await runSync(phone);
+  await addMaster(phone, 'customerPrices', { customerId: customer.id, itemId: item.id, price: '7' });
+  await restore();
+  await runSync(phone);
+  for (const side of [phone, await syncedPhone(server)]) {
+    expect(await rowsOf(side, 'customerPrices', 'price')).toEqual([{ price: '7' }]);
+  }
+});
