@@ -1,5 +1,3 @@
-import './repeatable';
-
 import { createHash } from 'node:crypto';
 
 import type { Action } from './actions/Action';
@@ -7,7 +5,7 @@ import { BOOKKEEPING, finishBooks, linkBooks } from './actions/bookkeeping';
 import { MISHAPS, addStandalonePhone, setLicense, takeBackup } from './actions/mishaps';
 import { OFFICE, addOfficeCustomer, addOfficeItem } from './actions/office';
 import { advanceSync, deliverStray, finishSync } from './actions/syncing';
-import { usePhone } from './actions/using';
+import { actAsUser } from './actions/user';
 import { Violation, type ViolationKind } from './oracle/Violation';
 import { checkConvergence } from './oracle/convergence';
 import { checkBooks } from './oracle/books';
@@ -44,7 +42,7 @@ async function syncAWhile(world: World): Promise<void> {
 
 function actionsOf({ random, books }: World): Action[] {
   return [
-    { weight: 40, run: (world) => usePhone(world, random.pick(world.phones)) },
+    { weight: 40, run: (world) => actAsUser(world, random.pick(world.phones)) },
     { weight: 40, run: syncAWhile },
     { weight: 2, run: (world) => setLicense(world, '2999-12-31') },
     oneOf(random.pick([4, 10]), OFFICE),

@@ -8,7 +8,7 @@ import { COMPANY, USERS } from '../world/templates';
 import type { Action } from './Action';
 import { uniquePrice } from './editing';
 import { deliverStray } from './syncing';
-import { usePhone } from './using';
+import { actAsUser } from './user';
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
@@ -33,7 +33,7 @@ export async function addStandalonePhone(world: World): Promise<void> {
     await createCustomer(context, { name: `Shop ${world.unique()}`, openingBalanceCents: 444 });
     await createItem(context, { code: 'LOAF', name: 'LOAF', basePrice: uniquePrice(world) });
   });
-  for (let left = world.random.between(2, 6); left > 0; left--) await usePhone(world, phone);
+  for (let left = world.random.between(2, 6); left > 0; left--) await actAsUser(world, phone);
 }
 
 export async function takeBackup(world: World): Promise<void> {

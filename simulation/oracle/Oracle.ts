@@ -49,10 +49,10 @@ export class Oracle {
     return [...this.knowledge.get(phone).own.values()];
   }
 
-  /** Whatever changes on the phone during `use` is its user's work. */
-  async watchUser(phone: Phone, use: () => Promise<void>): Promise<void> {
+  /** Whatever changes on the phone during `act` is its user's work. */
+  async watchUser(phone: Phone, act: () => Promise<void>): Promise<void> {
     const before = await this.look(phone);
-    await use();
+    await act();
     const after = await this.look(phone);
     const { own, edited } = this.knowledge.get(phone);
     for (const [id, record] of after.activity) {

@@ -17,7 +17,7 @@ async function openDay(world: World, phone: Phone): Promise<void> {
 }
 
 /** One thing that the phone's user does, whether or not a sync is under way. The battery may die in the middle. */
-export async function usePhone(world: World, phone: Phone): Promise<void> {
+export async function actAsUser(world: World, phone: Phone): Promise<void> {
   const { random, oracle } = world;
   if (!(await phone.admitsUser())) return;
   const crashes = random.chance(world.faultRate / 4);
