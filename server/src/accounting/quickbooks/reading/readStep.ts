@@ -1,7 +1,8 @@
 import type { Change } from '../../../database/store';
 import type { Reply, Requests } from '../wire/qbxml';
 
-export const PAGE = 500;
+/** A larger page saves few round trips, and its parsed XML raises the peak memory of a first pull by a fifth. */
+export const PAGE = 200;
 export const ALL = { ActiveStatus: 'All' };
 
 /** One message of queries. A query with `MaxReturned` is paged, and `take` is called for each page. */
