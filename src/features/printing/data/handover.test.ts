@@ -97,6 +97,14 @@ test('a void and an order ask for no money, and a closed order says so', async (
   expect([(await figures()).length, (await figures(order.id)).length]).toEqual([1, 1]);
 });
 
+test('an invoice that the office dismissed prints as void, and not as paid', async () => {
+  const { phone, invoice, handover, figures } = await aSale();
+  await phone.database.write((tx) =>
+    tx.updateTable('outbox').set({ state: 'synced', error: 'Dismissed' }).where('id', '=', invoice.id).execute(),
+  );
+  expect([(await handover()).printout.marks, (await figures()).length]).toEqual([['VOID'], 1]);
+});
+
 test('a practice invoice says so', async () => {
   const { phone, invoice, handover } = await aSale();
   const practice = anInvoice(1, { number: 'R07-2', customerId: invoice.customerId, routeDayId: invoice.routeDayId });

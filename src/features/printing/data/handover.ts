@@ -12,10 +12,12 @@ import {
 } from '@route-sales/core';
 
 import { getLogo } from '@/features/company/data/logo';
+import { wasDismissed } from '@/features/documents/data/dismissed';
 import { amountDueCents, paymentsOfDocument } from '@/features/payments/data/documentPayments';
 import { getPayment } from '@/features/payments/data/paymentRecords';
 import { accountOf } from '@/features/records/data/accounts';
 import { getCompany, getDevice } from '@/features/records/data/device';
+import { syncStatusOf } from '@/features/records/data/outbox';
 import { dayReport } from '@/features/reports/data/dayReport';
 import { findOpenDay } from '@/features/route/data/openDay';
 import type { DataContext, Db } from '@/services/database/database';
@@ -48,6 +50,15 @@ async function settingFor(
   return { ...(await letterhead(db)), isCopy: !ownDay || printed !== undefined, isPractice: record.isSample };
 }
 
+/** What the office dismissed counts for nothing, and would otherwise print as paid. */
+async function voidIfDismissed<Sale extends { id: string; status: string }>(
+  db: Db,
+  kind: 'documents' | 'payments',
+  record: Sale,
+): Promise<Sale> {
+  return wasDismissed(await syncStatusOf(db, kind, record.id)) ? { ...record, status: 'voided' } : record;
+}
+
 async function changeDue(db: Db, payments: readonly Payment[]): Promise<number> {
   const today = await findOpenDay(db);
   const taken = payments.filter(({ status, routeDayId }) => status === 'approved' && routeDayId === today?.id);
@@ -55,8 +66,9 @@ async function changeDue(db: Db, payments: readonly Payment[]): Promise<number> 
 }
 
 async function documentHandover(db: Db, id: string): Promise<Handover> {
-  const document = await db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!document) throw new RuleError('This document is no longer on the device');
+  const stored = await db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!stored) throw new RuleError('This document is no longer on the device');
+  const document = await voidIfDismissed(db, 'documents', stored);
   const source = await db
     .selectFrom('documents')
     .select(['type', 'number'])
@@ -76,7 +88,7 @@ async function documentHandover(db: Db, id: string): Promise<Handover> {
 }
 
 async function paymentHandover(db: Db, id: string): Promise<Handover> {
-  const payment = await getPayment(db, id);
+  const payment = await voidIfDismissed(db, 'payments', await getPayment(db, id));
   const customer = await db
     .selectFrom('customers')
     .selectAll()
