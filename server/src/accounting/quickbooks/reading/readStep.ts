@@ -1,7 +1,7 @@
 import type { Change } from '../../../database/store';
 import type { Reply, Requests } from '../wire/qbxml';
 
-/** A larger page saves few round trips, and its parsed XML raises the peak memory of a first pull by a fifth. */
+/** A larger page saves few round trips, and its parsed XML raises the peak memory of a first pull. */
 export const PAGE = 200;
 export const ALL = { ActiveStatus: 'All' };
 
