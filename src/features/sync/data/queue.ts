@@ -23,6 +23,9 @@ type QueueGroup = Pick<OutboxRow, 'kind' | 'state'> & { count: number };
 
 const KINDS_LISTED: RecordKind[] = [...new Set<RecordKind>(['documents', 'payments', 'routeDays', ...UPLOAD_ORDER])];
 
+/** Sorting reads every record of a group, so a whole import is listed as it lies. */
+const MAX_SORTED = 500;
+
 const ORDER_WITHIN: Partial<Record<RecordKind, RawBuilder<unknown>>> = {
   documents: sql`(select "createdAt" from documents where id = outbox.id)`,
   payments: sql`(select "createdAt" from payments where id = outbox.id)`,
@@ -56,9 +59,13 @@ export async function countFailed(db: Db): Promise<number> {
   return (await failed.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
 }
 
-async function readGroup(db: Db, { state, kind }: QueueGroup, { offset, limit }: Slice): Promise<QueuedRecord[]> {
+async function readGroup(
+  db: Db,
+  { state, kind, count }: QueueGroup,
+  { offset, limit }: Slice,
+): Promise<QueuedRecord[]> {
   const inGroup = db.selectFrom('outbox').select(['id', 'error']).where('state', '=', state).where('kind', '=', kind);
-  const order = ORDER_WITHIN[kind];
+  const order = count <= MAX_SORTED && ORDER_WITHIN[kind];
   const rows = await (order ? inGroup.orderBy(order) : inGroup).orderBy('id').offset(offset).limit(limit).execute();
   const labelOf = await labelRecords(
     db,
