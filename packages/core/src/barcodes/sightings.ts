@@ -2,7 +2,7 @@ import { barcodeKeys } from './barcodeKeys';
 import { isGtin14 } from './gtin';
 
 /** Longer than a camera's pause between two reports of a label that stays in view. */
-export const RESCAN_AFTER_MS = 1_250;
+const RESCAN_AFTER_MS = 1_250;
 
 export interface Sighting {
   /** The symbology, as the camera names it. */

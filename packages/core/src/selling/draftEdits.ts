@@ -30,7 +30,7 @@ function checked(entry: typeof quantityEntry, value: string, field: keyof LineCh
   return data;
 }
 
-export function changedLine<Line extends NewLine>(line: Line, changes: LineChanges): Line {
+function changedLine<Line extends NewLine>(line: Line, changes: LineChanges): Line {
   const { qty, discountPct, overridePrice, returnReason } = changes;
   const next = { ...line };
   if (qty !== undefined) next.qty = checked(quantityEntry, qty, 'qty');

@@ -105,7 +105,7 @@ export async function repeatSale(context: DataContext, draftId: string, document
   return leftOut;
 }
 
-export function withEverythingReturned(draft: Draft, returnable: Returnable): Draft {
+function withEverythingReturned(draft: Draft, returnable: Returnable): Draft {
   const reasons = new Map(draft.lines.map((line) => [line.sourceLineNo, line.returnReason]));
   const lines = linesStillOut(returnable).map(({ sold, qtyLeft }) => ({
     ...agreedLine(sold, qtyLeft),
