@@ -1,18 +1,11 @@
-import {
-  DOWNLOAD_SOURCES,
-  type DownloadQuery,
-  type DownloadReply,
-  MAX_FOLLOWED_ROUTES,
-  NO_ROUTE,
-  rowCount,
-} from '@route-sales/core';
+import { type DownloadQuery, type DownloadReply, MAX_FOLLOWED_ROUTES, NO_ROUTE, rowCount } from '@route-sales/core';
 
 import { getDevice, updateDevice } from '@/features/records/data/device';
 import type { Db } from '@/services/database/database';
 import type { DownloadCursor } from '@/services/database/tables';
 
 import { applyDownload } from './applyDownload';
-import { isBulk, prepareBulk } from './bulkChanges';
+import type { Piece } from './staging';
 
 /** In a company this small, a user without a route of their own sees the history of all. */
 const FEW_ROUTES = 5;
@@ -72,13 +65,9 @@ export async function awaitsDeletedCustomer(db: Db): Promise<boolean> {
 }
 
 /** Pages wait in staging until the last one, so that nothing is ever priced from half of a download. */
-export async function takePage(tx: Db, position: Position, page: DownloadReply): Promise<void> {
-  const { changes, until, syncToken, license, user } = page;
-  for (const source of DOWNLOAD_SOURCES) {
-    if (!changes[source]) continue;
-    const columns = JSON.stringify(isBulk(source) ? prepareBulk(source, changes) : changes[source]);
-    await tx.insertInto('stagedChanges').values({ source, columns }).execute();
-  }
+export async function takePage(tx: Db, position: Position, page: DownloadReply, pieces: Piece[]): Promise<void> {
+  const { until, syncToken, license, user } = page;
+  if (pieces.length > 0) await tx.insertInto('stagedChanges').values(pieces).execute();
   if (page.more) return updateDevice(tx, { syncToken, downloadCursor: position });
   const followed = [...position.routes, ...position.newRoutes];
   if (position.done > 0 || position.since === 0) await applyDownload(tx, position.since === 0, followed);

@@ -8,6 +8,7 @@ import { describeError } from '@/services/errors/describeError';
 
 import { type Position, awaitsDeletedCustomer, downloadPosition, positionAfter, queryAt, takePage } from './download';
 import { type SyncContext, register } from './registration';
+import { piecesOf } from './staging';
 import { type UploadTally, acknowledge, unsentEntries } from './upload';
 
 /** Counts records. */
@@ -22,10 +23,8 @@ interface Run extends SyncContext {
   onProgress?: (progress: SyncProgress) => void;
 }
 
+const FEW_ROWS = 500;
 const LOGGED_RUNS = 1_000;
-
-/** Lets a request leave, and the screen draw, before more work holds the thread. */
-const nextTurn = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 export async function credentialsOf({ database, secrets }: SyncContext): Promise<Credentials> {
   const { licenseKey, syncToken } = await database.read(getDevice);
@@ -57,10 +56,10 @@ async function download(run: Run): Promise<boolean> {
     position = positionAfter(position, arrived);
     if (position.total > 0) run.onProgress?.({ phase: 'download', done: position.done, total: position.total });
     const next = arrived.more ? ask(position, arrived.syncToken) : undefined;
-    const stored = (next ? nextTurn() : Promise.resolve()).then(() =>
+    const stored = piecesOf(arrived.changes, arrived.more || position.done > FEW_ROWS).then((pieces) =>
       database.write(async (tx) => {
         if (!arrived.more && (await awaitsDeletedCustomer(tx))) return false;
-        await takePage(tx, position, arrived);
+        await takePage(tx, position, arrived, pieces);
         return true;
       }),
     );
