@@ -22,14 +22,31 @@ async function askEach(
 
 const sum = (numbers: (number | null)[]): number => numbers.reduce<number>((total, n) => total + (n ?? 0), 0);
 
+async function withRows(db: Db, sources: ChangeSource[]): Promise<ChangeSource[]> {
+  const hasAny = await askEach(db, sources, (source) => sql`select 1 ${from(source)} limit 1`);
+  return sources.filter((_, position) => hasAny[position]);
+}
+
+const isHistory = ({ name }: ChangeSource): boolean => name === 'documents' || name === 'payments';
+
+/** Most history is for other devices, so it is searched last: unbounded, each page would read all of it again. */
+function inTurn(sources: ChangeSource[]): ChangeSource[][] {
+  const groups = [sources.filter((source) => !isHistory(source)), ...sources.filter(isHistory).map((one) => [one])];
+  return groups.filter((group) => group.length > 0);
+}
+
 /** The latest stamp that keeps the page within `pageBytes`, or within one row of each table. */
 async function pageEnd(db: Db, sources: ChangeSource[], latest: number, pageBytes: number): Promise<number> {
   for (let share = pageBytes; ;) {
-    const firstLeftOut = await askEach(db, sources, (source) => {
-      const fitting = Math.max(1, Math.floor(share / source.leastBytes));
-      return sql`select changed.stamp ${from(source)} order by changed.stamp limit 1 offset ${fitting}`;
-    });
-    const until = Math.min(latest, ...firstLeftOut.map((stamp) => (stamp ?? Infinity) - 1));
+    let until = latest;
+    for (const group of inTurn(sources)) {
+      const firstLeftOut = await askEach(db, group, (source) => {
+        const fitting = Math.max(1, Math.floor(share / source.leastBytes));
+        return sql`select changed.stamp ${from(source)} and changed.stamp <= ${until}
+          order by changed.stamp limit 1 offset ${fitting}`;
+      });
+      until = Math.min(until, ...firstLeftOut.map((stamp) => (stamp ?? Infinity) - 1));
+    }
     const sizes = await askEach(db, sources, (source) => {
       const rowBytes = sql`${sql.lit(source.leastBytes)} + ${source.extraBytes ?? sql`0`}`;
       return sql`select sum(${rowBytes}) ${from(source)} and changed.stamp <= ${until}`;
@@ -48,8 +65,12 @@ export async function readPage(
 ): Promise<Page> {
   const { stamp: latest } = await db.selectFrom('host').select('stamp').executeTakeFirstOrThrow();
   const everySource = changeSources(db, deviceId, query, now);
-  const hasAny = await askEach(db, everySource, (source) => sql`select 1 ${from(source)} limit 1`);
-  const sources = everySource.filter((_, position) => hasAny[position]);
+  const history = everySource.filter(isHistory);
+  const others = await withRows(
+    db,
+    everySource.filter((source) => !isHistory(source)),
+  );
+  const sources = others.length > 0 ? [...others, ...history] : await withRows(db, history);
   // A device moves on only to a stamp that a sync token vouches for, and an empty page brings no token.
   if (sources.length === 0) return { changes: {}, until: Math.max(query.since, query.after ?? 0), more: false };
 
