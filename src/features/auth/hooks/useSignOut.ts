@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getDevice } from '@/features/records/data/device';
 import { unsyncedCount } from '@/features/records/data/outbox';
-import { chooseHost } from '@/features/sync/data/chooseHost';
+import { addressForSession } from '@/features/sync/data/chooseHost';
 import { useSyncStatus } from '@/features/sync/hooks/syncStatus';
 import { useSync } from '@/features/sync/hooks/useSync';
 import { type Action, useAction } from '@/hooks/useAction';
@@ -33,7 +33,7 @@ function askToSignOut(unsynced: number): Promise<boolean> {
 }
 
 async function endAtHost({ database, connect }: HostContext, token: string): Promise<void> {
-  const url = await chooseHost(connect, await database.read(getDevice));
+  const url = await addressForSession(connect, await database.read(getDevice));
   await callHost(`${url}/auth/logout`, z.unknown(), { token }, {});
 }
 

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { HostError } from '@/services/api/host';
 
-import { OtherCompanyError, chooseHost } from './chooseHost';
+import { OtherCompanyError, addressForSession, chooseHost } from './chooseHost';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -58,4 +58,15 @@ test('another company’s host is never chosen', async () => {
 
 test('an app that is too old hears so over the cable', async () => {
   expect((await choose({ usual: fails(10), cable: fails(5, 'protocol') })).outcome.code).toBe('protocol');
+});
+
+test.each([
+  ['https://sales.example.com', null, 0],
+  ['http://127.0.0.1:8080', null, 0],
+  ['http://192.168.1.5:8080', null, 1],
+  ['https://sales.example.com', 'http://192.168.42.10', 1],
+])('an open session at %s with cable %s asks for the company %i times', async (hostUrl, cableUrl, times) => {
+  const describe = vi.fn(async () => ({ companyId: 'ours' }));
+  expect(await addressForSession(() => ({ describe }), { hostUrl, cableUrl, hostCompanyId: 'ours' })).toBe(hostUrl);
+  expect(describe).toHaveBeenCalledTimes(times);
 });

@@ -1,5 +1,6 @@
 import { RuleError } from '@route-sales/core';
 
+import { isLoopback, isUnencrypted } from '@/features/auth/data/hostUrl';
 import { type Host, HostError } from '@/services/api/host';
 import type { DeviceRow } from '@/services/database/tables';
 
@@ -55,4 +56,14 @@ export async function chooseHost(connect: Connect, addresses: HostAddresses): Pr
     // An address that answered has more to say than one that did not.
     throw errors.find((error) => !isSilence(error)) ?? errors[0];
   });
+}
+
+/**
+ * `chooseHost` for a session that is open. A lone HTTPS or loopback address was confirmed when it was saved, and
+ * another network cannot put a different machine behind it, so it is not asked again.
+ */
+export async function addressForSession(connect: Connect, addresses: HostAddresses): Promise<string> {
+  const { hostUrl, cableUrl } = addresses;
+  const settled = hostUrl && !cableUrl && (!isUnencrypted(hostUrl) || isLoopback(hostUrl));
+  return settled ? hostUrl : chooseHost(connect, addresses);
 }

@@ -8,7 +8,7 @@ import { HostError } from '@/services/api/host';
 import { callHost, httpHost } from '@/services/api/httpHost';
 import { secrets } from '@/services/secrets/secrets';
 
-import { chooseHost } from '../data/chooseHost';
+import { addressForSession } from '../data/chooseHost';
 import { noteSignedOut } from './syncStatus';
 
 export interface HostApi {
@@ -21,7 +21,7 @@ export function useHostApi(): HostApi {
   const { database } = useDataContext();
   return useMemo(() => {
     async function call<Reply>(path: string, body: unknown, schema: z.ZodType<Reply>): Promise<Reply> {
-      const url = await chooseHost(httpHost, await database.read(getDevice));
+      const url = await addressForSession(httpHost, await database.read(getDevice));
       const token = (await secrets.get('session')) ?? '';
       return callHost(url + path, schema, { token }, body).catch((error: unknown) => {
         if (error instanceof HostError && error.code === 'signed_out') noteSignedOut(error);

@@ -6,7 +6,7 @@ import { httpHost } from '@/services/api/httpHost';
 import type { DataContext } from '@/services/database/database';
 import { secrets } from '@/services/secrets/secrets';
 
-import { chooseHost } from '../data/chooseHost';
+import { addressForSession } from '../data/chooseHost';
 import { deferredHost } from '../data/deferredHost';
 import { runSync } from '../data/runSync';
 import { syncTurns } from '../data/syncTurns';
@@ -26,7 +26,7 @@ async function syncOnce(context: DataContext, stop: AbortSignal): Promise<void> 
     const device = await context.database.read(getDevice);
     if (device.mode !== 'synced' || !device.user) return;
     useSyncStatus.setState({ running: true });
-    const host = deferredHost(() => chooseHost(httpHost, device).then(httpHost), stop);
+    const host = deferredHost(() => addressForSession(httpHost, device).then(httpHost), stop);
     await runSync({ ...context, host, secrets }, (progress) => useSyncStatus.setState({ progress }));
     useSyncStatus.setState(NO_FAILURE);
   } catch (error) {
