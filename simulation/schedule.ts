@@ -72,7 +72,7 @@ async function recover(world: World): Promise<void> {
   world.faultRate = 0;
   await setLicense(world, '2999-12-31');
   for (const phone of world.phones) if (phone.conversation) await finishSync(world, phone);
-  for (let round = 1; round <= 4; round++) {
+  for (let round = 1; round <= (world.books ? 4 : 3); round++) {
     world.step++;
     world.note(`quiet round ${round}`);
     for (const phone of world.phones) await finishSync(world, phone);

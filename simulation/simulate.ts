@@ -23,7 +23,9 @@ export async function simulate(options: Options, onOutcome?: (outcome: Outcome) 
   let next = 0;
 
   async function work(): Promise<void> {
-    const worker = fork(path.join(__dirname, 'worker.ts'), { execArgv: ['--import', 'tsx'] });
+    const worker = fork(path.join(__dirname, 'worker.ts'), {
+      execArgv: ['--import', 'tsx', '--max-semi-space-size=64'],
+    });
     let seed: number;
     worker.on('exit', (code) => code && worker.emit('error', new Error(`The worker died on seed ${seed}`)));
     while (next < seeds) {
