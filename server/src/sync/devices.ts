@@ -105,3 +105,16 @@ export async function originsOf(db: Db, of: readonly { deviceId: string }[]): Pr
       : [];
   return new Map(devices.map(({ id, originId }) => [id, originId ?? id]));
 }
+
+/** Those of these devices whose database has also been on another. */
+export async function copiedDevices(db: Db, of: readonly { deviceId: string }[]): Promise<Set<string>> {
+  if (of.length === 0) return new Set();
+  const copied = await db
+    .selectFrom('devices')
+    .innerJoin('devices as copy', 'copy.originId', 'devices.originId')
+    .select('devices.id')
+    .where(isAmong(db, 'devices.id', [...new Set(of.map(({ deviceId }) => deviceId))]))
+    .whereRef('copy.id', '!=', 'devices.id')
+    .execute();
+  return new Set(copied.map(({ id }) => id));
+}

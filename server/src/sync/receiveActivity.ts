@@ -2,6 +2,7 @@ import {
   type ActivityKind,
   type ActivityRecords,
   NO_ROUTE,
+  furtherAlong,
   onlyClosesOrder,
   postingsOf,
   revisionFault,
@@ -15,7 +16,7 @@ import type { Change, Db } from '../database/store';
 import type { Uploaded } from '../database/tables';
 import { aliasesIn } from './aliases';
 import type { Answers, Checked } from './checkEntries';
-import { originsOf } from './devices';
+import { copiedDevices, originsOf } from './devices';
 
 type Activity = ActivityRecords[ActivityKind];
 type Held = Activity & Uploaded;
@@ -33,12 +34,14 @@ function verdictOnNew(
   return wrongFigure && !sender.excused ? { fault: wrongFigure } : { store: record };
 }
 
-function verdictOnHeld(sent: Activity, held: Activity, isOwn: boolean): Verdict {
+function verdictOnHeld(sent: Activity, held: Activity, isOwn: boolean, wasCopied: boolean): Verdict {
   const closedReason = ('closedReason' in held && held.closedReason) || ('closedReason' in sent && sent.closedReason);
   const staysClosed = (record: Activity): Activity =>
     closedReason && 'lines' in record ? { ...record, closedReason } : record;
   // Closing leaves the revision alone, so that the next one from the order's own device is still newer.
   if (!isOwn && onlyClosesOrder(held, sent)) return sameContent(held, sent) ? null : { store: staysClosed(held) };
+  const further = isOwn && wasCopied && !sameContent(held, sent) && furtherAlong(held, sent);
+  if (further) return { store: staysClosed({ ...further, revision: Math.max(held.revision, sent.revision) }) };
   const isNewer = sent.revision > held.revision;
   const fault = isNewer && !isOwn ? 'This record belongs to another device' : revisionFault(held, sent);
   if (fault) return { fault };
@@ -101,14 +104,16 @@ export async function receiveActivity(
     resolved.map(({ record }) => record),
   );
   const originOf = await originsOf(db, [...checked.map(({ sender }) => sender), ...heldRows]);
+  const copied = await copiedDevices(db, heldRows);
   const [rows, senders, arrivals] = [new Map<string, Held>(), [] as Receipt[], [] as Arrival[]];
 
   for (const sent of resolved) {
     const { entry, record, sender } = sent;
     const { deviceId } = sender;
     const before = held.get(entry.id);
+    const isOwn = sender.excused || originOf.get(before?.deviceId ?? deviceId) === originOf.get(deviceId);
     const verdict = before
-      ? verdictOnHeld(record, before, sender.excused || originOf.get(before.deviceId) === originOf.get(deviceId))
+      ? verdictOnHeld(record, before, isOwn, copied.has(before.deviceId))
       : verdictOnNew(sent, routeOf);
     if (verdict && 'fault' in verdict) {
       answers.set(entry, { status: 'rejected', message: verdict.fault });

@@ -36,3 +36,13 @@ export function onlyClosesOrder(stored: Activity, sent: Activity): sent is Sales
   const closes = 'type' in sent && sent.type === 'order' && sent.closedReason !== null && sent.status === 'finalized';
   return closes && differingFields(stored, sent).every((field) => REVISABLE.includes(field));
 }
+
+/**
+ * Two copies of a database count revisions apart, so between their versions of a record the later status stands.
+ * Gives that version, or null where revisions must decide.
+ */
+export function furtherAlong(stored: Activity, sent: Activity): Activity | null {
+  if (differingFields(stored, sent).some((field) => !REVISABLE.includes(field))) return null;
+  if (!NEXT_STATUSES[stored.status]?.includes(sent.status)) return stored;
+  return stored.status === sent.status ? null : sent;
+}

@@ -1,19 +1,24 @@
+import { openSqliteFile } from '@route-sales/sql/node';
 import { aCompany, rowsOf, syncEach } from '@tests/company';
 import { balance, pay } from '@tests/paying';
-import { addMaster, anItem } from '@tests/phone';
-import { DRIVER } from '@tests/server';
+import { addMaster, anItem, freshPhone } from '@tests/phone';
+import { ADMIN, DRIVER, PASSWORD } from '@tests/server';
 import { syncedPhone } from '@tests/syncedPhone';
 import { subDays } from 'date-fns';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { signIn } from '@/features/auth/data/signIn';
 import { finalizeDraft } from '@/features/documents/data/finalize';
 import { startDelivery } from '@/features/documents/data/fromDocument';
 import { waitingOrderCounts } from '@/features/documents/data/openWork';
-import { closeOrder } from '@/features/documents/data/undoDocument';
+import { closeOrder, voidDocument } from '@/features/documents/data/undoDocument';
 import { deleteRecord } from '@/features/records/data/removal';
+import { markStop } from '@/features/route/data/stops';
+import { settleDay } from '@/features/settlement/data/settleDay';
 
 import { changeUser } from '../../../../server/src/auth/users';
 import { restoreBackup, writeBackup } from '../../../../server/src/backup/backup';
@@ -43,9 +48,24 @@ async function newToRoute(server, routeId) {
   return driver;
 }
 
-async function backedUp({ store }) {
-  const folder = mkdtempSync(`${tmpdir()}/backup-`);
+function aFolder() {
+  const folder = mkdtempSync(`${tmpdir()}/sync-`);
   onTestFinished(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
+
+/** Another phone with this one's database, and none of its secrets. */
+async function copyOf(phone, { url, licenseKey }) {
+  const [path, kept] = [`${aFolder()}/phone.db`, new Map()];
+  await phone.database.read((db) => sql`vacuum into ${path}`.execute(db));
+  const secrets = { get: async (name) => kept.get(name) ?? null, set: async (name, value) => kept.set(name, value) };
+  const copy = { ...phone, ...(await freshPhone({ file: openSqliteFile(path) })), secrets };
+  await signIn(copy, { hostUrl: url, licenseKey, email: ADMIN, password: PASSWORD });
+  return copy;
+}
+
+async function backedUp({ store }) {
+  const folder = aFolder();
   await writeBackup(store, `${folder}/copy`);
   return () => restoreBackup(store, `${folder}/copy`, { replace: true });
 }
@@ -113,3 +133,22 @@ test('a price brings back the item that a restored server has lost, and reaches 
     expect(await rowsOf(side, 'customerPrices', 'price')).toEqual([{ price: '7' }]);
   }
 });
+
+test.each(['original', 'copy'])(
+  'a void and a settlement on a copied phone stand when the %s syncs first',
+  async (first) => {
+    const { server, customer, phone, sellOn } = await aCompany();
+    const order = await sellOn(phone, 'order');
+    const unserved = await addMaster(phone, 'customers', { ...customer, id: randomUUID() });
+    const copy = await copyOf(phone, server);
+    await closeOrder(phone, order.id, 'Shut');
+    for (const status of ['visited', 'pending'] as const) await markStop(phone, unserved.id, status);
+    await voidDocument(copy, order.id);
+    await settleDay(copy, order.routeDayId, { countedCashCents: 5000, countedChecksCents: 0 });
+    await (first === 'copy' ? syncEach(copy, phone, copy) : syncEach(phone, copy, phone));
+    for (const side of [server, phone, copy])
+      expect(await rowsOf(side, 'documents', 'status')).toEqual([{ status: 'voided' }]);
+    expect(await rowsOf(server, 'routeDays', 'status')).toEqual([{ status: 'settled' }]);
+    expect(await rowsOf(server, 'quarantine', 'id')).toEqual([]);
+  },
+);
