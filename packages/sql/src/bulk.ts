@@ -28,7 +28,7 @@ export function isAmong<Tables>(db: Kysely<Tables>, column: string, values: read
     : sql<SqlBool>`${sql.ref(column)} = any(array(select json_array_elements_text(${list}::json)))`;
 }
 
-/** Selects from a JSON array of rows, each an array of `width` values. In `where`, a row is called `value`. */
+/** Selects from a `json_each` over rows, each an array of `width` values. In `where`, a row is called `value`. */
 export function selectTuples(
   tuples: RawBuilder<unknown>,
   width: number,
@@ -37,11 +37,14 @@ export function selectTuples(
   const values = sql.raw(Array.from({ length: width }, (_, position) => `value ->> ${position}`).join(', '));
   // The offset keeps the subquery apart, so that a row is parsed once and not once for each column. Without a where
   // clause, SQLite takes the "on" that follows for a join's.
-  return sql`select ${values} from (select jsonb(value) as value from json_each(${tuples}) limit -1 offset 0) where ${where}`;
+  return sql`select ${values} from (select jsonb(value) as value from ${tuples} limit -1 offset 0) where ${where}`;
 }
 
 function sqliteRows(rows: readonly Record<string, unknown>[], columns: readonly string[]): RawBuilder<unknown> {
-  return selectTuples(sql`${JSON.stringify(rows.map((row) => columns.map((column) => row[column])))}`, columns.length);
+  return selectTuples(
+    sql`json_each(${JSON.stringify(rows.map((row) => columns.map((column) => row[column])))})`,
+    columns.length,
+  );
 }
 
 function postgresRows(table: string, rows: readonly object[], columns: readonly string[]): RawBuilder<unknown> {

@@ -1,5 +1,6 @@
 import {
   type Columns,
+  DOWNLOAD_SOURCES,
   type DownloadRows,
   type DownloadSource,
   MASTER_KINDS,
@@ -91,21 +92,32 @@ const APPLIERS: { [Source in Exclude<DownloadSource, BulkSource>]: Applier<Sourc
   },
 };
 
-/** A row may arrive pages ahead of the customer or item that it names, so these go first. */
-const FIRST_SOURCES: DownloadSource[] = ['customers', 'items', 'aliases'];
+/**
+ * A row may arrive pages ahead of the customer or item that it names, so those go first, and then their aliases.
+ * Within a stage, pieces keep their order.
+ */
+const STAGES: DownloadSource[][] = [['customers'], ['items'], ['aliases']];
+STAGES.push(DOWNLOAD_SOURCES.filter((source) => !STAGES.flat().includes(source)));
 
 /** Applies the staged pages. `fromStart` replaces all that was downloaded before. */
 export async function applyDownload(tx: Db, fromStart: boolean, followedRoutes: string[]): Promise<void> {
   const hadRecords = fromStart && (await forgetDownloaded(tx));
   const staged = await tx.selectFrom('stagedChanges').select(['position', 'source']).orderBy('position').execute();
-  for (const goesFirst of [true, false]) {
-    const pieces = staged.filter(({ source }) => FIRST_SOURCES.includes(source) === goesFirst);
+  for (const sources of STAGES) {
+    const pieces = staged.filter(({ source }) => sources.includes(source));
     if (pieces.length === 0) continue;
     const unsent = await unsentKeys(tx);
-    for (const { position, source } of pieces) {
-      const piece = tx.selectFrom('stagedChanges').select('columns').where('position', '=', position);
-      if (isBulk(source)) await applyBulk(tx, source, sql`${piece}`, unsent.size > 0);
-      else await APPLIERS[source](tx, JSON.parse((await piece.executeTakeFirstOrThrow()).columns) as never, unsent);
+    let runStart: number | undefined;
+    for (const [index, { position, source }] of pieces.entries()) {
+      if (!isBulk(source)) {
+        const piece = tx.selectFrom('stagedChanges').select('columns').where('position', '=', position);
+        await APPLIERS[source](tx, JSON.parse((await piece.executeTakeFirstOrThrow()).columns) as never, unsent);
+      } else if (pieces[index + 1]?.source === source) {
+        runStart ??= position;
+      } else {
+        await applyBulk(tx, source, [runStart ?? position, position], unsent.size > 0);
+        runStart = undefined;
+      }
     }
   }
   await tx.deleteFrom('stagedChanges').execute();

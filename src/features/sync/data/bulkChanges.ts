@@ -59,26 +59,35 @@ function unedited(kind: BulkSource, key: Sql, hasEdits: boolean): Sql {
   return sql`${key} not in (select id from outbox where kind = ${kind} and state in (${sql.join(UNSENT_STATES)}))`;
 }
 
-/** `piece` selects the JSON that `prepareBulk` gave. */
-export async function applyBulk(tx: Db, kind: BulkSource, piece: Sql, hasEdits: boolean): Promise<void> {
+/** Applies the pieces of one kind between two positions, in order. One statement is much quicker than one for each. */
+export async function applyBulk(
+  tx: Db,
+  kind: BulkSource,
+  [first, last]: [number, number],
+  hasEdits: boolean,
+): Promise<void> {
   const keys = masterKeyColumns(kind);
+  const pieces = sql`(select columns as piece from "stagedChanges"
+    where source = ${kind} and position between ${first} and ${last} order by position limit -1 offset 0)`;
   if (kind === 'customers' || kind === 'items') {
-    const { rows } = await sql<{ name: string }>`select value as name from json_each(${piece}, '$.names')`.execute(tx);
-    const records = selectTuples(sql`${piece}, '$.rows'`, rows.length, unedited(kind, sql`value ->> 0`, hasEdits));
+    const { rows } = await sql<{ names: string }>`select piece ->> 'names' as names from ${pieces} limit 1`.execute(tx);
+    const names = JSON.parse(rows[0]?.names ?? '[]') as string[];
+    const tuples = sql`${pieces} cross join json_each(piece, '$.rows')`;
     await upsertFrom(
       tx,
       kind,
       keys,
-      rows.map(({ name }) => name),
-      records,
+      names,
+      selectTuples(tuples, names.length, unedited(kind, sql`value ->> 0`, hasEdits)),
     );
-    const serials = sql`select value, key from json_each(${piece}, '$.serials') where true`;
+    const serials = sql`select value, key from ${pieces} cross join json_each(piece, '$.serials') where true`;
     return upsertFrom(tx, 'serials', ['serial'], ['serial', 'id'], serials);
   }
   const isLevel = kind === 'levelPrices';
   const owner = isLevel ? sql`owner.key` : sql`customer.id`;
   const customer = sql`cross join serials customer on customer.serial = cast(owner.key as integer)`;
-  const prices = sql`select ${owner}, item.id, price.value from json_each(${piece}) owner ${isLevel ? sql`` : customer}
+  const prices = sql`select ${owner}, item.id, price.value from ${pieces}
+    cross join json_each(piece) owner ${isLevel ? sql`` : customer}
     cross join json_each(owner.value) price cross join serials item on item.serial = cast(price.key as integer)
     where ${unedited(kind, sql`${owner} || ':' || item.id`, hasEdits)}`;
   await upsertFrom(tx, kind, keys, [...keys, 'price'], prices);

@@ -1,10 +1,12 @@
 import { type DownloadQuery, type DownloadReply, MAX_FOLLOWED_ROUTES, NO_ROUTE, rowCount } from '@route-sales/core';
+import { sql } from 'kysely';
 
 import { getDevice, updateDevice } from '@/features/records/data/device';
 import type { Db } from '@/services/database/database';
 import type { DownloadCursor } from '@/services/database/tables';
 
 import { applyDownload } from './applyDownload';
+import { isBulk } from './bulkChanges';
 import type { Piece } from './staging';
 
 /** In a company this small, a user without a route of their own sees the history of all. */
@@ -67,7 +69,12 @@ export async function awaitsDeletedCustomer(db: Db): Promise<boolean> {
 /** Pages wait in staging until the last one, so that nothing is ever priced from half of a download. */
 export async function takePage(tx: Db, position: Position, page: DownloadReply, pieces: Piece[]): Promise<void> {
   const { until, syncToken, license, user } = page;
-  if (pieces.length > 0) await tx.insertInto('stagedChanges').values(pieces).execute();
+  // As JSONB, a bulk piece is parsed once and now, while the next page is on its way.
+  const staged = pieces.map(({ source, columns }) => ({
+    source,
+    columns: isBulk(source) ? sql<string>`jsonb(${columns})` : columns,
+  }));
+  if (staged.length > 0) await tx.insertInto('stagedChanges').values(staged).execute();
   if (page.more) return updateDevice(tx, { syncToken, downloadCursor: position });
   const followed = [...position.routes, ...position.newRoutes];
   if (position.done > 0 || position.since === 0) await applyDownload(tx, position.since === 0, followed);
