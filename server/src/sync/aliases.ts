@@ -1,10 +1,18 @@
-import { type AliasKind, type Aliases, type MasterRecords, type UploadEntry, idsIn, matchKey } from '@route-sales/core';
+import {
+  ACTIVITY_KINDS,
+  ALIAS_KINDS,
+  type AliasKind,
+  type Aliases,
+  type Item,
+  idsIn,
+  mayCreate,
+} from '@route-sales/core';
 import { isAmong, upsertRows } from '@route-sales/sql';
 
 import type { Change, Db } from '../database/store';
-
-type Named = MasterRecords[AliasKind];
-type Identity = Pick<Named, 'id' | 'name'> & { code?: string | null; externalRef?: string | null };
+import { loadMaster, saveMaster } from '../records/master';
+import { type Answers, STORED, type Sender } from './checkEntries';
+import { type Created, findTwins } from './twins';
 
 /** The aliases among the ids that `values` hold. */
 export async function aliasesIn(db: Db, values: () => unknown): Promise<Aliases> {
@@ -14,70 +22,60 @@ export async function aliasesIn(db: Db, values: () => unknown): Promise<Aliases>
   return new Map(found.map(({ id, targetId }) => [id, targetId]));
 }
 
-/** Who holds each of these item codes, by its `matchKey`. */
-export async function itemsByCode(db: Db, codes: readonly string[]): Promise<Map<string, string>> {
-  const items = db.selectFrom('items').select(['codeKey', 'id']).orderBy('serial', 'desc');
-  const found = await items.where(isAmong(db, 'codeKey', codes.map(matchKey))).execute();
-  return new Map(found.map(({ codeKey, id }) => [codeKey, id]));
+/** An alias replaces its id wherever that stands, so it must not be the id of anything else. */
+async function idsInUse(db: Db, ids: string[]): Promise<Set<string>> {
+  const used = new Set<string>();
+  for (const table of [...ALIAS_KINDS, ...ACTIVITY_KINDS, 'users', 'devices', 'company'] as const) {
+    for (const { id } of await db
+      .selectFrom(table)
+      .select('id')
+      .where(isAmong(db, 'id', ids))
+      .execute())
+      used.add(id);
+  }
+  return used;
 }
 
-/** The ways to know a record again, surest first. Only what a standalone device brings is matched by name or code. */
-function keysOf({ externalRef, code, name }: Identity, joining: boolean): string[] {
-  const keys = [externalRef && `ref ${externalRef}`];
-  if (joining) keys.push(code && `code ${matchKey(code)}`, `name ${matchKey(name)}`);
-  return keys.filter((key): key is string => Boolean(key));
+/** The server only deactivates an item that a device deletes. If that device makes the code again, it is the new item. */
+async function reviveItems(
+  change: Change,
+  { deviceId, role }: Sender,
+  twins: Aliases,
+  created: readonly Created[],
+): Promise<void> {
+  if (role !== 'admin') return;
+  const targets = await loadMaster(change.db, 'items', [...twins.values()]);
+  for (const { entry, record } of created) {
+    const target = targets.get(twins.get(record.id) ?? '');
+    if (!target || target.active || target.editedBy !== deviceId || target.externalRef !== null) continue;
+    await saveMaster(change, 'items', [{ ...(record as Item), id: target.id }], {
+      editedBy: deviceId,
+      editRevision: entry.revision,
+    });
+  }
 }
 
-type TwinFinder = (record: Named, entry: UploadEntry) => string | undefined;
-
-async function itemTwins(db: Db, records: readonly Identity[]): Promise<TwinFinder> {
-  const holders = await itemsByCode(
-    db,
-    records.map(({ code }) => code ?? ''),
-  );
-  return ({ id, code }: Identity) => {
-    const key = matchKey(code ?? '');
-    if (holders.has(key)) return holders.get(key);
-    return void holders.set(key, id);
-  };
-}
-
-async function namedTwins(db: Db, kind: Exclude<AliasKind, 'items'>, deviceId: string): Promise<TwinFinder> {
-  const extra = { routes: [], priceLevels: ['externalRef'], customers: ['externalRef', 'code'] } as const;
-  const others = await db
-    .selectFrom(kind as 'customers')
-    .select(['id', 'name', ...extra[kind]])
-    .where((eb) => eb.or([eb('editedBy', 'is', null), eb('editedBy', '!=', deviceId)]))
-    .execute();
-  const holders = new Map<string, Identity | null>();
-  // A key that two records share names neither.
-  for (const other of others) for (const key of keysOf(other, true)) holders.set(key, holders.has(key) ? null : other);
-  return (record: Identity, { beforeJoin }) => {
-    const twin = keysOf(record, beforeJoin)
-      .map((key) => holders.get(key))
-      .find(Boolean);
-    const codesDiffer = twin?.code && record.code && matchKey(twin.code) !== matchKey(record.code);
-    return codesDiffer ? undefined : twin?.id;
-  };
-}
-
-/** Makes each of these new records an alias if the server has the same thing under another id, and gives their ids. */
+/** Makes each new record an alias if the server has the same thing under another id, and answers those. */
 export async function aliasTwins(
   change: Change,
-  deviceId: string,
+  sender: Sender,
   kind: AliasKind,
-  created: readonly { entry: UploadEntry; record: Named }[],
-): Promise<string[]> {
-  const candidates = created.filter(
-    ({ entry, record }) => kind === 'items' || keysOf(record, entry.beforeJoin).length > 0,
-  );
-  if (candidates.length === 0) return [];
-  const records = candidates.map(({ record }) => record);
-  const twinOf = await (kind === 'items' ? itemTwins(change.db, records) : namedTwins(change.db, kind, deviceId));
-  const aliases = candidates.flatMap(({ entry, record }) => {
-    const targetId = twinOf(record, entry);
-    return targetId ? [{ kind, id: record.id, targetId, stamp: change.nextStamp() }] : [];
-  });
+  created: readonly Created[],
+  answers: Answers,
+): Promise<void> {
+  if (created.length === 0 || !mayCreate(sender.role, kind)) return;
+  const twins = await findTwins(change.db, kind, sender.deviceId, created);
+  if (twins.size === 0) return;
+  const used = await idsInUse(change.db, [...twins.keys()]);
+  for (const { entry, record } of created) {
+    if (twins.has(record.id))
+      answers.set(
+        entry,
+        used.has(record.id) ? { status: 'rejected', message: 'id belongs to another record' } : STORED,
+      );
+  }
+  for (const id of used) twins.delete(id);
+  const aliases = [...twins].map(([id, targetId]) => ({ kind, id, targetId, stamp: change.nextStamp() }));
   await upsertRows(change.db, 'aliases', ['id'], aliases);
-  return aliases.map(({ id }) => id);
+  if (kind === 'items') await reviveItems(change, sender, twins, created);
 }

@@ -21,8 +21,9 @@ import { completeRecovered } from '../accounting/recovered';
 import type { Change, Db } from '../database/store';
 import type { Edited } from '../database/tables';
 import { type StoredMaster, loadMaster, removeMaster, saveMaster } from '../records/master';
-import { aliasTwins, aliasesIn, itemsByCode } from './aliases';
+import { aliasTwins, aliasesIn } from './aliases';
 import { type Answers, type Checked, STORED, type Sender } from './checkEntries';
+import { type Created, itemsByCode } from './twins';
 
 type Master = MasterRecords[MasterKind];
 type Sent = Checked<Master | null>;
@@ -46,24 +47,22 @@ async function loadRemovals(db: Db, kind: MasterKind, keys: string[]): Promise<M
   return new Map((await removals.where(isAmong(db, 'id', keys)).execute()).map((removal) => [removal.id, removal]));
 }
 
-/** Pairs each record with what the server holds. One that is an alias, or now becomes one, has nothing to store. */
+/** Pairs each record with what the server holds. An alias has nothing to store, nor has an older edit of the same record. */
 async function editsOf(change: Change, sender: Sender, kind: MasterKind, checked: Sent[]): Promise<Edit[]> {
   const aliases = await aliasesIn(change.db, () => checked.map(({ entry, record }) => [entry.id, record]));
-  const resolved = checked
+  const oldestFirst = checked
     .filter(({ entry }) => !aliases.has(entry.id))
-    .map(({ entry, record }) => ({ sender, entry, ...withAliasesResolved({ key: entry.id, record }, aliases) }));
+    .map(({ entry, record }) => ({ sender, entry, ...withAliasesResolved({ key: entry.id, record }, aliases) }))
+    .sort((one, other) => one.entry.revision - other.entry.revision);
+  const resolved = [...new Map(oldestFirst.map((sent) => [sent.key, sent])).values()];
   await completeRecovered(change, kind, resolved);
   const keys = resolved.map(({ key }) => key);
   const [held, removals] = [await loadMaster(change.db, kind, keys), await loadRemovals(change.db, kind, keys)];
-  const edits = resolved.map((sent) => ({
+  return resolved.map((sent) => ({
     ...sent,
     stored: held.get(sent.key),
     last: held.get(sent.key) ?? removals.get(sent.key),
   }));
-  if (!mayHaveTwin(kind)) return edits;
-  const created = edits.filter(({ record, stored }) => record && !stored) as Checked<MasterRecords[AliasKind]>[];
-  const twins = new Set(await aliasTwins(change, sender.deviceId, kind, created));
-  return edits.filter(({ key }) => !twins.has(key));
 }
 
 function refusalOf(kind: MasterKind, { deviceId, role }: Sender, { entry, record, stored, last }: Edit): string | null {
@@ -85,9 +84,8 @@ async function codeClashes(db: Db, edits: Edit[]): Promise<Set<Edit>> {
     recoded.map(({ record }) => codeOf(record)),
   );
   const leaving = new Set(recoded.map(({ key }) => key));
-  return new Set(
-    recoded.filter(({ record }) => holders.has(codeOf(record)) && !leaving.has(holders.get(codeOf(record)) ?? '')),
-  );
+  const claimed = new Set([...holders].filter(([, id]) => !leaving.has(id)).map(([code]) => code));
+  return new Set(recoded.filter(({ record }) => claimed.has(codeOf(record)) || !claimed.add(codeOf(record))));
 }
 
 /** A price for a customer or item that a restored server has lost would be stored where no download finds it. */
@@ -109,15 +107,14 @@ async function orphanPrices(db: Db, edits: Edit[]): Promise<Set<Edit>> {
 }
 
 /** The server's master data wins: an edit is taken only if made on the current version by someone who may make it. */
-export async function receiveMaster(
+async function takeEdits(
   change: Change,
   sender: Sender,
   kind: MasterKind,
-  checked: Sent[],
+  edits: Edit[],
   answers: Answers,
 ): Promise<void> {
-  if (checked.length === 0) return;
-  const edits = await editsOf(change, sender, kind, checked);
+  if (edits.length === 0) return;
   const clashes = kind === 'items' ? await codeClashes(change.db, edits) : new Set();
   const orphans = await orphanPrices(change.db, edits);
   const saved = new Map<number, { records: Master[]; removed: string[] }>();
@@ -147,4 +144,33 @@ export async function receiveMaster(
     await saveMaster(change, kind, records, { editedBy: sender.deviceId, editRevision });
     await removeMaster(change, kind, removed, { editedBy: sender.deviceId, editRevision });
   }
+}
+
+/** Changes come before new records, since a change may free the code that a new item takes. */
+export async function receiveMaster(
+  change: Change,
+  sender: Sender,
+  kind: MasterKind,
+  checked: Sent[],
+  answers: Answers,
+): Promise<void> {
+  if (checked.length === 0) return;
+  const edits = await editsOf(change, sender, kind, checked);
+  const isNew = ({ record, stored }: Edit): boolean => record !== null && !stored;
+  await takeEdits(
+    change,
+    sender,
+    kind,
+    edits.filter((edit) => !isNew(edit)),
+    answers,
+  );
+  const created = edits.filter(isNew);
+  if (mayHaveTwin(kind)) await aliasTwins(change, sender, kind, created as Created[], answers);
+  await takeEdits(
+    change,
+    sender,
+    kind,
+    created.filter(({ entry }) => !answers.has(entry)),
+    answers,
+  );
 }

@@ -1,6 +1,6 @@
 import { aCompany, rowsOf, syncEach } from '@tests/company';
 import { balance, pay } from '@tests/paying';
-import { addCustomer, addItem, addMaster, sellingPhone } from '@tests/phone';
+import { addCustomer, addItem, addMaster, anItem, sellingPhone } from '@tests/phone';
 import { fillDraft, sell } from '@tests/selling';
 import { ADMIN, DRIVER, PASSWORD } from '@tests/server';
 import { syncedPhone } from '@tests/syncedPhone';
@@ -11,9 +11,10 @@ import { signIn } from '@/features/auth/data/signIn';
 import { startDraft } from '@/features/documents/data/drafts';
 import { finalizeDraft } from '@/features/documents/data/finalize';
 import { unsyncedCount } from '@/features/records/data/outbox';
+import { deleteRecord } from '@/features/records/data/removal';
 import { httpHost } from '@/services/api/httpHost';
 
-import { runSync } from './runSync';
+import { credentialsOf, runSync } from './runSync';
 
 async function join(standalone, server, email = ADMIN) {
   const kept = new Map();
@@ -93,4 +94,59 @@ test('changing company is refused while work is unsynced, and then leaves nothin
   await join(phone, next.server);
   expect(await rowsOf(phone, 'customers', 'id')).toEqual([{ id: next.customer.id }]);
   expect([await rowsOf(phone, 'documents', 'id'), await rowsOf(next.server, 'documents', 'id')]).toEqual([[], []]);
+});
+
+test('a phone that comes back to a company gets its own history again', async () => {
+  const [{ server, phone, sellOn }, next] = [await aCompany(), await aCompany()];
+  const { id } = await sellOn(phone);
+  await runSync(phone);
+  await join(phone, next.server);
+  await join(phone, server);
+  expect(await rowsOf(phone, 'documents', 'id')).toEqual([{ id }]);
+});
+
+test('of two stores with one name, only the one at the host’s address is matched', async () => {
+  const { server, customer } = await aCompany();
+  await server.save('customers', [{ ...customer, address: '2 High St' }]);
+  const standalone = await sellingPhone();
+  for (const address of ['1 Low St', '2 high st']) await addCustomer(standalone, { address });
+  await join(standalone, server);
+  expect(await rowsOf(server, 'customers', 'address')).toEqual([{ address: '1 Low St' }, { address: '2 High St' }]);
+});
+
+test.each(['recoded', 'deleted'])('a new item may take the code of one that was %s', async (how) => {
+  const { server, item, phone } = await aCompany();
+  await (how === 'recoded'
+    ? addMaster(phone, 'items', { ...item, code: 'OLD' })
+    : deleteRecord(phone, 'items', item.id));
+  await addItem(phone, { code: item.code, name: 'Lemonade' });
+  await runSync(phone);
+  for (const side of [server, phone]) {
+    const holders = (await rowsOf(side, 'items', 'code', 'name', 'active')).filter(({ code }) => code === item.code);
+    expect(holders).toEqual([{ code: item.code, name: 'Lemonade', active: true }]);
+  }
+});
+
+test('no upload makes an alias of another record’s id or its own, or gives two items one code', async () => {
+  const { server, customer, item, phone } = await aCompany();
+  const [twice, second] = [anItem({ code: 'TWICE' }), anItem()];
+  await server.save('items', [second]);
+  const records = [{ ...item, id: customer.id }, twice, twice, { ...item, code: 'SAME' }, { ...second, code: 'same' }];
+  const send = async (sent) => {
+    const entries = sent.map((record) => ({
+      kind: 'items',
+      id: record.id,
+      revision: 1,
+      editedSince: 2 ** 52,
+      beforeJoin: false,
+      record,
+    }));
+    return (await phone.host.upload(await credentialsOf(phone), entries)).results.map(({ status }) => status);
+  };
+  expect(await send(records.slice(0, 3))).toEqual(['rejected', 'stored', 'stored']);
+  expect(await send(records.slice(3))).toEqual(['stored', 'replaced']);
+  expect(await rowsOf(server, 'aliases', 'id')).toEqual([]);
+  expect((await rowsOf(server, 'items', 'code')).map(({ code }) => code).sort()).toEqual(
+    [second.code, 'SAME', 'TWICE'].sort(),
+  );
 });

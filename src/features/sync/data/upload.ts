@@ -9,12 +9,13 @@ import {
   masterKeyColumns,
 } from '@route-sales/core';
 import { deleteRows, hasKey } from '@route-sales/sql';
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 
 import { updateDevice } from '@/features/records/data/device';
 import { storeMaster } from '@/features/records/data/masterRecords';
 import { UNSENT_STATES } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
+import type { OutboxRow } from '@/services/database/tables';
 
 const SCHEMAS = { ...MASTER_SCHEMAS, ...ACTIVITY_SCHEMAS };
 
@@ -28,7 +29,11 @@ const isMaster = (kind: RecordKind): kind is MasterKind => kind in MASTER_SCHEMA
 
 /** Everything unsent as of one moment, so that no record goes up ahead of one that it refers to. */
 export async function unsentEntries(db: Db): Promise<UploadEntry[]> {
-  const unsent = await db.selectFrom('outbox').selectAll().where('state', 'in', UNSENT_STATES).execute();
+  // A changed item may free the code that a new one takes, and the server must see namesakes together.
+  const { rows: unsent } = await sql<Selectable<OutboxRow>>`select outbox.* from outbox
+    left join customers on kind = 'customers' and customers.id = outbox.id
+    where state in (${sql.join(UNSENT_STATES)})
+    order by kind = 'items' and outbox.id not in (select id from serials), customers.search`.execute(db);
   const entries: UploadEntry[] = [];
   for (const kind of UPLOAD_ORDER) {
     const waiting = unsent.filter((row) => row.kind === kind);
