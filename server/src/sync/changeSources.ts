@@ -69,11 +69,11 @@ function historyFilter(db: Db, name: DownloadSource, deviceId: string, query: Do
   // A phone with a wrong date can deliver today's order last year.
   const followsRecent = sql`exists (select 1 from documents source
     where source.id = changed."sourceDocumentId" and source."localDate" >= ${firstDay})`;
-  // A device holds what it wrote, unless it has been with another company since.
+  // A new route brings the device's own records too, since it may have been with another company meanwhile.
   const isNews = sql`coalesce(changed."editedBy", '') != ${deviceId}`;
   return sql`(${isNews} and changed.stamp > ${query.since} and (${onRoutes(query.routes)} or ${uploadedHere(sql`changed.id`)}
       or ${uploadedHere(isDocument ? sql`changed."sourceDocumentId"` : sql`changed."reversesPaymentId"`)})
-    or ${query.since === 0 ? sql`true` : isNews} and ${onRoutes(query.newRoutes)} and (${isRecent} ${isDocument ? sql`or ${followsRecent} or ${STILL_OPEN}` : sql``}))`;
+    or ${onRoutes(query.newRoutes)} and (${isRecent} ${isDocument ? sql`or ${followsRecent} or ${STILL_OPEN}` : sql``}))`;
 }
 
 export function changeSources(db: Db, deviceId: string, query: DownloadQuery, now: Date): ChangeSource[] {
