@@ -7,7 +7,7 @@ const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 const config: ExpoConfig = {
   name: 'Route Sales',
   slug: 'route-sales',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   icon: './assets/icon.png',
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
