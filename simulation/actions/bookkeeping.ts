@@ -1,3 +1,4 @@
+import { idInGuid } from '../../server/src/accounting/quickbooks/wire/ids';
 import { callerOf, linkQuickBooks } from '../../tests/quickbooks';
 import { Violation } from '../oracle/Violation';
 import { Conversation } from '../world/Conversation';
@@ -20,9 +21,20 @@ function enter(world: World, type: 'Invoice' | 'ReceivePayment', customer: any):
   );
   const debt = type === 'ReceivePayment' && debts.find((txn) => file.openCents(txn) > 0);
   if (debt) file.links.push({ from: entered, to: file.touch(debt), cents: Math.min(cents, file.openCents(debt)) });
-  const totals = world.oracle.officeTotals.get(customer.Name) ?? [0];
-  world.oracle.officeTotals.set(customer.Name, [...totals, totals.at(-1) + (type === 'Invoice' ? cents : -cents)]);
+  world.oracle.noteEntry(customer.Name, type === 'Invoice' ? cents : -cents);
   world.note(`the books get ${type} of ${cents} for ${customer.Name}`);
+}
+
+/** The last return of an invoice takes the leftover cent, which QuickBooks' own tax does not. Its figure then stands. */
+function noteRounding({ books, oracle }: World): void {
+  for (const memo of books.file.txns.values()) {
+    const made = memo.type === 'CreditMemo' && memo.ExternalGUID && oracle.made.get(idInGuid(memo.ExternalGUID));
+    if (!made) continue;
+    const cents = Math.abs(made.cents - memo.total) === 1 ? made.cents - memo.total : 0;
+    const change = cents - (oracle.rounding.get(made.id) ?? 0);
+    oracle.rounding.set(made.id, cents);
+    if (change !== 0) oracle.noteEntry(made.customer, change);
+  }
 }
 
 /** One call of the Web Connector. A cut loses the call, or its answer, and the session with it. */
@@ -47,6 +59,7 @@ async function advanceSession(world: World): Promise<void> {
   // A restore ends the session.
   if (refusal && !cut && !refusal.message.includes('ticket is unknown')) throw refusal;
   await session.finish(call, cut || refusal ? new Error('cut') : undefined);
+  noteRounding(world);
   const error = session.outcome?.error as Error;
   if (error && error.message !== 'cut') throw error;
   if (session.outcome) books.session = null;

@@ -6,6 +6,7 @@ import type { World } from '../world/World';
 import { EditHistory, differences } from './EditHistory';
 import { NO_SERVER, PhoneKnowledge, type PhoneState, type ServerState } from './PhoneKnowledge';
 import { Violation } from './Violation';
+import { forgottenSales } from './books';
 import { type Activity, describe, holdingsOf, stageOf, totalFor } from './holdings';
 
 /** What the phone's screens would show, by customer name. */
@@ -34,7 +35,11 @@ export class Oracle {
   readonly sharedPrefixes = new Set<string>();
   /** By customer name, what the office has entered in the accounting system: its running total after each entry. */
   readonly officeTotals = new Map<string, number[]>();
+  /** By document id, the cent by which the accounting system's total differs from the printed one. */
+  readonly rounding = new Map<string, number>();
   server: ServerState = NO_SERVER;
+  private readonly firstOpenings = new Map<string, number>();
+  private firstRestore = Infinity;
   private readonly edits = new EditHistory();
   private readonly knowledge = new Map<Phone, PhoneKnowledge>();
   private readonly pages = new WeakMap<Reply, ServerState>();
@@ -80,6 +85,11 @@ export class Oracle {
     }
     if (this.made.has(id)) throw new Violation('duplicated', `${describe(record)} has the id of another record`);
     this.made.set(id, record);
+  }
+
+  noteEntry(customer: string, cents: number): void {
+    const totals = this.officeTotals.get(customer) ?? [0];
+    this.officeTotals.set(customer, [...totals, totals.at(-1) + cents]);
   }
 
   syncBegun(phone: Phone): void {
@@ -139,7 +149,15 @@ export class Oracle {
     }
   }
 
+  /** The link waits a month for a phone to send a forgotten sale again, and then counts it from the books. */
+  givenUpSums(customer: string, held = this.server.activity): number[] {
+    if (!this.world.books || this.world.time < this.firstRestore + 28 * 86_400_000) return [0];
+    const effects = forgottenSales(this.world, customer, held);
+    return effects.reduce((sums, effect) => [...sums, ...sums.map((sum) => sum + effect)], [0]);
+  }
+
   serverRestored(): void {
+    this.firstRestore = Math.min(this.firstRestore, this.world.time);
     this.server = NO_SERVER;
     this.edits.serverRestored();
     this.checkServer('restore');
@@ -149,6 +167,11 @@ export class Oracle {
     const { inspector } = this.world.server;
     if (!inspector.hasChanged() && cause !== 'restore') return;
     const held = holdingsOf(inspector);
+    // After a restore, the books give a customer back with its opening balance as one of their own entries.
+    for (const [name, cents] of this.world.books ? held.openings : []) {
+      if (!this.firstOpenings.has(name)) this.firstOpenings.set(name, cents);
+      held.openings.set(name, this.firstOpenings.get(name));
+    }
     this.requireGenuine(held.activity.values(), 'The server');
     this.requireHeld(this.server.activity.values(), held, 'The server now');
     if (cause === 'device') this.edits.uploaded(this.server.values, held.values);
@@ -159,7 +182,9 @@ export class Oracle {
       from customers left join accounts on id = "customerId"`)) {
       if (outside.has(name)) throw new Violation('duplicated', `The server has ${name} twice`);
       const sales = totalFor(name, held.activity.values());
-      const allowed = (this.officeTotals.get(name) ?? [0]).map((total) => held.openings.get(name) + total + sales);
+      const allowed = (this.officeTotals.get(name) ?? [0]).flatMap((total) =>
+        this.givenUpSums(name, held.activity).map((givenUp) => held.openings.get(name) + total + sales + givenUp),
+      );
       if (!allowed.includes(cents)) {
         throw new Violation('wrongBalances', `The server has ${cents} for ${name}, who owes ${allowed.join(' or ')}`);
       }
