@@ -59,6 +59,8 @@ function historyFilter(db: Db, name: DownloadSource, deviceId: string, query: Do
   const onRoutes = (list = ''): Sql => isAmong(db, 'changed.historyRouteId', list.split(','));
   const uploadedHere = (id: Sql): Sql =>
     sql`exists (select 1 from receipts where receipts.id = ${id} and receipts."deviceId" = ${deviceId})`;
+  const leadsHere = sql`exists (select 1 from documents made
+    where made."sourceDocumentId" = changed.id and ${uploadedHere(sql`made.id`)})`;
   const isDocument = name === 'documents';
   const firstDay = subDays(now, HISTORY_DAYS + 1)
     .toISOString()
@@ -72,7 +74,8 @@ function historyFilter(db: Db, name: DownloadSource, deviceId: string, query: Do
   // A new route brings the device's own records too, since it may have been with another company meanwhile.
   const isNews = sql`coalesce(changed."editedBy", '') != ${deviceId}`;
   return sql`(${isNews} and changed.stamp > ${query.since} and (${onRoutes(query.routes)} or ${uploadedHere(sql`changed.id`)}
-      or ${uploadedHere(isDocument ? sql`changed."sourceDocumentId"` : sql`changed."reversesPaymentId"`)})
+      or ${uploadedHere(isDocument ? sql`changed."sourceDocumentId"` : sql`changed."reversesPaymentId"`)}
+      ${isDocument ? sql`or ${leadsHere}` : sql``})
     or ${onRoutes(query.newRoutes)} and (${isRecent} ${isDocument ? sql`or ${followsRecent} or ${STILL_OPEN}` : sql``}))`;
 }
 

@@ -2,6 +2,7 @@ import { openSqliteFile } from '@route-sales/sql/node';
 import { aCompany, rowsOf, syncEach } from '@tests/company';
 import { balance, pay } from '@tests/paying';
 import { addMaster, anItem, freshPhone } from '@tests/phone';
+import { fillDraft } from '@tests/selling';
 import { ADMIN, DRIVER, PASSWORD } from '@tests/server';
 import { syncedPhone } from '@tests/syncedPhone';
 import { subDays } from 'date-fns';
@@ -12,6 +13,7 @@ import { tmpdir } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { signIn } from '@/features/auth/data/signIn';
+import { startDraft } from '@/features/documents/data/drafts';
 import { finalizeDraft } from '@/features/documents/data/finalize';
 import { startDelivery } from '@/features/documents/data/fromDocument';
 import { waitingOrderCounts } from '@/features/documents/data/openWork';
@@ -152,3 +154,26 @@ test.each(['original', 'copy'])(
     expect(await rowsOf(server, 'quarantine', 'id')).toEqual([]);
   },
 );
+
+test('a draft that two copies of a phone both finish becomes two sales', async () => {
+  const { server, customer, item, phone } = await aCompany();
+  await fillDraft(phone, await startDraft(phone, 'invoice', customer.id), [{ itemId: item.id, qty: 1 }]);
+  const copy = await copyOf(phone, server);
+  for (const side of [phone, copy]) await finalizeDraft(side, await startDraft(side, 'invoice', customer.id));
+  await syncEach(phone, copy);
+  expect([(await rowsOf(server, 'documents', 'id')).length, await balance(copy, customer)]).toEqual([2, 2160]);
+});
+
+test('a phone hears of changes to an order that it delivered, wherever the customer has moved', async () => {
+  const { server, route, customer, phone, sellOn } = await aCompany();
+  const driver = await newToRoute(server, route.id);
+  const order = await sellOn(phone, 'order');
+  await syncEach(phone, driver);
+  await finalizeDraft(driver, await startDelivery(driver, order.id));
+  const far = { id: randomUUID(), name: 'East', active: true };
+  await server.save('routes', [far]);
+  await server.save('customers', [{ ...customer, routeId: far.id }]);
+  await closeOrder(phone, order.id, 'Shut');
+  await syncEach(driver, phone, driver);
+  expect(await rowsOf(driver, 'documents', 'closedReason')).toContainEqual({ closedReason: 'Shut' });
+});

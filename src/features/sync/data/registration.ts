@@ -10,6 +10,13 @@ export interface SyncContext extends DataContext {
   secrets: Secrets;
 }
 
+/** A document takes its draft's id, and the original phone may finish the same draft as another sale. */
+async function renameDrafts(tx: Db, newId: () => string): Promise<void> {
+  for (const { id } of await tx.selectFrom('drafts').select('id').execute()) {
+    await tx.updateTable('drafts').set({ id: newId() }).where('id', '=', id).execute();
+  }
+}
+
 /** Who this installation is. A database copied from another phone disagrees with the secret, and becomes a new one. */
 export async function identify({ database, secrets, newId }: SyncContext): Promise<RegisterRequest> {
   const device = await database.read(getDevice);
@@ -18,7 +25,10 @@ export async function identify({ database, secrets, newId }: SyncContext): Promi
   const originId = device.originId ?? installationId;
   if (!known) {
     await secrets.set('installation', installationId);
-    await database.write((tx) => updateDevice(tx, { installationId, originId, syncToken: null }));
+    await database.write(async (tx) => {
+      await updateDevice(tx, { installationId, originId, syncToken: null });
+      if (device.mode === 'synced') await renameDrafts(tx, newId);
+    });
   }
   // A copy never asks for the original's prefix, which a restored server may have forgotten giving out.
   const isCopy = device.mode === 'synced' && (!known || device.syncToken === null);
