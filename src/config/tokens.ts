@@ -3,6 +3,8 @@ export { palette, tones, type PaletteColor, type Tone } from '@/constants/palett
 export const space = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const;
 export const corner = { tag: 8, control: 14, card: 16, sheet: 24, pill: 999 } as const;
 export const TOUCH_TARGET = 48;
+/** For a `Pressable`, which in a browser would otherwise wait 50 ms to show a press. */
+export const PRESS_AT_ONCE = { delayPressIn: 0 };
 /** On a desktop, the app is a centred column of this width. */
 export const COLUMN_WIDTH = 640;
 export const RAISED_SHADOW = '0 4px 16px rgba(15, 23, 42, 0.12)';

@@ -1,10 +1,11 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { FIRST_SLICE, type Slice } from '@/features/records/data/search';
 import type { Db } from '@/services/database/database';
 
 import { reportFailure } from './useAction';
 import { useDataContext } from './useDataContext';
+import { useSteady } from './useLatest';
 import { type Loadable, useStored } from './useStored';
 
 const LATER_PAGE_ROWS = 100;
@@ -51,7 +52,7 @@ export function usePaged<Search, Row>(
   const pages = extended && extended.from === read ? extended.pages : read;
   const searchKey = pages && JSON.stringify(pages.search);
 
-  function loadMore(): void {
+  const loadMore = useSteady(() => {
     if (!pages || pages.ended || extending.current === pages || reach.current.key !== searchKey) return;
     extending.current = pages;
     const slice = { offset: pages.rows.length, limit: LATER_PAGE_ROWS };
@@ -66,7 +67,11 @@ export function usePaged<Search, Row>(
         extending.current = null;
         reportFailure('Could not load more')(failure);
       });
-  }
+  });
 
-  return { data: pages?.rows, error, reload, loadMore, search: pages?.search, searchKey };
+  // It stays the same while a keystroke waits for its answer, so that the list is drawn once.
+  return useMemo(
+    () => ({ data: pages?.rows, error, reload, loadMore, search: pages?.search, searchKey }),
+    [pages, error, reload, loadMore, searchKey],
+  );
 }

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useState } from 'react';
 
-import type { Db } from '@/services/database/database';
+import { type Query, readingOf } from '@/services/database/readAhead';
 
 import { useDataContext } from './useDataContext';
 
@@ -16,15 +16,15 @@ export interface Loadable<T> {
  * Runs a query, and runs it again whenever a commit changes a table that it read. A screen that is out of view
  * catches up when it comes back. `query` must be a module-level function and `args` plain JSON.
  */
-export function useStored<Args extends unknown[], T>(
-  query: (db: Db, ...args: Args) => Promise<T>,
-  ...args: Args
-): Loadable<T> {
+export function useStored<Args extends unknown[], T>(query: Query<Args, T>, ...args: Args): Loadable<T> {
   const { database } = useDataContext();
   const screen = use(NavigationContext);
-  const [result, setResult] = useState<Omit<Loadable<T>, 'reload'>>({ data: undefined, error: null });
-  const [attempt, setAttempt] = useState(0);
   const argsKey = JSON.stringify(args);
+  const [result, setResult] = useState<Omit<Loadable<T>, 'reload'>>(() => ({
+    data: readingOf(database, query, argsKey)?.data,
+    error: null,
+  }));
+  const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     const tablesRead = new Set<string>();
@@ -37,7 +37,10 @@ export function useStored<Args extends unknown[], T>(
           async (db) => {
             queued = false;
             // Fast typing queues many searches, and only the last is worth running.
-            return mounted ? query(db, ...args) : undefined;
+            if (!mounted) return undefined;
+            const ahead = readingOf(database, query, argsKey);
+            for (const table of ahead?.tables.keys() ?? []) tablesRead.add(table);
+            return ahead ? ahead.data : query(db, ...args);
           },
           (table) => tablesRead.add(table),
         );

@@ -2,6 +2,8 @@ import { DefaultTheme, type Theme } from '@react-navigation/native';
 
 import { palette, typeface } from '@/config/tokens';
 
+import { ownHeader } from './ownHeader';
+
 export const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
   colors: {
@@ -22,6 +24,7 @@ export const NAVIGATION_THEME: Theme = {
 };
 
 export const HEADER_LOOK = {
+  header: ownHeader,
   headerTintColor: palette.title,
   headerTitleStyle: { fontFamily: typeface.bold, fontSize: 18 },
 } as const;

@@ -42,8 +42,13 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 /** One connection behind one queue, so that a transaction never sees another's statements. */
 function queuedDriver(file: SqliteFile): Driver {
   const queue = new Mutex();
+  // A transaction begins with its first statement, so that work which comes before that waits for nothing.
+  let unsentBegin: string | null = null;
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+      const begin = unsentBegin;
+      unsentBegin = null;
+      if (begin) await file.run(begin, []);
       const { rows, changes } = await file.run(sql, parameters);
       return { rows: rows as Row[], numAffectedRows: BigInt(changes) };
     },
@@ -61,7 +66,9 @@ function queuedDriver(file: SqliteFile): Driver {
       return connection;
     },
     releaseConnection: async () => queue.release(),
-    beginTransaction: (_, { accessMode }) => run(accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    async beginTransaction(_, { accessMode }) {
+      unsentBegin = accessMode === 'read only' ? 'begin' : 'begin immediate';
+    },
     commitTransaction: () => run('commit'),
     // After some faults, such as a full disk, SQLite has rolled back already; the first error is the one to report.
     rollbackTransaction: () => run('rollback').catch(() => undefined),

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, space } from '@/config/tokens';
 
+import { Layer } from './Layer';
+
 interface PageProps {
   children: ReactNode;
   /** Stays above the content: a search field or filters. */
@@ -24,7 +26,9 @@ export function Page({ children, toolbar, footer, list }: PageProps): ReactEleme
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.page}>
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {list ? (
-        <View style={styles.page}>{children}</View>
+        <View style={styles.page}>
+          <Layer>{children}</Layer>
+        </View>
       ) : (
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}

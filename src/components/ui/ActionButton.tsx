@@ -1,7 +1,8 @@
 import { type ReactElement, memo } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type PaletteColor, TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
+import { PRESS_AT_ONCE, type PaletteColor, TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
+import { useIsSlow } from '@/hooks/useIsSlow';
 import { useSteady } from '@/hooks/useLatest';
 
 import { Glyph, type GlyphName } from './Glyph';
@@ -39,11 +40,12 @@ const Face = memo(function Face(props: ActionButtonProps): ReactElement {
   const { ink } = VARIANTS[variant];
   return (
     <Pressable
+      {...PRESS_AT_ONCE}
       role="button"
       aria-label={props.accessibleName ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         iconOnly ? styles.square : styles[size],
@@ -65,8 +67,11 @@ const Face = memo(function Face(props: ActionButtonProps): ReactElement {
   );
 });
 
-export function ActionButton(props: ActionButtonProps): ReactElement {
-  return <Face {...props} onPress={useSteady(props.onPress)} />;
+export function ActionButton({ busy = false, onPress, ...face }: ActionButtonProps): ReactElement {
+  const press = useSteady(() => {
+    if (!busy) onPress();
+  });
+  return <Face {...face} busy={useIsSlow(busy)} onPress={press} />;
 }
 
 const colors = StyleSheet.create(

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
+import { PRESS_AT_ONCE, TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
 
 import { Glyph } from './Glyph';
 import { Typography } from './Typography';
@@ -17,12 +17,13 @@ interface EntryRowProps {
   /** Takes the place of the chevron. Put a button here only on a row without `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
+  onPressIn?: () => void;
   /** `card` stands alone in a list; `grouped` goes inside `<Panel variant="rows">`. */
   variant?: 'card' | 'grouped';
 }
 
 export function EntryRow(props: EntryRowProps): ReactElement {
-  const { title, subtitle, leading, value, status, trailing, onPress, variant = 'card' } = props;
+  const { title, subtitle, leading, value, status, trailing, onPress, onPressIn, variant = 'card' } = props;
   const hasEnd = Boolean(value || status);
   const content = (
     <>
@@ -53,7 +54,11 @@ export function EntryRow(props: EntryRowProps): ReactElement {
   const look = [styles.row, styles[variant]];
   if (!onPress) return <View style={look}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} style={({ pressed }) => [look, pressed && styles.pressed]}>
+    <Pressable
+      role="button"
+      {...{ ...PRESS_AT_ONCE, onPress, onPressIn }}
+      style={({ pressed }) => [look, pressed && styles.pressed]}
+    >
       {content}
     </Pressable>
   );

@@ -1,22 +1,16 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { palette, space } from '@/config/tokens';
+import { useIsSlow } from '@/hooks/useIsSlow';
 import type { Loadable } from '@/hooks/useStored';
 import { describeError } from '@/services/errors/describeError';
 
 import { ActionButton } from './ActionButton';
 import { BlankState } from './BlankState';
 
-/** Most queries answer sooner, and a spinner would only flash. */
-const PATIENCE_MS = 300;
-
 function Waiting(): ReactElement | null {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useIsSlow(true);
   return slow ? <ActivityIndicator aria-label="Loading" color={palette.accent} style={styles.frame} /> : null;
 }
 

@@ -1,18 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { corner, palette, space } from '@/config/tokens';
+import { PRESS_AT_ONCE, corner, palette, space } from '@/config/tokens';
 
 interface PanelProps {
   children: ReactNode;
   /** `summary` is the emerald card at the top of a screen; `rows` holds `EntryRow`s edge to edge. */
   variant?: 'plain' | 'summary' | 'rows';
   onPress?: () => void;
+  onPressIn?: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Panel({ children, variant = 'plain', onPress, style, testID }: PanelProps): ReactElement {
+export function Panel({ children, variant = 'plain', onPress, onPressIn, style, testID }: PanelProps): ReactElement {
   const look = [styles.plain, styles[variant], style];
   if (!onPress) {
     return (
@@ -25,7 +26,7 @@ export function Panel({ children, variant = 'plain', onPress, style, testID }: P
     <Pressable
       role="button"
       testID={testID}
-      onPress={onPress}
+      {...{ ...PRESS_AT_ONCE, onPress, onPressIn }}
       style={({ pressed }) => [look, pressed && styles.pressed]}
     >
       {children}

@@ -18,7 +18,7 @@ export interface Database {
   /** Hears which tables each commit changed. Returns the way to stop. */
   subscribe(listener: (tables: ReadonlySet<string>) => void): () => void;
   /** Goes up with each statement that writes the table, committed or not. While it stands, nothing has changed. */
-  writesTo(table: keyof Tables): number;
+  writesTo(table: string): number;
   close(): Promise<void>;
 }
 

@@ -10,6 +10,7 @@ interface CustomerRowProps {
   /** A button in place of the balance, for a row without `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
+  onPressIn?: () => void;
 }
 
 export function oneLineAddress(address: string): string {
@@ -22,7 +23,7 @@ function tagOf({ active, balanceCents }: ListedCustomer): ReactNode {
   return balanceCents > 0 ? <StatusTag label="Owes" tone="warning" /> : <StatusTag label="Credit" tone="info" />;
 }
 
-export function CustomerRow({ customer, trailing, onPress }: CustomerRowProps): ReactElement {
+export function CustomerRow({ customer, trailing, ...link }: CustomerRowProps): ReactElement {
   const { name, address, routeName, stopOrder, balanceCents } = customer;
   const stop = routeName && stopOrder > 0 ? `${routeName} · Stop ${stopOrder}` : routeName;
   return (
@@ -32,7 +33,7 @@ export function CustomerRow({ customer, trailing, onPress }: CustomerRowProps): 
       value={trailing || balanceCents === 0 ? null : formatCents(balanceCents)}
       status={!trailing && tagOf(customer)}
       trailing={trailing}
-      onPress={onPress}
+      {...link}
     />
   );
 }

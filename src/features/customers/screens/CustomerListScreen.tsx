@@ -2,6 +2,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
 
 import { HeaderAddButton } from '@/features/records/components/listParts';
+import { useCustomerLink } from '@/features/route/hooks/useCustomerLink';
 import { useRoutes } from '@/features/routeSetup/hooks/useRoutes';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -13,15 +14,14 @@ import { useCustomerList } from '../hooks/useCustomerList';
 
 export function CustomerListScreen(): ReactElement {
   const navigation = useRootNavigation();
+  const linkTo = useCustomerLink();
   const list = useCustomerList();
   const routes = useRoutes().data;
   const { text: _, ...filters } = list.search;
   const add = (): void => navigation.navigate('CustomerEdit', { routeId: list.search.routeId ?? undefined });
   const renderItem = useCallback<ListRenderItem<ListedCustomer>>(
-    ({ item }) => (
-      <CustomerRow customer={item} onPress={() => navigation.navigate('CustomerDetail', { customerId: item.id })} />
-    ),
-    [navigation],
+    ({ item }) => <CustomerRow customer={item} {...linkTo(item.id)} />,
+    [linkTo],
   );
   return (
     <>

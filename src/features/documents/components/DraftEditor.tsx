@@ -1,23 +1,23 @@
 import type { Draft } from '@route-sales/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DoubleTapShield, Page } from '@/components/layout';
+import { DoubleTapShield, type Shield, TapCover } from '@/components/layout';
 import { useSteady } from '@/hooks/useLatest';
 
+import type { ItemToAdd } from '../data/addLines';
 import type { EditingContext } from '../data/drafts';
 import type { EditorSetting } from '../data/editorView';
 import type { EditorRow } from '../hooks/editorRows';
 import { useEditor } from '../hooks/useEditor';
 import { useEditorHeader } from '../hooks/useEditorHeader';
 import { useFinalize } from '../hooks/useFinalize';
-import { useItemSearch } from '../hooks/useItemSearch';
 import { reportNotAdded, useLineCommands } from '../hooks/useLineCommands';
 import { DetailsSheet } from './DetailsSheet';
 import { EditorFooter } from './EditorFooter';
 import { EditorList } from './EditorList';
-import { EditorToolbar } from './EditorToolbar';
+import { EditorPage } from './EditorPage';
 import { LineSheet } from './LineSheet';
 import { SignatureSheet } from './SignatureSheet';
 
@@ -51,9 +51,17 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
     showTop();
     return commands.add({ itemId });
   });
-  const search = useItemSearch(editor, addScanned);
-  const { text, setText, submit, answered } = search;
-  useEffect(showTop, [showTop, answered]);
+  // When a tap moves the rows, the second half of a double tap would land on another item.
+  const shield = useRef<Shield>(null);
+  const holdOffTaps = useCallback(() => shield.current?.raise(), []);
+  const addOffered = useSteady((adding: ItemToAdd) => {
+    holdOffTaps();
+    commands.add(adding).catch(reportNotAdded);
+  });
+  const addFound = useSteady((adding: ItemToAdd) => {
+    showTop();
+    addOffered(adding);
+  });
 
   const openLine = useCallback((lineNo: number, focusQuantity: boolean) => {
     Keyboard.dismiss();
@@ -62,11 +70,10 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
   const line = sheet?.kind === 'line' && draft.lines.find(({ lineNo }) => lineNo === sheet.lineNo);
 
   return (
-    <Page
-      list
-      toolbar={
-        <EditorToolbar {...{ text, setText, submit }} allowInactive={draft.type === 'return'} onScanned={addScanned} />
-      }
+    <EditorPage
+      editor={editor}
+      onScanned={addScanned}
+      onFound={addFound}
       footer={
         <DoubleTapShield after={sheet?.kind}>
           <EditorFooter editor={editor} onFinalize={finalize.run} finalizing={finalize.busy} />
@@ -76,10 +83,11 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
       <EditorList
         ref={list}
         {...{ editor, commands }}
-        search={search.results}
-        onSearch={setText}
+        onAdd={addOffered}
+        onRowsMove={holdOffTaps}
         onOpenLine={openLine}
       />
+      <TapCover ref={shield} />
       {line && (
         <LineSheet
           {...{ editor, line }}
@@ -113,6 +121,6 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
           }}
         />
       )}
-    </Page>
+    </EditorPage>
   );
 }

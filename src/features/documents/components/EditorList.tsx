@@ -1,24 +1,22 @@
 import { countOf } from '@route-sales/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, memo, useCallback, useMemo, useRef } from 'react';
+import { type ReactElement, type Ref, memo, useCallback, useMemo } from 'react';
 
-import { CardList, Section, type Shield, TapCover } from '@/components/layout';
+import { CardList, Section } from '@/components/layout';
 import { ActionButton, BlankState, Notice } from '@/components/ui';
-import { describeError } from '@/services/errors/describeError';
 
 import type { ItemToAdd } from '../data/addLines';
 import { type EditorRow, documentRows } from '../hooks/editorRows';
 import type { Editor } from '../hooks/useEditor';
-import type { SearchResults } from '../hooks/useItemSearch';
-import { type LineCommands, reportNotAdded } from '../hooks/useLineCommands';
+import type { LineCommands } from '../hooks/useLineCommands';
 import { LineCard } from './LineCard';
 import { OfferRow } from './OfferRow';
 
 interface EditorListProps {
   editor: Editor;
-  search: SearchResults;
   commands: LineCommands;
-  onSearch: (text: string) => void;
+  onAdd: (adding: ItemToAdd) => void;
+  onRowsMove: () => void;
   onOpenLine: (lineNo: number, focusQuantity: boolean) => void;
   ref: Ref<FlashListRef<EditorRow>>;
 }
@@ -26,38 +24,22 @@ interface EditorListProps {
 const keyOf = (row: EditorRow): string => row.key;
 const kindOf = (row: EditorRow): string => row.kind;
 
-function Blank({ searching, error }: { searching: boolean; error: unknown }): ReactElement {
-  if (error) return <Notice tone="danger" title="Could not search" message={describeError(error)} />;
-  return searching ? (
-    <BlankState icon="search-outline" title="No items match" message="Try fewer letters, or scan the barcode." />
-  ) : (
-    <BlankState icon="basket-outline" title="No lines yet" message="Search for an item, or scan its barcode." />
-  );
-}
+const NO_LINES = (
+  <BlankState icon="basket-outline" title="No lines yet" message="Search for an item, or scan its barcode." />
+);
 
-/** One list for lines, usual items and search results, so that starting a search mounts no second one. */
+/** The lines, and under them the usual items. */
 export const EditorList = memo(function EditorList(props: EditorListProps): ReactElement {
-  const { editor, search, commands, onSearch, onOpenLine, ref } = props;
-  const shield = useRef<Shield>(null);
-  // These taps move the rows, and the second half of a double tap would land on another item.
-  const moving = useMemo(() => {
-    const raise = (): void => shield.current?.raise();
-    return {
-      raise,
-      add(adding: ItemToAdd): void {
-        raise();
-        onSearch('');
-        commands.add(adding).catch(reportNotAdded);
-      },
-      remove(lineNo: number): void {
-        raise();
-        commands.step(lineNo, -1);
-      },
-    };
-  }, [commands, onSearch]);
-  const ownRows = useMemo(() => documentRows(editor), [editor]);
+  const { editor, commands, onAdd, onRowsMove, onOpenLine, ref } = props;
+  const remove = useCallback(
+    (lineNo: number) => {
+      onRowsMove();
+      commands.step(lineNo, -1);
+    },
+    [commands, onRowsMove],
+  );
+  const rows = useMemo(() => documentRows(editor), [editor]);
   const { showPrices } = editor.preferences;
-  const searching = search.rows !== null;
   const renderRow = useCallback(
     ({ item: row }: { item: EditorRow }): ReactElement => {
       switch (row.kind) {
@@ -68,12 +50,12 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
               note={row.note}
               showPrices={showPrices}
               onStep={commands.step}
-              onRemove={moving.remove}
+              onRemove={remove}
               onOpen={onOpenLine}
             />
           );
         case 'offer':
-          return <OfferRow {...row.offer} onAdd={moving.add} />;
+          return <OfferRow {...row.offer} onAdd={onAdd} />;
         case 'heading':
           return <Section title={row.title} />;
         case 'repeat':
@@ -83,7 +65,7 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
               icon="repeat"
               variant="secondary"
               onPress={() => {
-                moving.raise();
+                onRowsMove();
                 commands.repeat(row.documentId);
               }}
             />
@@ -94,16 +76,16 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
               label="Return everything"
               variant="secondary"
               onPress={() => {
-                moving.raise();
+                onRowsMove();
                 commands.returnAll();
               }}
             />
           );
       }
     },
-    [commands, moving, onOpenLine, showPrices],
+    [commands, onAdd, onRowsMove, remove, onOpenLine, showPrices],
   );
-  const priceNotice = !searching && editor.stalePrices > 0 && (
+  const priceNotice = editor.stalePrices > 0 && (
     <Notice
       tone="warning"
       title="Prices have changed"
@@ -113,19 +95,15 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
     </Notice>
   );
   return (
-    <>
-      <CardList
-        ref={ref}
-        data={search.rows ?? ownRows}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        renderItem={renderRow}
-        drawDistance={50}
-        onEndReached={search.loadMore}
-        ListHeaderComponent={priceNotice || null}
-        ListEmptyComponent={<Blank searching={searching} error={search.error} />}
-      />
-      <TapCover ref={shield} />
-    </>
+    <CardList
+      ref={ref}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderRow}
+      drawDistance={50}
+      ListHeaderComponent={priceNotice || null}
+      ListEmptyComponent={NO_LINES}
+    />
   );
 });

@@ -9,11 +9,12 @@ import type { ItemSearch } from '../hooks/useItemSearch';
 
 interface EditorToolbarProps extends Pick<ItemSearch, 'text' | 'setText' | 'submit'> {
   allowInactive: boolean;
+  onFocus: () => void;
   onScanned: (itemId: string) => Promise<unknown>;
 }
 
 export const EditorToolbar = memo(function EditorToolbar(props: EditorToolbarProps): ReactElement {
-  const { text, setText, submit, allowInactive, onScanned } = props;
+  const { text, setText, submit, allowInactive, onFocus, onScanned } = props;
   const onItem = useCallback(
     ({ id }: ScannedItem) => {
       // Search results would hide the line that the scan makes.
@@ -28,6 +29,7 @@ export const EditorToolbar = memo(function EditorToolbar(props: EditorToolbarPro
         label="Search items"
         value={text}
         onChangeText={setText}
+        onFocus={onFocus}
         onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
         submitBehavior="submit"
         blurOnSubmit={false}

@@ -1,7 +1,7 @@
 import { type Quote, type UsualItem, balanceOf, usualItemsOf } from '@route-sales/core';
 
-import { searchItems } from '@/features/items/data/searchItems';
-import { type ItemQuote, quoteItems } from '@/features/pricing/data/quotes';
+import { itemsFound } from '@/features/items/data/searchItems';
+import { type ItemQuote, quoteItems, quoteSelected } from '@/features/pricing/data/quotes';
 import { accountOf } from '@/features/records/data/accounts';
 import type { Slice } from '@/features/records/data/search';
 import { type Preferences, getPreferences } from '@/features/settings/data/preferences';
@@ -47,9 +47,6 @@ export interface QuoteSearch {
 }
 
 /** One page of matching items, each at the customer's price. */
-export async function searchQuotes(db: Db, { customerId, text }: QuoteSearch, slice?: Slice): Promise<ItemQuote[]> {
-  if (text.trim() === '') return [];
-  const itemIds = (await searchItems(db, { text }, slice)).map(({ id }) => id);
-  const quotes = await quoteItems(db, customerId, itemIds);
-  return itemIds.flatMap((id) => quotes.get(id) ?? []);
+export function searchQuotes(db: Db, { customerId, text }: QuoteSearch, slice?: Slice): Promise<ItemQuote[]> {
+  return quoteSelected(db, customerId, itemsFound({ text }, slice));
 }

@@ -28,9 +28,14 @@ export type EditorRow = { key: string } & (
   | { kind: 'returnAll' }
 );
 
-function offerRow(key: string, quote: Quote, qty: string, facts: unknown[]): EditorRow {
-  const detail = facts.filter(Boolean).join(' · ');
-  return { key, kind: 'offer', offer: { itemId: quote.itemId, name: quote.itemName, detail, qty } };
+const offerRow = (offer: Offer): EditorRow => ({
+  key: `offer ${offer.soldLineNo ?? offer.itemId}`,
+  kind: 'offer',
+  offer,
+});
+
+function offerOf({ itemId, itemName }: Quote, qty: string, facts: unknown[]): Offer {
+  return { itemId, name: itemName, detail: facts.filter(Boolean).join(' · '), qty };
 }
 
 /** A return's price is only known once the item is added, since it is the last one paid. */
@@ -55,21 +60,17 @@ function lineRows({ draft, priced, source, returnable }: Editor): EditorRow[] {
   return (priced ?? draft).lines.map((line) => lineRow(line, limits.get(line.sourceLineNo ?? 0) ?? null));
 }
 
-function returnOffers({ draft, returnable }: Editor, text: string): EditorRow[] {
+function returnOffers({ draft, returnable }: Editor, text: string): Offer[] {
   const taken = new Set(text === '' ? draft.lines.map((line) => line.sourceLineNo) : []);
   const wanted = foldText(text);
   return (returnable ? linesStillOut(returnable) : [])
     .filter(({ sold }) => !taken.has(sold.lineNo) && foldText(`${sold.itemName} ${sold.itemCode}`).includes(wanted))
     .map(({ sold: { lineNo, itemId, itemName }, qtyLeft }) => ({
-      key: `sold ${lineNo}`,
-      kind: 'offer',
-      offer: {
-        itemId,
-        name: itemName,
-        detail: `${qtyLeft} can come back`,
-        qty: Decimal(qtyLeft).lt(1) ? qtyLeft : '1',
-        soldLineNo: lineNo,
-      },
+      itemId,
+      name: itemName,
+      detail: `${qtyLeft} can come back`,
+      qty: Decimal(qtyLeft).lt(1) ? qtyLeft : '1',
+      soldLineNo: lineNo,
     }));
 }
 
@@ -80,7 +81,7 @@ function usualRows(editor: Editor): EditorRow[] {
   const offers = usual
     .filter(({ itemId }) => !present.has(itemId))
     .map((item) =>
-      offerRow(`usual ${item.itemId}`, item, selling ? item.lastQty : '1', [
+      offerOf(item, selling ? item.lastQty : '1', [
         `Last ${item.lastQty} on ${formatShortDate(item.lastDate)}`,
         shownPrice(editor, item),
       ]),
@@ -89,7 +90,7 @@ function usualRows(editor: Editor): EditorRow[] {
   const canRepeat =
     selling && lastSale && !draft.sourceDocumentId && !lastSale.lines.some(({ itemId }) => present.has(itemId));
   const repeat: EditorRow[] = canRepeat ? [{ key: 'repeat', kind: 'repeat', documentId: lastSale.id }] : [];
-  return [...repeat, { key: 'heading', kind: 'heading', title: 'Usual items' }, ...offers];
+  return [...repeat, { key: 'heading', kind: 'heading', title: 'Usual items' }, ...offers.map(offerRow)];
 }
 
 /** The lines, and under them what one tap can add. */
@@ -102,16 +103,15 @@ export function documentRows(editor: Editor): EditorRow[] {
     { key: 'returnAll', kind: 'returnAll' },
     { key: 'heading', kind: 'heading', title },
   ];
-  return [...lineRows(editor), ...(offers.length > 0 ? above : []), ...offers];
+  return [...lineRows(editor), ...(offers.length > 0 ? above : []), ...offers.map(offerRow)];
 }
 
 /** A return against an invoice searches that invoice, not the catalogue. */
-export function searchRows(editor: Editor, text: string, found: readonly Quote[]): EditorRow[] {
+export function foundOffers(editor: Editor, text: string, found: readonly Quote[]): Offer[] {
   if (editor.returnable) return returnOffers(editor, text);
   const quantities = new Map(editor.draft.lines.map((line) => [line.itemId, line.qty]));
-  // Keyed by place, so that each keystroke rewrites the rows in view and moves none.
-  return found.map((quote, place) =>
-    offerRow(`found ${place}`, quote, '1', [
+  return found.map((quote) =>
+    offerOf(quote, '1', [
       quote.itemCode,
       shownPrice(editor, quote),
       quantities.has(quote.itemId) && `${quantities.get(quote.itemId)} added`,

@@ -1,10 +1,10 @@
-import { DOCUMENT_TYPE_LABELS, formatShortDate, localDateOf } from '@route-sales/core';
-import { useLayoutEffect } from 'react';
+import { DOCUMENT_TYPE_LABELS, formatShortDate } from '@route-sales/core';
+import { useLayoutEffect, useMemo } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import { ActionButton, Typography } from '@/components/ui';
 import { COLUMN_WIDTH, TOUCH_TARGET, space } from '@/config/tokens';
-import { useDataContext } from '@/hooks/useDataContext';
+import { useToday } from '@/hooks/useToday';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import type { Editor } from './useEditor';
@@ -14,7 +14,8 @@ const BESIDE_TITLE = 2 * (TOUCH_TARGET + space.md);
 /** Puts the customer, type and date in the navigation bar, where they cost the lines no room. */
 export function useEditorHeader({ draft, customer, practice, priced }: Editor, onDetails: () => void): void {
   const navigation = useRootNavigation();
-  const today = formatShortDate(localDateOf(useDataContext().now()));
+  const date = useToday();
+  const today = useMemo(() => formatShortDate(date), [date]);
   const maxWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - BESIDE_TITLE;
   const kind = practice ? `Practice ${draft.type}` : DOCUMENT_TYPE_LABELS[draft.type];
   const po = draft.poNumber && `PO ${draft.poNumber}`;

@@ -1,9 +1,11 @@
 import { RuleError } from '@route-sales/core';
 
+import { getPosition } from '@/features/payments/data/position';
 import { useEnsureDay } from '@/features/route/hooks/useEnsureDay';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { readAhead } from '@/services/database/readAhead';
 
 import { finalizeDraft } from '../data/finalize';
 import type { Editor } from './useEditor';
@@ -20,7 +22,9 @@ export function useFinalize(editor: Editor, askForSignature: () => void): Action
     const signed = justSigned || priced?.signature;
     if (preferences.requireSignature && !signed && draft.lines.length > 0) return askForSignature();
     const { id, type, customerId, totalCents } = await finalizeDraft(context, draft.id);
-    if (type === 'invoice' && totalCents > 0) navigation.replace('Payment', { customerId, documentId: id });
-    else navigation.replace('DocumentDetail', { documentId: id });
+    if (type !== 'invoice' || totalCents === 0) return navigation.replace('DocumentDetail', { documentId: id });
+    const target = { customerId, documentId: id };
+    await readAhead(context.database, getPosition, target);
+    navigation.replace('Payment', target);
   });
 }

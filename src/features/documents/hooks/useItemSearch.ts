@@ -5,26 +5,18 @@ import { useItemScans } from '@/features/scanning/hooks/useItemScans';
 import { useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
 import { useSteady } from '@/hooks/useLatest';
-import { usePaged } from '@/hooks/usePaged';
+import { type Paged, usePaged } from '@/hooks/usePaged';
 
 import { searchQuotes } from '../data/editorView';
-import { type EditorRow, searchRows } from './editorRows';
+import { type Offer, foundOffers } from './editorRows';
 import type { Editor } from './useEditor';
-
-export interface SearchResults {
-  /** Null while there is no search. */
-  rows: EditorRow[] | null;
-  error: unknown;
-  loadMore: () => void;
-}
 
 export interface ItemSearch {
   text: string;
   setText: (text: string) => void;
-  /** Stays the same while a keystroke waits for its answer, so that the list is drawn once. */
-  results: SearchResults;
-  /** Changes when the rows come to answer another search. */
-  answered: string | undefined;
+  results: Paged<Offer>;
+  /** False until the first results arrive, and while there is no search. */
+  answered: boolean;
   /** Enter, from the keyboard or at the end of a scan into the field. */
   submit: (text: string) => void;
 }
@@ -37,16 +29,15 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
   const [text, setText] = useState('');
   const wanted = text.trim();
   const paged = usePaged(searchQuotes, { customerId, text: wanted });
-  const { data: found, error, searchKey } = paged;
-  // The lines stay until the first results arrive, so that "No items match" never flashes.
-  const searching = wanted !== '' && searchKey !== JSON.stringify({ customerId, text: '' });
+  const answered = wanted !== '' && Boolean(paged.error ?? paged.search?.text);
   const withinInvoice = editor.returnable ? wanted : '';
-  const rows = useMemo(
-    () => (searching ? searchRows(editor, withinInvoice, found ?? []) : null),
-    [searching, editor, withinInvoice, found],
+  // Results that are out of view do not follow each edit.
+  const [opened] = useState(editor);
+  const followed = answered ? editor : opened;
+  const results = useMemo(
+    () => ({ ...paged, data: paged.data && foundOffers(followed, withinInvoice, paged.data) }),
+    [paged, followed, withinInvoice],
   );
-  const loadMore = useSteady(paged.loadMore);
-  const results = useMemo(() => ({ rows, error, loadMore }), [rows, error, loadMore]);
 
   const onCode = useItemScans({
     onItem: (item) => addOne(item.id),
@@ -72,5 +63,5 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
     else if (code !== '') addOnlyMatch.run(code);
   });
 
-  return { text, setText, results, submit, answered: searching ? searchKey : undefined };
+  return { text, setText, results, submit, answered };
 }

@@ -33,17 +33,17 @@ function namedBy(text: string): RawBuilder<unknown> {
 }
 
 /**
- * One page of the items that hold every word. An item whose code or barcode is the whole text comes first.
+ * Selects one page of the items that hold every word. An item whose code or barcode is the whole text comes first.
  * The editor runs this on each keystroke, so it is a single statement.
  */
-export async function searchItems(db: Db, search: ItemSearch, slice: Slice = FIRST_SLICE): Promise<ListedItem[]> {
+export function itemsFound(search: ItemSearch, slice: Slice = FIRST_SLICE): RawBuilder<ListedItem> {
   const { text, category, inactive = false, sort = 'name' } = search;
   const { offset, limit } = slice;
   const filters = sql`active = ${!inactive} ${category ? sql`and category = ${category}` : sql``}`;
   // Few rows may match, and then reading the table straight through beats looking each row up from an index.
   // The name index is spared that, since it holds the text itself.
   const readThrough = !category && (inactive || (sort !== 'name' && text.trim() !== ''));
-  const { rows } = await sql<ListedItem>`
+  return sql<ListedItem>`
     with exact as materialized (
       select rowid as id from items not indexed where rowid in (${namedBy(text)}) and ${filters})
     select * from (select ${COLUMNS} from items where rowid in exact order by rowid limit ${limit} offset ${offset})
@@ -52,8 +52,11 @@ export async function searchItems(db: Db, search: ItemSearch, slice: Slice = FIR
       select ${COLUMNS} from items ${sql.raw(readThrough ? 'not indexed' : '')}
       where ${hasEveryWord(text)} and ${filters} and rowid not in exact
       order by ${ORDERS[sort]} limit ${limit} offset max(0, ${offset} - (select count(*) from exact)))
-    limit ${limit}`.execute(db);
-  return rows;
+    limit ${limit}`;
+}
+
+export async function searchItems(db: Db, search: ItemSearch, slice?: Slice): Promise<ListedItem[]> {
+  return (await itemsFound(search, slice).execute(db)).rows;
 }
 
 export async function listCategories(db: Db): Promise<string[]> {

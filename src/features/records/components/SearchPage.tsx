@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { Page, PagedList, Row } from '@/components/layout';
 import { SearchPill } from '@/components/ui';
@@ -22,11 +22,6 @@ interface SearchPageProps<Search, Found> {
   footer?: ReactNode;
 }
 
-/** How far beyond the screen rows are kept ready. A keystroke redraws them all, so there are none until it scrolls. */
-const DRAW_DISTANCE = { still: 0, scrolled: 250 };
-/** A screenful is drawn in two steps, not in six. */
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-
 const NOTHING = <></>;
 
 /** A search field over a paged list. Typing redraws only the field, and its answer only the rows. */
@@ -35,26 +30,14 @@ export function SearchPage<Search extends { text: string }, Found extends { id: 
 ): ReactElement {
   const { list, label, renderItem, beside, filters, heading, footer } = props;
   const { search, refine, rows } = list;
-  const [scrolledSearch, setScrolledSearch] = useState<string | null | undefined>(null);
-  const scrolled = scrolledSearch === rows.searchKey;
   const empty = rows.data?.length === 0 ? props.empty : NOTHING;
   const field = useMemo(
     () => <SearchPill label={label} value={search.text} onChangeText={(text) => refine({ text } as Partial<Search>)} />,
     [label, search.text, refine],
   );
   const found = useMemo(
-    () => (
-      <PagedList
-        from={rows}
-        renderItem={renderItem}
-        empty={empty}
-        ListHeaderComponent={heading}
-        drawDistance={scrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.still}
-        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledSearch(rows.searchKey)}
-        overrideProps={FIRST_DRAW}
-      />
-    ),
-    [rows, renderItem, empty, heading, scrolled],
+    () => <PagedList from={rows} renderItem={renderItem} empty={empty} ListHeaderComponent={heading} />,
+    [rows, renderItem, empty, heading],
   );
   const toolbar = (
     <>

@@ -1,6 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import { useLatest } from '@/hooks/useLatest';
 import { type Paged, usePaged } from '@/hooks/usePaged';
 import type { Db } from '@/services/database/database';
 
@@ -13,7 +12,6 @@ export interface ListSearch<Search, Row> {
   narrowed: boolean;
   /** Drops the text and filters, and keeps the sort. */
   clear: () => void;
-  /** Stays the same while a keystroke waits for its answer, so that the list is drawn once. */
   rows: Paged<Row, Search>;
 }
 
@@ -23,15 +21,9 @@ export function useListSearch<Search extends { text: string; sort?: string }, Ro
   initial: Search,
 ): ListSearch<Search, Row> {
   const [search, setSearch] = useState(initial);
-  const paged = usePaged(query, search);
-  const { data, error, reload, search: found, searchKey } = paged;
-  const latest = useLatest(paged);
-  const rows = useMemo(
-    () => ({ data, error, reload, search: found, searchKey, loadMore: () => latest.current.loadMore() }),
-    [data, error, reload, found, searchKey, latest],
-  );
+  const rows = usePaged(query, search);
   const refine = useCallback((changes: Partial<Search>) => setSearch((before) => ({ ...before, ...changes })), []);
-  const answered = found ?? search;
+  const answered = rows.search ?? search;
   const fields = Object.keys(answered) as (keyof Search)[];
   return {
     search,

@@ -7,6 +7,7 @@ import { Emblem, Panel, StatusTag, type StatusTagProps, Typography } from '@/com
 import { space } from '@/config/tokens';
 
 import type { Stop, StopState } from '../data/stops';
+import type { CustomerLink } from '../hooks/useCustomerLink';
 
 export const STOP_TAGS: Record<StopState['status'], StatusTagProps> = {
   pending: { label: 'Pending', tone: 'neutral', icon: 'time-outline' },
@@ -14,12 +15,12 @@ export const STOP_TAGS: Record<StopState['status'], StatusTagProps> = {
   skipped: { label: 'Skipped', tone: 'warning', icon: 'play-skip-forward' },
 };
 
-export function StopEntry({ stop, onPress }: { stop: Stop; onPress: () => void }): ReactElement {
+export function StopEntry({ stop, ...link }: { stop: Stop } & CustomerLink): ReactElement {
   const { name, address, position, status, reason, waitingOrders } = stop;
   const tag = STOP_TAGS[status];
   const detail = reason ?? address.replace(/\s*\n\s*/g, ', ');
   return (
-    <Panel onPress={onPress} style={styles.card}>
+    <Panel {...link} style={styles.card}>
       {position === null ? <Emblem icon="add" tone={tag.tone} /> : <Emblem text={String(position)} tone={tag.tone} />}
       <View style={styles.text}>
         <Typography variant="strong" numberOfLines={2}>

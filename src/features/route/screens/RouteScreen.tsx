@@ -12,6 +12,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { DayCard } from '../components/DayCard';
 import { StopEntry } from '../components/StopEntry';
 import type { RoutePlan } from '../data/stops';
+import { useCustomerLink } from '../hooks/useCustomerLink';
 import { useRoutePlan } from '../hooks/useStops';
 
 function NoStops({ route }: Pick<RoutePlan, 'route'>): ReactElement {
@@ -60,7 +61,7 @@ function DayActions({ plan: { day, stops }, leftOpen }: { plan: RoutePlan; leftO
 }
 
 function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
-  const navigation = useRootNavigation();
+  const linkTo = useCustomerLink();
   const today = useToday();
   const { day, route, stops } = plan;
   const leftOpen = day !== null && day.localDate < today;
@@ -69,9 +70,7 @@ function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
       <CardList
         data={stops}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <StopEntry stop={item} onPress={() => navigation.navigate('CustomerDetail', { customerId: item.id })} />
-        )}
+        renderItem={({ item }) => <StopEntry stop={item} {...linkTo(item.id)} />}
         ListHeaderComponent={
           <>
             {leftOpen && (

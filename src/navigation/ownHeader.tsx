@@ -1,0 +1,2 @@
+/** A phone keeps the platform's header. */
+export const ownHeader = undefined;

@@ -1,0 +1,1 @@
+export { runStatement as runSelect } from './runStatement';
