@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { type RefObject, useCallback, useMemo, useRef, useState } from 'react';
 
 import { FIRST_SLICE, type Slice } from '@/features/records/data/search';
 import type { Db } from '@/services/database/database';
@@ -27,25 +27,27 @@ interface Pages<Search, Row> {
 
 /**
  * `useStored` for a list that is read a page at a time. A new search starts again from its first page; a commit
- * rereads the rows that were showing, so the list keeps its place.
+ * rereads the rows that were showing, so the list keeps its place. `amendment` is laid over the search at each read.
  */
 export function usePaged<Search, Row>(
   query: (db: Db, search: Search, slice: Slice) => Promise<Row[]>,
   search: Search,
+  amendment?: RefObject<Partial<Search>>,
 ): Paged<Row, Search> {
   const { database } = useDataContext();
   const reach = useRef({ key: '', rows: 0 });
   const extending = useRef<Pages<Search, Row>>(null);
 
   const readShowing = useCallback(
-    async (db: Db, wanted: Search): Promise<Pages<Search, Row>> => {
+    async (db: Db, given: Search): Promise<Pages<Search, Row>> => {
+      const wanted = amendment ? { ...given, ...amendment.current } : given;
       const key = JSON.stringify(wanted);
       if (reach.current.key !== key) reach.current = { key, rows: FIRST_SLICE.limit };
       const limit = reach.current.rows;
       const rows = await query(db, wanted, { offset: 0, limit });
       return { search: wanted, rows, ended: rows.length < limit };
     },
-    [query],
+    [query, amendment],
   );
   const { data: read, error, reload } = useStored(readShowing, search);
   const [extended, setExtended] = useState<{ from: unknown; pages: Pages<Search, Row> }>();
@@ -69,7 +71,6 @@ export function usePaged<Search, Row>(
       });
   });
 
-  // It stays the same while a keystroke waits for its answer, so that the list is drawn once.
   return useMemo(
     () => ({ data: pages?.rows, error, reload, loadMore, search: pages?.search, searchKey }),
     [pages, error, reload, loadMore, searchKey],

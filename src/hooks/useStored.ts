@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useEffect, useState } from 'react';
+import { use, useCallback, useEffect, useRef, useState } from 'react';
 
 import { type Query, readingOf } from '@/services/database/readAhead';
 
@@ -24,19 +24,20 @@ export function useStored<Args extends unknown[], T>(query: Query<Args, T>, ...a
     data: readingOf(database, query, argsKey)?.data,
     error: null,
   }));
-  const [attempt, setAttempt] = useState(0);
+  const runAgain = useRef<() => unknown>(null);
 
   useEffect(() => {
     const tablesRead = new Set<string>();
     let [mounted, stale, queued] = [true, false, false];
 
     async function refresh(): Promise<void> {
+      // Fast typing asks for many searches, and only the last is worth running.
+      if (queued) return;
       [stale, queued] = [false, true];
       try {
         const data = await database.read(
           async (db) => {
             queued = false;
-            // Fast typing queues many searches, and only the last is worth running.
             if (!mounted) return undefined;
             const ahead = readingOf(database, query, argsKey);
             for (const table of ahead?.tables.keys() ?? []) tablesRead.add(table);
@@ -61,6 +62,7 @@ export function useStored<Args extends unknown[], T>(query: Query<Args, T>, ...a
       setTimeout(catchUp);
     });
     const stopWaiting = screen?.addListener('focus', catchUp);
+    runAgain.current = refresh;
     void refresh();
     return () => {
       mounted = false;
@@ -68,8 +70,8 @@ export function useStored<Args extends unknown[], T>(query: Query<Args, T>, ...a
       stopWaiting?.();
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- argsKey stands for args
-  }, [database, screen, query, argsKey, attempt]);
+  }, [database, screen, query, argsKey]);
 
-  const reload = useCallback(() => setAttempt((count) => count + 1), []);
+  const reload = useCallback(() => void runAgain.current?.(), []);
   return { ...result, reload };
 }

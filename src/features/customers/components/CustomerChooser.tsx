@@ -1,6 +1,6 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
+import type { RenderRow } from '@/components/layout';
 import { NoMatch, NothingYet } from '@/features/records/components/listParts';
 import { SearchPage } from '@/features/records/components/SearchPage';
 
@@ -9,12 +9,14 @@ import type { CustomerList } from '../hooks/useCustomerList';
 
 interface CustomerChooserProps<Customer> {
   list: CustomerList<Customer>;
-  renderItem: ListRenderItem<Customer>;
+  renderItem: RenderRow<Customer>;
   onAdd: () => void;
   /** Goes under the search field. */
   filters?: ReactNode;
   footer?: ReactNode;
 }
+
+const heightOf = ({ address, routeName }: ListedCustomer): number => (address && routeName ? 85 : 56);
 
 /** A searchable page of customers, with its empty states. */
 export function CustomerChooser<Customer extends ListedCustomer>(props: CustomerChooserProps<Customer>): ReactElement {
@@ -24,5 +26,5 @@ export function CustomerChooser<Customer extends ListedCustomer>(props: Customer
   ) : (
     <NothingYet kind="customers" noun="customer" icon="storefront-outline" onAdd={onAdd} />
   );
-  return <SearchPage {...page} label="Search customers" empty={empty} />;
+  return <SearchPage {...page} label="Search customers" heightOf={heightOf} empty={empty} />;
 }

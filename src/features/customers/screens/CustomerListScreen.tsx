@@ -1,6 +1,6 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
 
+import type { RenderRow } from '@/components/layout';
 import { HeaderAddButton } from '@/features/records/components/listParts';
 import { useCustomerLink } from '@/features/route/hooks/useCustomerLink';
 import { useRoutes } from '@/features/routeSetup/hooks/useRoutes';
@@ -17,9 +17,8 @@ export function CustomerListScreen(): ReactElement {
   const linkTo = useCustomerLink();
   const list = useCustomerList();
   const routes = useRoutes().data;
-  const { text: _, ...filters } = list.search;
-  const add = (): void => navigation.navigate('CustomerEdit', { routeId: list.search.routeId ?? undefined });
-  const renderItem = useCallback<ListRenderItem<ListedCustomer>>(
+  const add = (): void => navigation.navigate('CustomerEdit', { routeId: list.filters.routeId ?? undefined });
+  const renderItem = useCallback<RenderRow<ListedCustomer>>(
     ({ item }) => <CustomerRow customer={item} {...linkTo(item.id)} />,
     [linkTo],
   );
@@ -30,7 +29,7 @@ export function CustomerListScreen(): ReactElement {
         list={list}
         renderItem={renderItem}
         onAdd={add}
-        filters={<CustomerFilters {...filters} routes={routes} refine={list.refine} />}
+        filters={<CustomerFilters {...list.filters} routes={routes} refine={list.refine} />}
       />
     </>
   );

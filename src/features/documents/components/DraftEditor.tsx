@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DoubleTapShield, type Shield, TapCover } from '@/components/layout';
+import { DoubleTapShield, type Shield, TapCover, showTop } from '@/components/layout';
 import { useSteady } from '@/hooks/useLatest';
 
 import type { ItemToAdd } from '../data/addLines';
@@ -44,11 +44,9 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
     useCallback(() => setSheet({ kind: 'details' }), []),
   );
 
-  const showTop = useCallback(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, []);
+  const showNewest = useCallback(() => showTop(list.current), []);
   const addScanned = useSteady((itemId: string) => {
-    showTop();
+    showNewest();
     return commands.add({ itemId });
   });
   // When a tap moves the rows, the second half of a double tap would land on another item.
@@ -59,7 +57,7 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
     commands.add(adding).catch(reportNotAdded);
   });
   const addFound = useSteady((adding: ItemToAdd) => {
-    showTop();
+    showNewest();
     addOffered(adding);
   });
 
@@ -99,7 +97,7 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
           }}
           onAddSeparate={() => {
             closeSheet();
-            commands.add({ itemId: line.itemId, separate: true }).then(showTop, reportNotAdded);
+            commands.add({ itemId: line.itemId, separate: true }).then(showNewest, reportNotAdded);
           }}
         />
       )}

@@ -10,7 +10,7 @@ import { type EditorRow, documentRows } from '../hooks/editorRows';
 import type { Editor } from '../hooks/useEditor';
 import type { LineCommands } from '../hooks/useLineCommands';
 import { LineCard } from './LineCard';
-import { OfferRow } from './OfferRow';
+import { OFFER_HEIGHT, OfferRow } from './OfferRow';
 
 interface EditorListProps {
   editor: Editor;
@@ -23,6 +23,8 @@ interface EditorListProps {
 
 const keyOf = (row: EditorRow): string => row.key;
 const kindOf = (row: EditorRow): string => row.kind;
+const HEIGHTS = { line: 92, offer: OFFER_HEIGHT, heading: 20, repeat: 52, returnAll: 52 };
+const heightOf = (row: EditorRow): number => HEIGHTS[row.kind];
 
 const NO_LINES = (
   <BlankState icon="basket-outline" title="No lines yet" message="Search for an item, or scan its barcode." />
@@ -101,8 +103,8 @@ export const EditorList = memo(function EditorList(props: EditorListProps): Reac
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={renderRow}
-      drawDistance={50}
-      ListHeaderComponent={priceNotice || null}
+      heightOf={heightOf}
+      ListHeaderComponent={priceNotice}
       ListEmptyComponent={NO_LINES}
     />
   );

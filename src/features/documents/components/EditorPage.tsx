@@ -19,19 +19,19 @@ interface EditorPageProps {
 
 /** Holds the search, so that typing draws neither the lines nor the totals again. Its results cover the lines. */
 export function EditorPage({ editor, onScanned, onFound, footer, children }: EditorPageProps): ReactElement {
-  const { text, setText, submit, results, answered } = useItemSearch(editor, onScanned);
+  const { field, clearText, submit, results, answered } = useItemSearch(editor, onScanned);
   // The rows are made while the keyboard comes up, so that the first letter has only to rewrite them.
   const [expected, setExpected] = useState(false);
   const onFocus = useCallback(() => setExpected(true), []);
   const add = useSteady((adding: ItemToAdd) => {
-    setText('');
+    clearText();
     onFound(adding);
   });
   const allowInactive = editor.draft.type === 'return';
   return (
     <Page
       list
-      toolbar={<EditorToolbar {...{ text, setText, submit, allowInactive, onFocus, onScanned }} />}
+      toolbar={<EditorToolbar {...{ field, clearText, submit, answered, allowInactive, onFocus, onScanned }} />}
       footer={footer}
     >
       <Layer hidden={answered}>{children}</Layer>

@@ -7,28 +7,28 @@ import type { ScannedItem } from '@/features/scanning/data/findItems';
 
 import type { ItemSearch } from '../hooks/useItemSearch';
 
-interface EditorToolbarProps extends Pick<ItemSearch, 'text' | 'setText' | 'submit'> {
+interface EditorToolbarProps extends Pick<ItemSearch, 'field' | 'clearText' | 'submit' | 'answered'> {
   allowInactive: boolean;
   onFocus: () => void;
   onScanned: (itemId: string) => Promise<unknown>;
 }
 
 export const EditorToolbar = memo(function EditorToolbar(props: EditorToolbarProps): ReactElement {
-  const { text, setText, submit, allowInactive, onFocus, onScanned } = props;
+  const { field, clearText, submit, answered, allowInactive, onFocus, onScanned } = props;
   const onItem = useCallback(
     ({ id }: ScannedItem) => {
       // Search results would hide the line that the scan makes.
-      setText('');
+      clearText();
       return onScanned(id);
     },
-    [onScanned, setText],
+    [onScanned, clearText],
   );
   return (
     <Row>
       <SearchPill
         label="Search items"
-        value={text}
-        onChangeText={setText}
+        searching={answered}
+        {...field}
         onFocus={onFocus}
         onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
         submitBehavior="submit"

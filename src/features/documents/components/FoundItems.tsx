@@ -1,13 +1,12 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, memo, useCallback } from 'react';
 
-import { PagedList } from '@/components/layout';
+import { PagedList, type RenderRow } from '@/components/layout';
 import { BlankState } from '@/components/ui';
 import type { Paged } from '@/hooks/usePaged';
 
 import type { ItemToAdd } from '../data/addLines';
 import type { Offer } from '../hooks/editorRows';
-import { OfferRow } from './OfferRow';
+import { OFFER_HEIGHT, OfferRow } from './OfferRow';
 
 interface FoundItemsProps {
   results: Paged<Offer>;
@@ -19,6 +18,6 @@ const NO_MATCH = (
 );
 
 export const FoundItems = memo(function FoundItems({ results, onAdd }: FoundItemsProps): ReactElement {
-  const renderItem = useCallback<ListRenderItem<Offer>>(({ item }) => <OfferRow {...item} onAdd={onAdd} />, [onAdd]);
-  return <PagedList from={results} renderItem={renderItem} empty={NO_MATCH} />;
+  const renderItem = useCallback<RenderRow<Offer>>(({ item }) => <OfferRow {...item} onAdd={onAdd} />, [onAdd]);
+  return <PagedList from={results} renderItem={renderItem} heightOf={() => OFFER_HEIGHT} empty={NO_MATCH} />;
 });

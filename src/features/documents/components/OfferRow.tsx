@@ -11,7 +11,9 @@ interface OfferRowProps extends Offer {
   onAdd: (adding: ItemToAdd) => void;
 }
 
-/** An item that one tap adds. The dashed edge tells it from a line. */
+export const OFFER_HEIGHT = 57;
+
+/** An item that one tap adds. It is only an outline, which tells it from a line. */
 export const OfferRow = memo(function OfferRow({ name, detail, onAdd, ...adding }: OfferRowProps): ReactElement {
   return (
     <Pressable
@@ -44,10 +46,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.gap,
     borderWidth: 1,
-    borderStyle: 'dashed',
     borderRadius: corner.control,
     borderColor: palette.fieldBorder,
-    backgroundColor: palette.card,
   },
   text: { flex: 1 },
   pressed: { backgroundColor: palette.actionTint },

@@ -5,15 +5,16 @@ import { useItemScans } from '@/features/scanning/hooks/useItemScans';
 import { useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
 import { useSteady } from '@/hooks/useLatest';
-import { type Paged, usePaged } from '@/hooks/usePaged';
+import type { Paged } from '@/hooks/usePaged';
+import { type SearchField, useTypedSearch } from '@/hooks/useTypedSearch';
 
 import { searchQuotes } from '../data/editorView';
 import { type Offer, foundOffers } from './editorRows';
 import type { Editor } from './useEditor';
 
 export interface ItemSearch {
-  text: string;
-  setText: (text: string) => void;
+  field: SearchField;
+  clearText: () => void;
   results: Paged<Offer>;
   /** False until the first results arrive, and while there is no search. */
   answered: boolean;
@@ -26,17 +27,14 @@ const BARCODE = /^\d{8,}$/;
 export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promise<unknown>): ItemSearch {
   const { database } = useDataContext();
   const { customerId, type } = editor.draft;
-  const [text, setText] = useState('');
-  const wanted = text.trim();
-  const paged = usePaged(searchQuotes, { customerId, text: wanted });
-  const answered = wanted !== '' && Boolean(paged.error ?? paged.search?.text);
-  const withinInvoice = editor.returnable ? wanted : '';
+  const { field, clearText, rows: paged } = useTypedSearch(searchQuotes, { customerId, text: '' });
+  const answered = Boolean(paged.error ?? paged.search?.text);
   // Results that are out of view do not follow each edit.
   const [opened] = useState(editor);
   const followed = answered ? editor : opened;
   const results = useMemo(
-    () => ({ ...paged, data: paged.data && foundOffers(followed, withinInvoice, paged.data) }),
-    [paged, followed, withinInvoice],
+    () => ({ ...paged, data: paged.data && foundOffers(followed, paged.search?.text ?? '', paged.data) }),
+    [paged, followed],
   );
 
   const onCode = useItemScans({
@@ -45,14 +43,14 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
     onLeave: () => undefined,
   });
   function takeAsScan(code: string): void {
-    setText('');
+    clearText();
     onCode(code);
   }
   const addOnlyMatch = useAction('Could not add that', async (typed: string) => {
     if ((await database.read((db) => itemsForCode(db, typed))).length > 0) return takeAsScan(typed);
     const [match, another] = await database.read((db) => searchQuotes(db, { customerId, text: typed }));
     if (!match || another) return;
-    setText('');
+    clearText();
     await addOne(match.itemId);
   });
 
@@ -63,5 +61,5 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
     else if (code !== '') addOnlyMatch.run(code);
   });
 
-  return { text, setText, results, submit, answered };
+  return { field, clearText, results, submit, answered };
 }

@@ -1,6 +1,6 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
+import type { RenderRow } from '@/components/layout';
 import { HeaderAddButton, NoMatch, NothingYet } from '@/features/records/components/listParts';
 import { SearchPage } from '@/features/records/components/SearchPage';
 import { ItemScanner } from '@/features/scanning/components/ItemScanner';
@@ -18,11 +18,10 @@ export function ItemListScreen(): ReactElement {
   const showPrices = usePreferences().data?.showPrices ?? false;
   const list = useItemList();
   const categories = useCategories();
-  const { text: _, ...filters } = list.search;
 
   const add = (): void => navigation.navigate('ItemEdit');
   const open = useCallback(({ id }: { id: string }) => navigation.navigate('ItemEdit', { itemId: id }), [navigation]);
-  const renderItem = useCallback<ListRenderItem<ListedItem>>(
+  const renderItem = useCallback<RenderRow<ListedItem>>(
     ({ item }) => <ItemEntry item={item} price={showPrices ? item.basePrice : null} onPress={() => open(item)} />,
     [open, showPrices],
   );
@@ -41,7 +40,7 @@ export function ItemListScreen(): ReactElement {
         renderItem={renderItem}
         empty={empty}
         beside={scanner}
-        filters={<ItemFilters {...filters} categories={categories} showPrices={showPrices} refine={list.refine} />}
+        filters={<ItemFilters {...list.filters} categories={categories} showPrices={showPrices} refine={list.refine} />}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { countOf } from '@route-sales/core';
-import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
 
+import type { RenderRow } from '@/components/layout';
 import { EntryRow, StatusTag } from '@/components/ui';
 import { CustomerChooser } from '@/features/customers/components/CustomerChooser';
 import { oneLineAddress } from '@/features/customers/components/CustomerRow';
@@ -11,7 +11,7 @@ import type { PricedCustomer } from '../data/pricedCustomers';
 import { usePricedCustomers } from '../hooks/useSpecialPrices';
 
 export function PriceCustomersScreen({ navigation }: ScreenProps<'PriceCustomers'>): ReactElement {
-  const renderItem = useCallback<ListRenderItem<PricedCustomer>>(
+  const renderItem = useCallback<RenderRow<PricedCustomer>>(
     ({ item: { id, name, address, specialPrices } }) => (
       <EntryRow
         title={name}

@@ -1,7 +1,6 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
-import { ChipStrip } from '@/components/layout';
+import { ChipStrip, type RenderRow } from '@/components/layout';
 import { ActionButton, BlankState, ChoiceChip, Notice, StatusTag, Typography } from '@/components/ui';
 import { ItemEntry } from '@/features/items/components/ItemEntry';
 import { SearchPage } from '@/features/records/components/SearchPage';
@@ -13,22 +12,23 @@ import { useSpecialPrices } from '../hooks/useSpecialPrices';
 
 function SpecialPrices({ owner }: { owner: PriceOwner }): ReactElement {
   const { details, setPrice, ...list } = useSpecialPrices(owner);
-  const { search, refine, rows } = list;
+  const { refine, rows } = list;
+  const { everyItem } = list.filters;
   const [editing, setEditing] = useState<PricedItem | null>(null);
   const lock = details.data?.lock;
   const showEveryItem = (): void => refine({ everyItem: true });
   const filters = (
     <ChipStrip>
-      <ChoiceChip label="Special prices" selected={!search.everyItem} onPress={() => refine({ everyItem: false })} />
-      <ChoiceChip label="All items" selected={search.everyItem} onPress={showEveryItem} />
+      <ChoiceChip label="Special prices" selected={!everyItem} onPress={() => refine({ everyItem: false })} />
+      <ChoiceChip label="All items" selected={everyItem} onPress={showEveryItem} />
     </ChipStrip>
   );
   const footer = lock ? (
     <Notice message={`${lock}.`} />
   ) : (
-    !search.everyItem && <ActionButton label="Add a price" icon="add" onPress={showEveryItem} />
+    !everyItem && <ActionButton label="Add a price" icon="add" onPress={showEveryItem} />
   );
-  const empty = search.everyItem ? (
+  const empty = everyItem ? (
     <BlankState
       icon="search-outline"
       title="No items found"
@@ -50,7 +50,7 @@ function SpecialPrices({ owner }: { owner: PriceOwner }): ReactElement {
     ),
     [name],
   );
-  const renderItem = useCallback<ListRenderItem<PricedItem>>(
+  const renderItem = useCallback<RenderRow<PricedItem>>(
     ({ item }) => (
       <ItemEntry
         item={item}

@@ -1,7 +1,6 @@
-import type { ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Page, PagedList, Row } from '@/components/layout';
+import { Page, PagedList, Row, type RenderRow } from '@/components/layout';
 import { SearchPill } from '@/components/ui';
 
 import type { ListSearch } from '../hooks/useListSearch';
@@ -10,8 +9,8 @@ interface SearchPageProps<Search, Found> {
   list: ListSearch<Search, Found>;
   /** Names the search field. */
   label: string;
-  /** Keep it the same between renders, or each keystroke draws the rows twice. */
-  renderItem: ListRenderItem<Found>;
+  renderItem: RenderRow<Found>;
+  heightOf?: (row: Found) => number;
   empty: ReactElement;
   /** A button beside the search field. */
   beside?: ReactNode;
@@ -22,27 +21,15 @@ interface SearchPageProps<Search, Found> {
   footer?: ReactNode;
 }
 
-const NOTHING = <></>;
-
-/** A search field over a paged list. Typing redraws only the field, and its answer only the rows. */
-export function SearchPage<Search extends { text: string }, Found extends { id: string }>(
+/** A search field over a paged list. */
+export function SearchPage<Search extends { text: string }, Found>(
   props: SearchPageProps<Search, Found>,
 ): ReactElement {
-  const { list, label, renderItem, beside, filters, heading, footer } = props;
-  const { search, refine, rows } = list;
-  const empty = rows.data?.length === 0 ? props.empty : NOTHING;
-  const field = useMemo(
-    () => <SearchPill label={label} value={search.text} onChangeText={(text) => refine({ text } as Partial<Search>)} />,
-    [label, search.text, refine],
-  );
-  const found = useMemo(
-    () => <PagedList from={rows} renderItem={renderItem} empty={empty} ListHeaderComponent={heading} />,
-    [rows, renderItem, empty, heading],
-  );
+  const { list, label, renderItem, heightOf, empty, beside, filters, heading, footer } = props;
   const toolbar = (
     <>
       <Row>
-        {field}
+        <SearchPill label={label} searching={Boolean(list.rows.search?.text)} {...list.field} />
         {beside}
       </Row>
       {filters}
@@ -50,7 +37,7 @@ export function SearchPage<Search extends { text: string }, Found extends { id: 
   );
   return (
     <Page list toolbar={toolbar} footer={footer}>
-      {found}
+      <PagedList from={list.rows} {...{ renderItem, heightOf, empty }} ListHeaderComponent={heading} />
     </Page>
   );
 }

@@ -7,7 +7,7 @@ export interface Slice {
   limit: number;
 }
 
-export const FIRST_SLICE: Slice = { offset: 0, limit: 40 };
+export const FIRST_SLICE: Slice = { offset: 0, limit: 20 };
 
 /** Few people type an apostrophe as the name has it: "joes" finds Joe's, "obrien" O'Brien, and "joe's" Joes. */
 function apostropheSpellings(word: string): string[] {

@@ -15,7 +15,7 @@ import { useStopCommands } from '../hooks/useRoutes';
 export function RouteAddStopsScreen({ navigation, route: { params } }: ScreenProps<'RouteAddStops'>): ReactElement {
   const { assignRoute } = useStopCommands();
   const list = useCustomerList();
-  const unroutedOnly = list.search.routeId === null;
+  const unroutedOnly = list.filters.routeId === null;
   const add = useAction('Could not add the stop', async ({ id, name, routeName }: ListedCustomer) => {
     const question = { title: `Move ${name}?`, message: `It will leave ${routeName}.`, confirmLabel: 'Move here' };
     if (routeName === null || (await askToConfirm(question))) await assignRoute(id, params.routeId);
