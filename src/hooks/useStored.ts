@@ -21,7 +21,7 @@ export function useStored<Args extends unknown[], T>(query: Query<Args, T>, ...a
   const screen = use(NavigationContext);
   const argsKey = JSON.stringify(args);
   const [result, setResult] = useState<Omit<Loadable<T>, 'reload'>>(() => ({
-    data: readingOf(database, query, argsKey)?.data,
+    data: readingOf(database, query, ...args)?.data,
     error: null,
   }));
   const runAgain = useRef<() => unknown>(null);
@@ -39,7 +39,7 @@ export function useStored<Args extends unknown[], T>(query: Query<Args, T>, ...a
           async (db) => {
             queued = false;
             if (!mounted) return undefined;
-            const ahead = readingOf(database, query, argsKey);
+            const ahead = readingOf(database, query, ...args);
             for (const table of ahead?.tables.keys() ?? []) tablesRead.add(table);
             return ahead ? ahead.data : query(db, ...args);
           },

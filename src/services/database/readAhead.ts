@@ -16,10 +16,10 @@ const readings = new WeakMap<Database, Map<unknown, Reading<unknown>>>();
 export function readingOf<Args extends unknown[], T>(
   database: Database,
   query: Query<Args, T>,
-  argsKey: string,
+  ...args: Args
 ): Reading<T> | undefined {
   const reading = readings.get(database)?.get(query) as Reading<T> | undefined;
-  if (reading?.argsKey !== argsKey) return undefined;
+  if (reading?.argsKey !== JSON.stringify(args)) return undefined;
   return [...reading.tables].every(([table, writes]) => database.writesTo(table) === writes) ? reading : undefined;
 }
 
@@ -31,13 +31,15 @@ export async function readAhead<Args extends unknown[], T>(
   database: Database,
   query: Query<Args, T>,
   ...args: Args
-): Promise<void> {
+): Promise<T | undefined> {
   const argsKey = JSON.stringify(args);
   const tables: Reading<T>['tables'] = new Map();
-  async function read(db: Db): Promise<void> {
-    if (readingOf(database, query, argsKey)) return;
+  async function read(db: Db): Promise<T> {
+    const earlier = readingOf(database, query, ...args);
+    if (earlier) return earlier.data;
     const data = await query(db, ...args);
     readings.set(database, (readings.get(database) ?? new Map()).set(query, { argsKey, data, tables }));
+    return data;
   }
-  await database.read(read, (table) => tables.set(table, database.writesTo(table))).catch(() => undefined);
+  return database.read(read, (table) => tables.set(table, database.writesTo(table))).catch(() => undefined);
 }

@@ -5,10 +5,11 @@ import { type ItemQuote, quoteItems, quoteSelected } from '@/features/pricing/da
 import { accountOf } from '@/features/records/data/accounts';
 import type { Slice } from '@/features/records/data/search';
 import { type Preferences, getPreferences } from '@/features/settings/data/preferences';
-import type { Db } from '@/services/database/database';
+import type { Database, Db } from '@/services/database/database';
+import { readAhead } from '@/services/database/readAhead';
 
 import { type DraftSetting, draftSetting } from './draftFacts';
-import type { DraftStart } from './drafts';
+import { type DraftStart, findDraft } from './drafts';
 import { type Sale, recentSales } from './purchases';
 
 const USUAL_ITEMS_SHOWN = 100;
@@ -39,6 +40,17 @@ export async function editorSetting(db: Db, start: DraftStart): Promise<EditorSe
     }),
     lastSale: sales[0] ?? null,
   };
+}
+
+export const startOf = ({ type, customerId, sourceDocumentId }: DraftStart): DraftStart => ({
+  type,
+  customerId,
+  sourceDocumentId,
+});
+
+export async function readEditorAhead(database: Database, draftId: string): Promise<void> {
+  const draft = await readAhead(database, findDraft, draftId);
+  if (draft) await readAhead(database, editorSetting, startOf(draft));
 }
 
 export interface QuoteSearch {

@@ -5,9 +5,10 @@ import { useDataContext } from '@/hooks/useDataContext';
 import { type Loadable, useStored } from '@/hooks/useStored';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { Db } from '@/services/database/database';
+import { readingOf } from '@/services/database/readAhead';
 import { dismissToast } from '@/store/feedback';
 
-import { type EditingContext, currentDraft, discardIfBlank, hasDraft } from '../data/drafts';
+import { type EditingContext, currentDraft, discardIfBlank, findDraft, hasDraft } from '../data/drafts';
 
 export interface OpenedDraft extends Loadable<Draft | null> {
   /** Edits made with this show before their commit, which is most of a tap's time. */
@@ -21,7 +22,7 @@ export interface OpenedDraft extends Loadable<Draft | null> {
 export function useDraft(draftId: string): OpenedDraft {
   const context = useDataContext();
   const navigation = useRootNavigation();
-  const [shown, showDraft] = useState<Draft | null>(null);
+  const [shown, showDraft] = useState(() => readingOf(context.database, findDraft, draftId)?.data ?? null);
   const readAndShow = useCallback(
     async (db: Db, id: string): Promise<boolean> => {
       // The first of these is what has `useStored` watch the table.
@@ -45,5 +46,5 @@ export function useDraft(draftId: string): OpenedDraft {
       }),
     [context, draftId, navigation],
   );
-  return { data: exists === undefined ? undefined : shown, error, reload, editing };
+  return { data: shown ?? (exists === undefined ? undefined : null), error, reload, editing };
 }

@@ -5,7 +5,7 @@ import { quoteItems } from '@/features/pricing/data/quotes';
 import { type Loadable, useStored } from '@/hooks/useStored';
 
 import { type StoredFacts, isPractice } from '../data/draftFacts';
-import { type EditorSetting, editorSetting } from '../data/editorView';
+import { type EditorSetting, editorSetting, startOf } from '../data/editorView';
 
 export interface Editor extends EditorSetting {
   draft: Draft;
@@ -21,8 +21,8 @@ export interface Editor extends EditorSetting {
 
 const NO_QUOTES: StoredFacts['quotes'] = new Map();
 
-export function useEditorSetting({ type, customerId, sourceDocumentId }: Draft): Loadable<EditorSetting> {
-  return useStored(editorSetting, { type, customerId, sourceDocumentId });
+export function useEditorSetting(draft: Draft): Loadable<EditorSetting> {
+  return useStored(editorSetting, startOf(draft));
 }
 
 function pricedOrProblem(draft: Draft, facts: StoredFacts): Pick<Editor, 'priced' | 'problem'> {
