@@ -14,11 +14,16 @@ function checkFigure(name: string, statedCents: number, rightCents: number, allo
   throw new RuleError(`${name} is ${formatCents(statedCents)} but should be ${formatCents(rightCents)}`);
 }
 
-function checkArithmetic({ type, sourceDocumentId, lines, taxRates, ...stated }: Figures): void {
+function checkArithmetic(stated: Figures): void {
+  const { type, sourceDocumentId, lines, taxRates } = stated;
   const takesLeftover = type === 'return' && sourceDocumentId !== null;
   const allowed = (roundings: number): number => (takesLeftover ? leftoverLimitCents(roundings) : 0);
   if (new Set(lines.map((line) => line.lineNo)).size < lines.length) throw new RuleError('Two lines share a number');
-  for (const line of lines) checkFigure(`Line ${line.lineNo}`, line.lineTotalCents, lineTotalCents(line), allowed(1));
+  for (const line of lines) {
+    const rightCents = lineTotalCents(line);
+    if (rightCents !== line.lineTotalCents)
+      checkFigure(`Line ${line.lineNo}`, line.lineTotalCents, rightCents, allowed(1));
+  }
   const right = documentTotals(lines, taxRates);
   const taxRoundings = lines.some((line) => line.taxable) ? taxRates.length : 0;
   checkFigure('The subtotal', stated.subtotalCents, right.subtotalCents);
