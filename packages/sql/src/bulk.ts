@@ -1,20 +1,11 @@
-import {
-  type Kysely,
-  PrimitiveValueListNode,
-  type RawBuilder,
-  type SqlBool,
-  SqliteAdapter,
-  ValuesNode,
-  sql,
-} from 'kysely';
+import { CompiledQuery, type Kysely, type RawBuilder, type SqlBool, sql } from 'kysely';
+
+import { encodeParameter } from './columns';
+import { isSqlite } from './isSqlite';
 
 const ROWS_PER_STATEMENT = 2_000;
-/** SQLite takes 32,766 parameters. */
-const BOUND_ROWS_PER_STATEMENT = 500;
-
-export function isSqlite<Tables>(db: Kysely<Tables>): boolean {
-  return db.getExecutor().adapter instanceof SqliteAdapter;
-}
+/** SQLite uses a short statement again without preparing it, where PostgreSQL makes a round trip for each. */
+const BOUND_ROWS_PER_STATEMENT = { sqlite: 16, postgres: 500 };
 
 export function chunksOf<T>(values: readonly T[], size: number): T[][] {
   return Array.from({ length: Math.ceil(values.length / size) }, (_, n) => values.slice(n * size, (n + 1) * size));
@@ -57,12 +48,42 @@ function postgresRows(table: string, rows: readonly object[], columns: readonly 
   return sql`select ${names} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(withFlags)})`;
 }
 
-function boundRows(rows: readonly Record<string, unknown>[], columns: readonly string[]): RawBuilder<unknown> {
-  const lists = rows.map((row) => PrimitiveValueListNode.create(columns.map((column) => row[column] ?? null)));
-  return sql`${{ toOperationNode: () => ValuesNode.create(lists) }}`;
+const quoted = (name: string): string => `"${name.replaceAll('"', '""')}"`;
+
+/** The SQL that goes before and after the rows of an upsert. */
+function upsertClauses(table: string, keyColumns: readonly string[], columns: readonly string[]): [string, string] {
+  const updates = columns
+    .filter((column) => !keyColumns.includes(column))
+    .map(quoted)
+    .map((column) => `${column} = excluded.${column}`);
+  return [
+    `insert into ${quoted(table)} (${columns.map(quoted).join()})`,
+    `on conflict (${keyColumns.map(quoted).join()}) do ${updates.length > 0 ? `update set ${updates.join()}` : 'nothing'}`,
+  ];
 }
 
-/** Inserts or updates the rows that `source` selects or lists. */
+/** Written as text, since building thousands of values with Kysely takes as long as storing them. */
+async function upsertBound<Tables>(
+  db: Kysely<Tables>,
+  table: string,
+  keyColumns: readonly string[],
+  columns: readonly string[],
+  rows: readonly Record<string, unknown>[],
+): Promise<void> {
+  const [insert, onConflict] = upsertClauses(table, keyColumns, columns);
+  const onSqlite = isSqlite(db);
+  const unnumbered = columns.map(() => '?').join();
+  const placeholders = (row: number): string =>
+    onSqlite ? unnumbered : columns.map((_, column) => `$${row * columns.length + column + 1}`).join();
+  for (const chunk of chunksOf(rows, BOUND_ROWS_PER_STATEMENT[onSqlite ? 'sqlite' : 'postgres'])) {
+    const values: unknown[] = [];
+    for (const row of chunk) values.push(...columns.map((column) => encodeParameter(row[column] ?? null)));
+    const tuples = chunk.map((_, row) => `(${placeholders(row)})`);
+    await db.executeQuery(CompiledQuery.raw(`${insert} values ${tuples.join()} ${onConflict}`, values));
+  }
+}
+
+/** Inserts or updates the rows that `source` selects. */
 export async function upsertFrom<Tables>(
   db: Kysely<Tables>,
   table: keyof Tables & string,
@@ -70,13 +91,8 @@ export async function upsertFrom<Tables>(
   columns: readonly string[],
   source: RawBuilder<unknown>,
 ): Promise<void> {
-  const list = (names: readonly string[]): RawBuilder<unknown> => sql.join(names.map((name) => sql.id(name)));
-  const updates = columns
-    .filter((column) => !keyColumns.includes(column))
-    .map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
-  const onConflict = updates.length > 0 ? sql`update set ${sql.join(updates)}` : sql`nothing`;
-  await sql`insert into ${sql.id(table)} (${list(columns)}) ${source}
-    on conflict (${list(keyColumns)}) do ${onConflict}`.execute(db);
+  const [insert, onConflict] = upsertClauses(table, keyColumns, columns);
+  await sql`${sql.raw(insert)} ${source} ${sql.raw(onConflict)}`.execute(db);
 }
 
 /**
@@ -91,16 +107,10 @@ export async function upsertRows<Tables>(
   rows: readonly object[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  const bound = Object.values(rows[0] ?? {}).some(Array.isArray);
-  for (const chunk of chunksOf(
-    rows as readonly Record<string, unknown>[],
-    bound ? BOUND_ROWS_PER_STATEMENT : ROWS_PER_STATEMENT,
-  )) {
-    const source = bound
-      ? boundRows(chunk, columns)
-      : isSqlite(db)
-        ? sqliteRows(chunk, columns)
-        : postgresRows(table, chunk, columns);
+  const records = rows as readonly Record<string, unknown>[];
+  if (Object.values(rows[0] ?? {}).some(Array.isArray)) return upsertBound(db, table, keyColumns, columns, records);
+  for (const chunk of chunksOf(records, ROWS_PER_STATEMENT)) {
+    const source = isSqlite(db) ? sqliteRows(chunk, columns) : postgresRows(table, chunk, columns);
     await upsertFrom(db, table, keyColumns, columns, source);
   }
 }

@@ -1,6 +1,6 @@
 import { type Kysely, type KyselyPlugin, type RawBuilder, type UnknownRow, sql } from 'kysely';
 
-import { isSqlite } from './bulk';
+import { isSqlite } from './isSqlite';
 
 /** Neither database stores these natively, so they are known by column name, in any table or query. */
 export interface EncodedColumns {
