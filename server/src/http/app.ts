@@ -15,6 +15,7 @@ import type { Api } from './api';
 import { limitBodyShape } from './bodyShape';
 import { browserApp } from './browserApp';
 import { refuseConnection, sendError } from './errors';
+import { readJsonBodies } from './jsonBodies';
 import { type LogOptions, logReply, loggerOptions } from './logging';
 import { describeApi } from './openApi';
 import { requireOurProtocol } from './protocol';
@@ -33,6 +34,10 @@ export interface AppOptions extends LogOptions {
 /** In bytes, before and after decompression. A route may set a limit of its own. */
 const BODY_LIMIT = 1024 * 1024;
 const SYNC_BODY_LIMIT = 4 * 1024 * 1024;
+/** A shorter reply is three packets at most, which leave together. */
+const LEAST_COMPRESSED_BYTES = 4 * 1024;
+/** Up to here, compressing a reply takes less time than handing it to the thread pool. */
+const MOST_UNSTREAMED_BYTES = 128 * 1024;
 
 async function addSafetyHeaders(request: FastifyRequest, reply: FastifyReply): Promise<void> {
   reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -77,13 +82,16 @@ export async function buildApp(store: Store, options: AppOptions = {}): Promise<
   // Any page may call the API: it uses no cookies, so a page has only the token that its user signed in for.
   await app.register(cors, { origin: '*', methods: ['GET', 'POST'], maxAge: 7_200, strictPreflight: false });
   app.addHook('onRequest', addSafetyHeaders).addHook('onRequest', requireOurProtocol).addHook('onResponse', logReply);
+  readJsonBodies(app);
   app.addHook('preValidation', limitBodyShape);
   if (webRoot) await app.register(browserApp, { root: webRoot });
 
   await app.register(compress, {
-    zlibOptions: { level: 4 },
+    zlibOptions: { level: 4, chunkSize: MOST_UNSTREAMED_BYTES },
     encodings: ['gzip'],
-    requestEncodings: ['gzip', 'identity'],
+    threshold: LEAST_COMPRESSED_BYTES,
+    syncThreshold: MOST_UNSTREAMED_BYTES,
+    globalDecompression: false,
   });
   await app.register(rateLimit, { global: false });
   await describeApi(app);

@@ -78,7 +78,7 @@ const quarantined: ReviewQuery = async (db, page) => {
 };
 
 // Spelled exactly as in the partial indexes, which a query with a bound value could not use.
-const OVERRIDDEN = sql<SqlBool>`lines like '%"priceSource":"override"%'`;
+const OVERRIDDEN = sql<SqlBool>`lines like '%priceSource":"override"%'`;
 const VOIDED = sql<SqlBool>`status = 'voided'`;
 
 function describeOverrides(lines: readonly DocumentLine[]): string {

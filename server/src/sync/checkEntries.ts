@@ -9,6 +9,7 @@ import {
   type User,
   arithmeticFault,
   masterKey,
+  unpackLines,
 } from '@route-sales/core';
 import { z } from 'zod';
 
@@ -41,18 +42,19 @@ export interface CheckedUpload {
 
 export const STORED: UploadResult = { status: 'stored' };
 
-const SCHEMAS: Record<RecordKind, z.ZodType<AnyRecord>> = {
-  ...MASTER_SCHEMAS,
-  ...ACTIVITY_SCHEMAS,
-  documents: z.compile(ACTIVITY_SCHEMAS.documents),
-};
+const SCHEMAS = Object.fromEntries(
+  Object.entries({ ...MASTER_SCHEMAS, ...ACTIVITY_SCHEMAS }).map(([kind, schema]) => [
+    kind,
+    z.compile<z.ZodType<AnyRecord>>(schema),
+  ]),
+) as Record<RecordKind, z.ZodType<AnyRecord>>;
 
 /** All that can be judged without the database, so that it holds up no other writer. */
 export function checkUpload(sender: Sender, entries: UploadEntry[]): CheckedUpload {
   const answers: Answers = new Map();
   const checked = entries.flatMap((entry): Checked[] => {
     if (entry.record === null && entry.kind in MASTER_SCHEMAS) return [{ sender, entry, record: null }];
-    const { data: record, error } = SCHEMAS[entry.kind].safeParse(entry.record);
+    const { data: record, error } = SCHEMAS[entry.kind].safeParse(unpackLines(entry).record);
     if (record && ('id' in record ? record.id : masterKey(entry.kind as 'levelPrices', record as never)) === entry.id) {
       return [{ sender, entry, record, wrongFigure: 'lines' in record ? arithmeticFault(record) : null }];
     }

@@ -1,4 +1,4 @@
-import { RuleError, type UploadEntry } from '@route-sales/core';
+import { RuleError, type UploadEntry, unpackLines } from '@route-sales/core';
 import { isAmong, upsertRows } from '@route-sales/sql';
 
 import type { Change } from '../database/store';
@@ -33,7 +33,11 @@ export async function updateQuarantine({ db, now }: Change, uploads: CheckedUplo
     } else if (before?.state === 'dismissed' && revision <= before.revision) {
       answers.set(entry, { status: 'dismissed', message: DISMISSED });
     } else {
-      const details = { sent: JSON.stringify(entry), reason: answer.message ?? '', receivedAt: now.toISOString() };
+      const details = {
+        sent: JSON.stringify(unpackLines(entry)),
+        reason: answer.message ?? '',
+        receivedAt: now.toISOString(),
+      };
       held.set(deviceId + id, { kind, id, revision, deviceId, state: 'held', ...details });
     }
   }

@@ -105,6 +105,7 @@ export async function receiveActivity(
   );
   const originOf = await originsOf(db, [...checked.map(({ sender }) => sender), ...heldRows]);
   const copied = await copiedDevices(db, heldRows);
+  const receivedAt = change.now.toISOString();
   const [rows, senders, arrivals] = [new Map<string, Held>(), [] as Receipt[], [] as Arrival[]];
 
   for (const sent of resolved) {
@@ -123,17 +124,18 @@ export async function receiveActivity(
     if (!verdict) continue;
 
     const { store } = verdict;
-    const row: Held = {
-      ...store,
+    const uploaded: Uploaded = {
       deviceId: before?.deviceId ?? deviceId,
       stamp: change.nextStamp(),
-      receivedAt: before?.receivedAt ?? change.now.toISOString(),
+      receivedAt: before?.receivedAt ?? receivedAt,
       beforeJoin: before?.beforeJoin ?? entry.beforeJoin,
-      ...('customerId' in store && {
-        historyRouteId: routeOf.get(store.customerId),
-        editedBy: store === record ? deviceId : null,
-      }),
     };
+    const routed = 'customerId' in store && {
+      historyRouteId: routeOf.get(store.customerId),
+      editedBy: store === record ? deviceId : null,
+    };
+    // Fields added after a spread give every row a shape of its own in V8, which slows all that reads them.
+    const row: Held = Object.assign({}, store, uploaded, routed);
     for (const byId of [held, rows]) byId.set(entry.id, row);
     if ('customerId' in row)
       arrivals.push({ record: row, counted: before && 'customerId' in before ? postingsOf(before) : [] });

@@ -6,11 +6,11 @@ import {
   downloadReplySchema,
   registerReplySchema,
   registerRequestSchema,
-  unpackLines,
   uploadReplySchema,
   uploadRequestSchema,
 } from '@route-sales/core';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import { requireSession } from '../auth/sessions';
 import type { Store } from '../database/store';
@@ -38,13 +38,13 @@ export function syncRoutes(app: Api, store: Store, pageBytes = TRANSFER_BYTES): 
 
   app.post(
     '/sync/upload',
-    { schema: { body: uploadRequestSchema, response: { 200: uploadReplySchema } } },
+    { schema: { body: z.compile(uploadRequestSchema), response: { 200: uploadReplySchema } } },
     async (request) => {
       const session = await requireSession(store, request);
       await requireLicense(store, header(request, LICENSE_HEADER));
       const caller = await requireDevice(store.db, session, header(request, SYNC_TOKEN_HEADER));
       const sender = { deviceId: caller.deviceId, role: session.user.role };
-      return receiveUpload({ ...checkUpload(sender, request.body.records.map(unpackLines)), caller });
+      return receiveUpload({ ...checkUpload(sender, request.body.records), caller });
     },
   );
 
