@@ -32,6 +32,7 @@ export interface Host {
   describe(): Promise<HostInfo>;
   login(request: LoginRequest): Promise<LoginReply>;
   register(credentials: Credentials, request: RegisterRequest): Promise<RegisterReply>;
-  upload(credentials: Credentials, records: UploadEntry[]): Promise<UploadReply>;
+  /** `packed` is the records' `packUpload`, from a caller that made it ahead of time. */
+  upload(credentials: Credentials, records: UploadEntry[], packed?: ArrayBuffer): Promise<UploadReply>;
   download(credentials: Credentials, query: DownloadQuery): Promise<DownloadReply>;
 }

@@ -6,7 +6,6 @@ import {
   downloadReplySchema,
   hostInfoSchema,
   loginReplySchema,
-  packLines,
   refusalSchema,
   registerReplySchema,
   uploadReplySchema,
@@ -16,11 +15,13 @@ import { z } from 'zod';
 
 import { gzip } from '../compression/gzip';
 import { type Credentials, type Host, HostError } from './host';
+import { packUpload } from './packUpload';
 
 const client = create({ timeout: 20_000, validateStatus: null, headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION } });
 const pageSchema = z.compile(downloadReplySchema);
+const answersSchema = z.compile(uploadReplySchema);
 
-/** A GET, or with a body a compressed POST. */
+/** A GET, or with a body a compressed POST. A buffer is taken as compressed already. */
 export async function callHost<Reply>(
   url: string,
   schema: z.ZodType<Reply>,
@@ -38,7 +39,10 @@ export async function callHost<Reply>(
   const sent =
     body === undefined
       ? client.get(url, { headers, adapter })
-      : client.post(url, await gzip(JSON.stringify(body)), { headers: packed, adapter });
+      : client.post(url, body instanceof ArrayBuffer ? body : await gzip(JSON.stringify(body)), {
+          headers: packed,
+          adapter,
+        });
   const { status, data } = await sent.catch(() => {
     throw new HostError('unreachable', 'The host did not answer. Check the signal and the host URL.');
   });
@@ -49,6 +53,10 @@ export async function callHost<Reply>(
   throw new HostError('unreachable', 'That address did not answer as a Route Sales host. Check the host URL.');
 }
 
+function searchOf(query: object): URLSearchParams {
+  return new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined));
+}
+
 /** `adapter` carries the requests in place of the platform's network. */
 export function httpHost(hostUrl: string, adapter?: AxiosAdapter): Host {
   const call = <Reply>(path: string, schema: z.ZodType<Reply>, credentials = {}, body?: unknown): Promise<Reply> =>
@@ -57,8 +65,8 @@ export function httpHost(hostUrl: string, adapter?: AxiosAdapter): Host {
     describe: () => call('/health', hostInfoSchema),
     login: (request) => call('/auth/login', loginReplySchema, {}, request),
     register: (credentials, request) => call('/sync/register', registerReplySchema, credentials, request),
-    upload: (credentials, records) =>
-      call('/sync/upload', uploadReplySchema, credentials, { records: records.map(packLines) }),
-    download: (credentials, params) => call(client.getUri({ url: '/sync/download', params }), pageSchema, credentials),
+    upload: async (credentials, records, packed) =>
+      call('/sync/upload', answersSchema, credentials, packed ?? (await packUpload(records))),
+    download: (credentials, query) => call(`/sync/download?${searchOf(query)}`, pageSchema, credentials),
   };
 }

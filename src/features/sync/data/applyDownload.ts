@@ -1,4 +1,5 @@
 import {
+  type Changes,
   type Columns,
   DOWNLOAD_SOURCES,
   type DownloadRows,
@@ -123,4 +124,15 @@ export async function applyDownload(tx: Db, fromStart: boolean, followedRoutes: 
   await tx.deleteFrom('stagedChanges').execute();
   if (staged.some(({ source }) => source === 'customers')) await forgetMovedHistory(tx, followedRoutes);
   if (hadRecords) await settleLostRecords(tx);
+}
+
+/** Applies a whole download that was not staged. It must have no bulk source, which SQLite applies from staging. */
+export async function applyUnstaged(tx: Db, changes: Changes): Promise<void> {
+  for (const stage of STAGES) {
+    let unsent: Unsent | undefined;
+    for (const source of stage) {
+      if (isBulk(source) || !changes[source]) continue;
+      await APPLIERS[source](tx, changes[source] as never, (unsent ??= await unsentKeys(tx)));
+    }
+  }
 }

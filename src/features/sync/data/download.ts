@@ -1,16 +1,24 @@
-import { type DownloadQuery, type DownloadReply, MAX_FOLLOWED_ROUTES, NO_ROUTE, rowCount } from '@route-sales/core';
+import {
+  type Changes,
+  type DownloadQuery,
+  type DownloadReply,
+  MAX_FOLLOWED_ROUTES,
+  NO_ROUTE,
+  rowCount,
+} from '@route-sales/core';
 import { sql } from 'kysely';
 
 import { getDevice, updateDevice } from '@/features/records/data/device';
 import type { Db } from '@/services/database/database';
 import type { DownloadCursor } from '@/services/database/tables';
 
-import { applyDownload } from './applyDownload';
+import { applyDownload, applyUnstaged } from './applyDownload';
 import { isBulk } from './bulkChanges';
-import type { Piece } from './staging';
+import { type Piece, piecesOf } from './staging';
 
 /** In a company this small, a user without a route of their own sees the history of all. */
 const FEW_ROUTES = 5;
+const FEW_ROWS = 500;
 
 export type Position = Required<Omit<DownloadCursor, 'after' | 'began'>> & DownloadCursor;
 
@@ -49,8 +57,11 @@ export function queryAt({ since, after, began, routes, newRoutes }: Position): D
   return { since, after, began, routes: routes.join() || undefined, newRoutes: newRoutes.join() || undefined };
 }
 
+const rowsIn = (changes: Changes): number =>
+  Object.values(changes).reduce((rows, columns) => rows + rowCount(columns), 0);
+
 export function positionAfter(position: Position, { changes, until, total, began }: DownloadReply): Position {
-  const done = Object.values(changes).reduce((rows, columns) => rows + rowCount(columns), position.done);
+  const done = position.done + rowsIn(changes);
   return {
     ...position,
     after: until,
@@ -66,18 +77,25 @@ export async function awaitsDeletedCustomer(db: Db): Promise<boolean> {
   return (await edited.where('id', 'not in', db.selectFrom('customers').select('id')).executeTakeFirst()) !== undefined;
 }
 
+/** Null for a small download of one page with no bulk source, such as the usual one after an upload. */
+export async function piecesToStage(position: Position, { changes, more }: DownloadReply): Promise<Piece[] | null> {
+  const isLarge = more || position.done > FEW_ROWS;
+  const isWhole = position.since > 0 && position.done === rowsIn(changes);
+  return isWhole && !isLarge && !Object.keys(changes).some(isBulk) ? null : piecesOf(changes, isLarge);
+}
+
 /** Pages wait in staging until the last one, so that nothing is ever priced from half of a download. */
-export async function takePage(tx: Db, position: Position, page: DownloadReply, pieces: Piece[]): Promise<void> {
+export async function takePage(tx: Db, position: Position, page: DownloadReply, pieces: Piece[] | null): Promise<void> {
   const { until, syncToken, license, user } = page;
   // As JSONB, a bulk piece is parsed once and now, while the next page is on its way.
-  const staged = pieces.map(({ source, columns }) => ({
+  const staged = (pieces ?? []).map(({ source, columns }) => ({
     source,
     columns: isBulk(source) ? sql<string>`jsonb(${columns})` : columns,
   }));
   if (staged.length > 0) await tx.insertInto('stagedChanges').values(staged).execute();
   if (page.more) return updateDevice(tx, { syncToken, downloadCursor: position });
   const followed = [...position.routes, ...position.newRoutes];
-  if (position.done > 0 || position.since === 0) await applyDownload(tx, position.since === 0, followed);
+  await (pieces ? applyDownload(tx, position.since === 0, followed) : applyUnstaged(tx, page.changes));
   const signedIn = (await getDevice(tx)).user !== null;
   await updateDevice(tx, {
     since: until,

@@ -1,4 +1,4 @@
-import { type DownloadReply, countOf, sendInBatches } from '@route-sales/core';
+import { type DownloadReply, countOf } from '@route-sales/core';
 
 import { getDevice } from '@/features/records/data/device';
 import { type Credentials, HostError } from '@/services/api/host';
@@ -6,9 +6,18 @@ import type { Db } from '@/services/database/database';
 import type { SyncLogRow } from '@/services/database/tables';
 import { describeError } from '@/services/errors/describeError';
 
-import { type Position, awaitsDeletedCustomer, downloadPosition, positionAfter, queryAt, takePage } from './download';
+import {
+  type Position,
+  awaitsDeletedCustomer,
+  downloadPosition,
+  piecesToStage,
+  positionAfter,
+  queryAt,
+  takePage,
+} from './download';
+import { whileAwaiting } from './overlap';
 import { type SyncContext, register } from './registration';
-import { piecesOf } from './staging';
+import { type Answered, sendEntries } from './sendEntries';
 import { type UploadTally, acknowledge, unsentEntries } from './upload';
 
 /** Counts records. */
@@ -23,7 +32,6 @@ interface Run extends SyncContext {
   onProgress?: (progress: SyncProgress) => void;
 }
 
-const FEW_ROWS = 500;
 const LOGGED_RUNS = 1_000;
 
 export async function credentialsOf({ database, secrets }: SyncContext): Promise<Credentials> {
@@ -31,32 +39,45 @@ export async function credentialsOf({ database, secrets }: SyncContext): Promise
   return { token: (await secrets.get('session')) ?? '', licenseKey: licenseKey ?? '', syncToken: syncToken ?? '' };
 }
 
-async function upload(run: Run): Promise<void> {
+/** What an upload leaves to the download: its last answer to store, and the position that it read while it waited. */
+interface Handover {
+  answered?: Answered;
+  position?: Position;
+}
+
+function storeAnswer({ database, tally }: Run, { batch, reply }: Answered): Promise<void> {
+  return database.write((tx) => acknowledge(tx, batch, reply, tally));
+}
+
+async function upload(run: Run, credentials: Credentials): Promise<Handover> {
   const entries = await run.database.read(unsentEntries);
   run.tally.rejected = 0;
-  await sendInBatches(entries, async (batch, done) => {
-    run.onProgress?.({ phase: 'upload', done, total: entries.length });
-    const startedAt = run.now().getTime();
-    const reply = await run.host.upload(await credentialsOf(run), batch);
-    await run.database.write((tx) => acknowledge(tx, batch, reply, run.tally));
-    return run.now().getTime() - startedAt;
+  let position: Position | undefined;
+  const answered = await sendEntries(run, credentials, entries, {
+    onSending: (done) => run.onProgress?.({ phase: 'upload', done, total: entries.length }),
+    store: (earlier) => storeAnswer(run, earlier),
+    prepareSequel: async () => void (position = await run.database.read(downloadPosition)),
   });
+  return { answered, position };
 }
 
 /** The next page is on its way while this one is stored. Says whether the download was from the start. */
-async function download(run: Run): Promise<boolean> {
+async function download(run: Run, credentials: Credentials, handover: Handover): Promise<boolean> {
   const { database, host } = run;
-  const credentials = await credentialsOf(run);
+  const { answered } = handover;
   const ask = (from: Position, syncToken: string): Promise<DownloadReply> =>
     host.download({ ...credentials, syncToken }, queryAt(from));
-  let position = await database.read(downloadPosition);
-  let page: DownloadReply | undefined = await ask(position, credentials.syncToken);
+  let position = handover.position ?? (await database.read(downloadPosition));
+  const first = ask(position, (answered?.reply ?? credentials).syncToken);
+  let page: DownloadReply | undefined = await (answered
+    ? whileAwaiting(first, () => storeAnswer(run, answered))
+    : first);
   while (page) {
     const arrived: DownloadReply = page;
     position = positionAfter(position, arrived);
     if (position.total > 0) run.onProgress?.({ phase: 'download', done: position.done, total: position.total });
     const next = arrived.more ? ask(position, arrived.syncToken) : undefined;
-    const stored = piecesOf(arrived.changes, arrived.more || position.done > FEW_ROWS).then((pieces) =>
+    const stored = piecesToStage(position, arrived).then((pieces) =>
       database.write(async (tx) => {
         if (!arrived.more && (await awaitsDeletedCustomer(tx))) return false;
         await takePage(tx, position, arrived, pieces);
@@ -64,23 +85,26 @@ async function download(run: Run): Promise<boolean> {
       }),
     );
     await Promise.allSettled([stored, next]);
-    if (!(await stored)) return upload(run).then(() => download(run));
+    if (!(await stored)) return uploadAndDownload(run);
     page = await next;
   }
   return position.since === 0;
 }
 
+async function uploadAndDownload(run: Run): Promise<boolean> {
+  const credentials = await credentialsOf(run);
+  return download(run, credentials, await upload(run, credentials));
+}
+
 /** A download can leave more to do: a route to follow, or a customer that a restored server has lost. */
 async function exchange(run: Run): Promise<void> {
-  await upload(run);
-  const fromStart = await download(run);
+  const fromStart = await uploadAndDownload(run);
   const hasMore = await run.database.read(async (db) => {
     const pending = db.selectFrom('outbox').select('id').where('state', '=', 'pending').limit(1);
     return (fromStart && (await pending.executeTakeFirst())) || (await downloadPosition(db)).newRoutes.length > 0;
   });
   if (!hasMore) return;
-  await upload(run);
-  await download(run);
+  await uploadAndDownload(run);
 }
 
 /** Uploads, downloads and logs the run. A failure is logged and thrown, and leaves unsent records pending. */

@@ -1,6 +1,7 @@
 import { type Changes, DOWNLOAD_SOURCES, type DownloadSource, rowCount } from '@route-sales/core';
 
 import { isBulk, prepareBulk } from './bulkChanges';
+import { nextTurn } from './overlap';
 
 export interface Piece {
   source: DownloadSource;
@@ -9,9 +10,6 @@ export interface Piece {
 
 /** The most rows to prepare in one go, so that a slow phone still answers a tap within 100 ms. */
 const SLICE_ROWS: Partial<Record<DownloadSource, number>> = { customers: 700, items: 700, documents: 100 };
-
-/** Lets a request leave, and the screen draw, before more work holds the thread. */
-const nextTurn = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 /** A page as the pieces that wait in staging. */
 export async function piecesOf(changes: Changes, isLarge: boolean): Promise<Piece[]> {

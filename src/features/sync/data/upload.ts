@@ -8,7 +8,7 @@ import {
   type UploadReply,
   masterKeyColumns,
 } from '@route-sales/core';
-import { deleteRows, hasKey } from '@route-sales/sql';
+import { RECORD_COLUMNS, decodeColumnsPlugin, deleteRows, hasKey } from '@route-sales/sql';
 import { type Selectable, sql } from 'kysely';
 
 import { updateDevice } from '@/features/records/data/device';
@@ -18,6 +18,10 @@ import type { Db } from '@/services/database/database';
 import type { OutboxRow } from '@/services/database/tables';
 
 const SCHEMAS = { ...MASTER_SCHEMAS, ...ACTIVITY_SCHEMAS };
+const decodeAllButLines = decodeColumnsPlugin({
+  ...RECORD_COLUMNS,
+  json: RECORD_COLUMNS.json.filter((column) => column !== 'lines'),
+});
 
 export interface UploadTally {
   sales: number;
@@ -34,6 +38,7 @@ export async function unsentEntries(db: Db): Promise<UploadEntry[]> {
     left join customers on kind = 'customers' and customers.id = outbox.id
     where state in (${sql.join(UNSENT_STATES)})
     order by kind = 'items' and outbox.id not in (select id from serials), customers.search`.execute(db);
+  const withLinesAsText = db.withoutPlugins().withPlugin(decodeAllButLines);
   const entries: UploadEntry[] = [];
   for (const kind of UPLOAD_ORDER) {
     const waiting = unsent.filter((row) => row.kind === kind);
@@ -46,7 +51,7 @@ export async function unsentEntries(db: Db): Promise<UploadEntry[]> {
       waiting.map(({ id }) => id),
     );
     const { rows } = await sql<Record<string, unknown>>`select ${columns} from ${sql.id(kind)} where ${wanted}`.execute(
-      db,
+      withLinesAsText,
     );
     const records = new Map(rows.map((row) => [keyColumns.map((column) => row[column]).join(':'), row]));
     for (const { id, revision, editedSince, beforeJoin } of waiting) {
