@@ -26,6 +26,8 @@ export async function changeLine(page, itemName, values) {
 /** In the editor: finds an item by its full name and adds it. */
 export async function addLine(page, itemName, qty = '1') {
   await field(page, 'Search items').fill(itemName);
+  // Until the answer comes, the item may show among the usual ones.
+  await expect(button(page, 'Clear search')).toBeVisible();
   await tap(page, startingWith(`Add ${itemName},`));
   await expect(button(page, startingWith(`Quantity of ${itemName}:`))).toBeVisible();
   if (String(qty) !== '1') await changeLine(page, itemName, { Quantity: String(qty) });

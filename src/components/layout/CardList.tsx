@@ -1,15 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  createContext,
-  memo,
-  use,
-  useCallback,
-  useMemo,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, type Ref, createContext, use, useCallback, useMemo, useState } from 'react';
 import {
   type LayoutChangeEvent,
   type NativeScrollEvent,
@@ -22,7 +12,7 @@ import {
 
 import { space } from '@/config/tokens';
 
-export type RenderRow<Row> = (row: { item: Row; index: number }) => ReactElement | null;
+import { FirstRows, type RenderRow } from './FirstRows';
 
 export interface CardListProps<Row> {
   ref?: Ref<FlashListRef<Row>>;
@@ -65,10 +55,6 @@ function RecycledRow({ ref, onLayout, style: { top }, children }: CellProps): Re
   );
 }
 
-const FirstRow = memo(function FirstRow(row: { item: never; index: number; render: RenderRow<never> }): ReactNode {
-  return row.render(row);
-});
-
 function countFitting<Row>(rows: readonly Row[], height: number, heightOf: CardListProps<Row>['heightOf']): number {
   let filled = 0;
   const last = rows.findIndex((row) => (filled += (heightOf?.(row) ?? USUAL_ROW_HEIGHT) + space.sm) >= height);
@@ -108,9 +94,7 @@ export function CardList<Row>(props: CardListProps<Row>): ReactElement {
     <View testID="first-rows" style={styles.start} onLayout={onStartLayout}>
       {props.ListHeaderComponent ? <View style={styles.header}>{props.ListHeaderComponent}</View> : null}
       {data.length === 0 && props.ListEmptyComponent}
-      {data.slice(0, count).map((item, place) => (
-        <FirstRow key={keyExtractor?.(item) ?? place} item={item as never} index={place} render={renderItem} />
-      ))}
+      <FirstRows rows={data.slice(0, count)} {...{ renderItem, keyExtractor }} />
     </View>
   );
   const end = (

@@ -2,6 +2,7 @@ export * from './BrandPage';
 export * from './CardList';
 export * from './ChipStrip';
 export * from './DoubleTapShield';
+export type { RenderRow } from './FirstRows';
 export * from './Layer';
 export * from './Page';
 export * from './PagedList';
