@@ -113,6 +113,7 @@ test('the recorded customers, items and accounts import', async () => {
     termsDays: 30,
     code: '91-431',
   });
+  expect(customers.find(({ name }) => name === 'Balak, Mike:Utility Shed').terms).toBe('net30');
   const items = await db.selectFrom('items').selectAll().execute();
   expect(items).toHaveLength(16);
   expect(items.find(({ code }) => code === 'Haskell T-Shirt')).toMatchObject({ basePrice: '55', active: true });

@@ -18,13 +18,17 @@ const sum = (values) => values.reduce((a, b) => a + b, 0);
 const SIGNS = { Invoice: 1, Check: 1, CreditMemo: -1, ReceivePayment: -1, SalesOrder: 0 };
 const nameSpace = (type) => (type.startsWith('Item') ? 'Item' : type === 'Vendor' ? 'Customer' : type);
 
-export function companyFile({ now = () => new Date(), name = 'Test Distributing', salesOrders = true } = {}) {
+export function companyFile({ now = () => new Date(), name = 'Test Distributing' } = {}) {
   let serial = 0;
   const names = new Set();
   const file = {
     name,
     path: `C:\\Books\\${name}.qbw`,
-    salesOrders,
+    /** What the edition or the preferences leave out: types of record, and "SalesTax". */
+    lacks: [],
+    require(feature) {
+      if (file.lacks.includes(feature)) throw new Refused(3250, 'This feature is not enabled.');
+    },
     lists: new Map(),
     txns: new Map(),
     deleted: [],

@@ -29,7 +29,8 @@ export const callerOf = (app) => async (method, values) => {
  * A request takes three steps: it is handed over, carried out and answered. `books.file` is the office's side.
  */
 export async function linkQuickBooks(store, { from = '2000-01-01', ...options } = {}) {
-  const { userName, password } = await connect(store, 'http://localhost:8080', from);
+  const connectFrom = (date) => connect(store, 'http://localhost:8080', date);
+  const login = await connectFrom(from);
   const ownFile = companyFile({ now: () => store.now(), ...options });
 
   async function runSession(app, { cutAfterStep = Infinity, file = ownFile, call = callerOf(app), ...rest } = {}) {
@@ -38,7 +39,7 @@ export async function linkQuickBooks(store, { from = '2000-01-01', ...options } 
     const isCut = () => (result.cut = ++result.steps >= cutAfterStep);
     const {
       string: [ticket, verdict],
-    } = await call('authenticate', { strUserName: userName, strPassword: password });
+    } = await call('authenticate', { strUserName: login.userName, strPassword: login.password });
     if (verdict === 'nvu') return { ...result, error: verdict };
     const company = { CompanyQueryRs: { '@statusCode': 0, CompanyRet: { CompanyName: file.name } } };
     let strHCPResponse = builder.build({ QBXML: { QBXMLMsgsRs: company } });
@@ -63,8 +64,9 @@ export async function linkQuickBooks(store, { from = '2000-01-01', ...options } 
 
   return {
     file: ownFile,
-    userName,
-    password,
+    userName: login.userName,
+    password: login.password,
+    connectAgain: async (date) => Object.assign(login, await connectFrom(date)),
     runSession,
     transactions: () =>
       [...ownFile.txns.values()].map((txn) => ({

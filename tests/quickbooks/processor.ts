@@ -29,16 +29,21 @@ function retOf(file, record, wanted = []) {
   return wanted.length ? Object.fromEntries(wanted.map((field) => [field, ret[field]])) : ret;
 }
 
-export function preferencesOf(file) {
-  return { SalesTaxPreferences: { DefaultItemSalesTaxRef: refTo(file.find('State tax')) } };
+function preferencesOf(file) {
+  const has = (feature) => !file.lacks.includes(feature);
+  return {
+    SalesAndCustomersPreferences: { PriceLevels: { IsUsingPriceLevels: has('PriceLevel') } },
+    SalesTaxPreferences: has('SalesTax') ? { DefaultItemSalesTaxRef: refTo(file.find('State tax')) } : undefined,
+  };
 }
 
 function query(file, type, request, iterators) {
   if (type === 'Host') return { HostRet: { ProductName: 'QuickBooks stand-in' } };
   if (type === 'Preferences') return { PreferencesRet: preferencesOf(file) };
-  if (type === 'SalesOrder' && !file.salesOrders) throw new Refused(3250, 'This feature is not enabled.');
+  file.require(type);
   if (type.endsWith('Deleted')) {
     const field = type.replace('Deleted', 'DelType');
+    many(request[field]).forEach(file.require);
     const gone = file.deleted.filter((record) => many(request[field]).includes(record.type));
     return {
       [`${type}Ret`]: gone.map(({ type, ListID, TxnID, TimeCreated, RefNumber }) => ({
@@ -97,7 +102,7 @@ export function requestProcessor(file) {
     const requests = Object.entries(parser.parse(xml).QBXML.QBXMLMsgsRq).filter(([name]) => name.endsWith('Rq'));
     const replies = requests.map(([tag, body]) => [
       `${tag.slice(0, -2)}Rs`,
-      respond(file, tag.slice(0, -2), body, iterators),
+      many(body).map((request) => respond(file, tag.slice(0, -2), request, iterators)),
     ]);
     return `<?xml version="1.0" ?>${builder.build({ QBXML: { QBXMLMsgsRs: Object.fromEntries(replies) } })}`;
   };

@@ -12,17 +12,19 @@ function current(file, { TxnID, EditSequence }) {
 }
 
 const addSale = (type) => (file, add) => {
-  if (type === 'SalesOrder' && !file.salesOrders) throw new Refused(3250, 'This feature is not enabled.');
+  file.require(type);
+  if (add.ItemSalesTaxRef) file.require('SalesTax');
   const customer = file.resolve(add.CustomerRef);
   const lines = many(add[`${type}LineAdd`]).map((line, n) => {
     const source = line.LinkToTxn && existing(file, line.LinkToTxn.TxnID).lines[line.LinkToTxn.TxnLineID];
     if (source && line.ItemRef) throw new Refused(3153, 'A linked line cannot name an item.');
+    if (source) source.Invoiced = line.Quantity;
     return { ...line, TxnLineID: String(n), ItemRef: refTo(file.resolve((source ?? line).ItemRef)) };
   });
-  const isTaxed = (ref) => file.resolve(ref).IsTaxable === 'true';
+  const isTaxed = (ref) => ref && file.resolve(ref).IsTaxable === 'true';
   const total = (some) => some.reduce((sum, line) => sum + cents(line.Amount), 0);
   const taxable = isTaxed(add.CustomerSalesTaxCodeRef) ? lines.filter((line) => isTaxed(line.SalesTaxCodeRef)) : [];
-  const tax = file.taxOn(total(taxable), file.resolve(add.ItemSalesTaxRef));
+  const tax = file.lacks.includes('SalesTax') ? 0 : file.taxOn(total(taxable), file.resolve(add.ItemSalesTaxRef));
   return file.addTxn(type, { ...add, CustomerRef: refTo(customer), lines, tax, total: total(lines) + tax });
 };
 
@@ -57,6 +59,7 @@ function autoApply(file, from) {
 /** Each returns the record that it made or changed, if there is one. */
 export const WRITES = {
   CustomerAdd(file, { Name, OpenBalance, ...fields }) {
+    if (fields.ItemSalesTaxRef) file.require('SalesTax');
     const customer = file.add('Customer', Name, fields);
     const opening = cents(OpenBalance);
     if (opening) file.enter(opening > 0 ? 'Invoice' : 'CreditMemo', customer, Math.abs(opening));

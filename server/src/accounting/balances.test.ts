@@ -2,14 +2,13 @@ import { linkedOffice, voided } from '@tests/quickbooks/office';
 import { aCustomer, aDocument, aPayment } from '@tests/quickbooks/sales';
 import { expect, test } from 'vitest';
 
-import { openLink } from './link';
 import { retryPostings } from './queue';
 import { markEntered } from './status';
 
 const office = linkedOffice();
 const { run, arrive, invoice, balance, posted, flags } = office;
 const LONG_AGO = { localDate: '1999-12-31' };
-const startFrom = (date) => office.server.store.write((change) => openLink(change, 'quickbooks', date));
+const startFrom = (date) => office.books.connectAgain(date);
 
 async function expectBalanceAcrossRun(cents, customer = office.customer) {
   expect(await balance(customer), 'before the run').toBe(cents);
@@ -150,4 +149,33 @@ test('a sale that was keyed in from the paper and then voided on the phone is fl
   await arrive(voided(sale));
   await run();
   expect([await balance(), await flags()]).toEqual([1_080, [expect.stringContaining('Void it there')]]);
+});
+
+test('an earlier start date sends what QuickBooks lacks, and holds what the office keyed in back then', async () => {
+  const [keyed, missing] = [invoice('1', { localDate: '1995-06-01' }), invoice('2', { localDate: '1995-06-01' })];
+  office.file.enter('Invoice', office.shop, 1_080, {
+    RefNumber: keyed.number,
+    TimeModified: '1995-06-02T09:00:00-06:00',
+  });
+  await arrive(keyed, missing);
+  await run();
+  await startFrom('1995-06-01');
+  await run();
+  expect([posted(), await balance()]).toEqual([['Invoice 1080', 'Invoice 2160'], 3_240]);
+  expect(await office.status()).toMatchObject({ held: [{ id: keyed.id }], flags: [] });
+});
+
+test('the delivery of an order that the office has invoiced is held, and counts once', async () => {
+  const order = aDocument('order', office.customer, office.item, '1');
+  await arrive(order);
+  await run();
+  office.txn(order.number).lines[0].Invoiced = '1';
+  office.file.enter('Invoice', office.shop, 1_080, { RefNumber: '501' });
+  const sale = invoice('1', { sourceDocumentId: order.id });
+  await arrive(sale);
+  await run();
+  expect([await balance(), (await office.status()).held]).toMatchObject([1_080, [{ id: sale.id }]]);
+  await retryPostings(office.server.store.db, sale.id);
+  await run();
+  expect([await balance(), office.books.balanceOf('Shop')]).toEqual([2_160, 2_160]);
 });

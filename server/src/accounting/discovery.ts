@@ -1,7 +1,7 @@
 import { deleteRows, isAmong, upsertRows } from '@route-sales/sql';
 
 import type { Change, Db } from '../database/store';
-import { flagPosting } from './flags';
+import { clearFlags, flagPosting } from './flags';
 import { loadLink, predatesLink } from './link';
 import { markedAmong } from './marks';
 import { NEVER_SENT, UNPOSTED, loadPostings, positionOf } from './queue';
@@ -110,6 +110,11 @@ async function queueRecords(change: Change, link: LinkRow, records: readonly Rec
     }
   }
   await upsertRows(db, 'postings', ['id'], rows);
+  await clearFlags(
+    db,
+    waiting.map(({ id }) => id),
+    ['unsent'],
+  );
   await queueWhatSalesNeed(db, waiting);
 }
 

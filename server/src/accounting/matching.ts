@@ -1,4 +1,4 @@
-import { matchKey } from '@route-sales/core';
+import { nameKey } from '@route-sales/core';
 
 /** A field of ours and a field of theirs that identify the same record when they agree. */
 export type MatchRule<Ours, Theirs> = readonly [(ours: Ours) => string | null, (theirs: Theirs) => string | null];
@@ -7,7 +7,7 @@ export type MatchRule<Ours, Theirs> = readonly [(ours: Ours) => string | null, (
 function byKey<T>(records: Iterable<T>, textOf: (record: T) => string | null): Map<string, T | null> {
   const found = new Map<string, T | null>();
   for (const record of records) {
-    const key = matchKey(textOf(record) ?? '');
+    const key = nameKey(textOf(record) ?? '');
     if (key) found.set(key, found.has(key) ? null : record);
   }
   return found;

@@ -44,11 +44,12 @@ export interface PostingRow {
  * What the link has to remember about an id, whether or not this server holds the record.
  * - "awaited": the books hold the record and this server has lost it, so the balance leaves it out until it is back.
  * - "final": the balance has the books' last word on the record, as when they have voided it.
+ * - "billed": the office has made its own invoice from the order that this invoice delivers.
  * - "added": the link added this customer, so the books cannot have its earlier history.
  * - "recovered": this server lost the customer or item, and has only what the books say about it.
  * - "unseen": the books may have lost the record, and are being read in full to find out.
  */
-export type BookMark = 'awaited' | 'final' | 'added' | 'recovered' | 'unseen';
+export type BookMark = 'awaited' | 'final' | 'billed' | 'added' | 'recovered' | 'unseen';
 
 export interface AccountingTables extends QuickBooksTables {
   accountingLink: LinkRow;

@@ -31,7 +31,10 @@ export async function checkCompany({ db }: Change, link: ConnectorRow, greeting:
     const agrees = [samePath(companyFile, link.companyFile), companyName === (link.companyName || companyName)];
     const foreign = fileId !== undefined && !samePath(textAt(fileId, 'DataExtValue'), link.fileId);
     if (foreign || !(link.mayMove ? agrees.some(Boolean) : agrees.every(Boolean))) {
-      return `This server is linked to ${link.companyName} (${link.companyFile}), but QuickBooks has ${companyName} (${companyFile}) open. Open the linked file. If that file was moved or its company renamed, run "route-sales quickbooks moved".`;
+      const advice = link.mayMove
+        ? 'If both its path and its company name are new, put the old name back for one run.'
+        : 'If that file was moved or its company renamed, run "route-sales quickbooks moved".';
+      return `This server is linked to ${link.companyName} (${link.companyFile}), but QuickBooks has ${companyName} (${companyFile}) open. Open the linked file. ${advice}`;
     }
   }
   await db.updateTable('quickbooksLink').set({ companyFile, companyName, mayMove: 0 }).execute();

@@ -5,6 +5,8 @@ import { hashToken, randomSecret } from '../../auth/secrets';
 import type { Store } from '../../database/store';
 import { openLink } from '../link';
 import { ENDPOINT } from './endpoint';
+import { rewindWatermarks } from './reading/watermarks';
+import { TXN_TYPES } from './transactions';
 import { writeXml } from './wire/xml';
 
 export const SYSTEM_ID = 'quickbooks';
@@ -15,6 +17,7 @@ const RUN_EVERY_MINUTES = 10;
 export interface Connection {
   userName: string;
   password: string;
+  startsFrom: string;
   /** The file that the office adds to the Web Connector. It holds no password. */
   qwc: string;
 }
@@ -50,6 +53,7 @@ export async function connect(store: Store, serverUrl: string, from?: string): P
   const secrets = { passwordHash: hashToken(password), ticketHash: null };
   const { ownerId, fileId } = await store.write(async (change) => {
     await openLink(change, SYSTEM_ID, startsFrom);
+    if (startsFrom) await rewindWatermarks(change.db, Object.keys(TXN_TYPES), startsFrom);
     return change.db
       .insertInto('quickbooksLink')
       .values({ userName: USER_NAME, ownerId: newGuid(), fileId: newGuid(), mayMove: 0, ...secrets })
@@ -70,7 +74,8 @@ export async function connect(store: Store, serverUrl: string, from?: string): P
     Scheduler: { RunEveryNMinutes: RUN_EVERY_MINUTES },
     IsReadOnly: false,
   };
-  return { userName: USER_NAME, password, qwc: `<?xml version="1.0"?>\n${writeXml({ QBWCXML })}\n` };
+  const link = await store.db.selectFrom('accountingLink').select('startsFrom').executeTakeFirstOrThrow();
+  return { userName: USER_NAME, password, ...link, qwc: `<?xml version="1.0"?>\n${writeXml({ QBWCXML })}\n` };
 }
 
 export async function expectMove(store: Store): Promise<void> {

@@ -26,11 +26,12 @@ function commands(parent: Command, withStore: WithStore): void {
       // npm runs scripts from the package's folder, and says where it was called from.
       const folder = process.env.npm_lifecycle_event === 'cli' ? (process.env.INIT_CWD ?? '.') : '.';
       await access(folder, constants.W_OK);
-      const { userName, password, qwc } = await withStore((store) => connect(store, url, from));
+      const { userName, password, startsFrom, qwc } = await withStore((store) => connect(store, url, from));
       const file = path.resolve(folder, QWC_FILE);
       await writeFile(file, qwc);
       console.log(`Wrote ${file}\nUsername: ${userName}\nPassword: ${password}`);
       console.log('Add the file in the Web Connector and enter the password there. It is not shown again.');
+      console.log(`Sales and payments post from ${startsFrom}. Earlier ones count as already in QuickBooks.`);
     });
   parent
     .command('moved')
@@ -45,8 +46,14 @@ async function describe(db: Db, now: Date): Promise<SystemDetails> {
   const link = await db.selectFrom('quickbooksLink').select('companyName').executeTakeFirst();
   const setup = await loadSetup(db);
   const awaited = (await listLost(db, now)).awaited.length;
+  const byPercent = db
+    .selectFrom('priceLevels')
+    .select('active')
+    .where('externalRef', 'is not', null)
+    .where('percentAdjust', '!=', '0');
+  const rounded = setup?.roundsPricesUp && (await byPercent.execute()).some(({ active }) => active);
   const warnings = [
-    setup?.roundsPricesUp && 'QuickBooks rounds level prices up to whole dollars. Phones charge the exact percentage.',
+    rounded && 'QuickBooks is set to round level prices up. Phones charge the exact percentage.',
     awaited > 0 &&
       `QuickBooks has ${countOf(awaited, 'transaction')} that this server lost in a restore. Sync every phone.`,
   ];

@@ -111,7 +111,7 @@ test('a different total is flagged, the excess paid stays unapplied, and an edit
 
 test('invoices post without sales orders, earlier history never does, and nothing does without a license', async () => {
   const [customer, item] = await linkedPair();
-  file.salesOrders = false;
+  file.lacks = ['SalesOrder', 'ItemInventoryAssembly'];
   const order = aDocument('order', customer, item, '1');
   await arrive(server.store, order, aDocument('invoice', customer, item, '1', { sourceDocumentId: order.id }));
   await arrive(

@@ -15,10 +15,13 @@ export interface Listed {
 export interface ListedCustomer extends Listed {
   /** The record that its ExternalGUID stands for. */
   guidId: string | null;
+  /** Empty unless it is a job. */
+  parentRef: string;
   accountNumber: string;
-  address: string;
-  phone: string;
-  email: string;
+  /** Each of these three is null if QuickBooks has never been seen to have one, and empty if the office cleared it. */
+  address: string | null;
+  phone: string | null;
+  email: string | null;
   termsRef: string;
   termsName: string;
   taxCodeRef: string;
@@ -52,6 +55,7 @@ export interface CompanySetup {
   taxItems: (Listed & { rates: string[] })[];
   /** Null when sales tax is switched off. */
   salesTax: { itemRef: string; taxableRef: string; exemptRef: string } | null;
+  priceLevelsOff: boolean;
   roundsPricesUp: boolean;
 }
 

@@ -1,6 +1,6 @@
 import { hashToken, randomSecret } from '../../auth/secrets';
 import type { Change, Db, Store } from '../../database/store';
-import { recordRun } from '../link';
+import { LICENSE_NEEDED, mayPost, recordRun } from '../link';
 import { type Greeting, checkCompany } from './companyFile';
 import { noteNoAnswer, rowInHand } from './posting/poster';
 import { type Run, RunStopped, isPosting, needsReplies, newRun, nextRequest, percentDone, takeReplies } from './run';
@@ -10,6 +10,8 @@ import { BadMessage } from './wire/xml';
 
 export const UNKNOWN_TICKET = 'That ticket is unknown, or its session has ended. Start the update again.';
 
+const INTERRUPTED =
+  "The update was interrupted, and the next one carries on. If that stops too, the Web Connector's log says why.";
 /** QuickBooks could not parse the request, and so did nothing. */
 const PARSE_ERROR = '0x80040400';
 const FAILED = -1;
@@ -151,11 +153,11 @@ export async function endSession(db: Db): Promise<void> {
 
 export function closeSession(store: Store, ticket: string): Promise<string> {
   return inSession(store, ticket, async (change, session) => {
-    if (session.request) await stop(change, session, 'The update was interrupted. The next one carries on from there.');
+    if (session.request) await stop(change, session, INTERRUPTED);
     await endSession(change.db);
+    if (session.error) return session.error;
+    if (!(await mayPost(change.db, change.now))) return LICENSE_NEEDED;
     const held = await change.db.selectFrom('postings').select('id').where('state', '=', 'held').limit(1).execute();
-    return (
-      session.error ?? (held.length > 0 ? 'Done, but some records are held. See Accounting in Route Sales.' : 'OK')
-    );
+    return held.length > 0 ? 'Done, but some records are held. See Accounting in Route Sales.' : 'OK';
   });
 }

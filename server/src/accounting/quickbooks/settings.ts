@@ -20,7 +20,12 @@ const RULES = {
   },
   deposits: { label: 'Deposit payments to', list: 'accounts', types: ['UndepositedFunds', 'Bank'] },
   refunds: { label: 'Pay refunds from', list: 'accounts', types: ['Bank'], likely: /cash/i },
-  income: { label: 'Income account for new items', list: 'accounts', types: ['Income'], likely: /sales|merchandise/i },
+  income: {
+    label: 'Income account for new items',
+    list: 'accounts',
+    types: ['Income'],
+    likely: /^(?!.*(discount|return)).*(sales|merchandise)/i,
+  },
   cash: { label: 'Method for cash', list: 'paymentMethods', likely: /^cash/i },
   check: { label: 'Method for checks', list: 'paymentMethods', likely: /^che(ck|que)/i },
   card: { label: 'Method for cards', list: 'paymentMethods', likely: /credit ?card|^card|visa|master/i },

@@ -10,6 +10,7 @@ import {
 
 import type { Db } from '../../../database/store';
 import { loadMaster } from '../../../records/master';
+import { addMarks, clearMarks } from '../../marks';
 import { reopenDeliveredOrder } from '../../queue';
 import { loadDocuments, resolveAliases } from '../../records';
 import type { Expected } from '../expected';
@@ -22,6 +23,7 @@ import { LIMITS, fitText } from '../wire/text';
 import {
   awaitRecords,
   compare,
+  holdAsDuplicate,
   holdForDeleted,
   loadExpected,
   obstacleToAdding,
@@ -78,8 +80,27 @@ async function orderLinksOf(
   return links;
 }
 
+async function hasPostedInvoice(db: Db, orderId: string): Promise<boolean> {
+  const invoices = await db.selectFrom('documents').select('id').where('sourceDocumentId', '=', orderId).execute();
+  const posted = await loadKnown(
+    db,
+    invoices.map(({ id }) => id),
+  );
+  return [...posted.values()].some((invoice) => !isGone(invoice));
+}
+
+/** Also notes the answer, since the office's invoice then stands for this one in the balance. */
+async function checkBilledByOffice(
+  { change: { db }, row, work }: PlanContext,
+  order: TransactionRow,
+): Promise<boolean> {
+  const billed = Boolean(work.snapshots?.[order.txnId]?.invoiced) && !(await hasPostedInvoice(db, order.id));
+  await (billed ? addMarks : clearMarks)(db, 'billed', [row.id]);
+  return billed;
+}
+
 async function planAdd(context: PlanContext, document: SalesDocument, expected: Expected): Promise<Plan> {
-  const { change, work, setup, setting } = context;
+  const { change, row, work, setup, setting } = context;
   const { type, customerRef } = expected;
   const orderIds = document.type === 'invoice' && document.sourceDocumentId ? [document.sourceDocumentId] : [];
   const obstacle = (await obstacleToAdding(context, expected)) ?? (await awaitRecords(context, orderIds));
@@ -91,6 +112,9 @@ async function planAdd(context: PlanContext, document: SalesDocument, expected: 
   if (deleted) return holdForDeleted(`item ${deleted.name}`);
   const [order] = work.plain ? [] : (await loadKnown(change.db, orderIds)).values();
   if (order && !work.snapshots) return lookAt([order]);
+  if (order && !row.retried && (await checkBilledByOffice(context, order))) {
+    return holdAsDuplicate(`The office has made an invoice from sales order ${order.refNumber}`);
+  }
   const links = order && (await orderLinksOf(context, document, order, itemRefs, customerRef));
 
   const customer = await loadListed(change.db, 'customers', customerRef ?? '');
@@ -128,17 +152,8 @@ async function planAdd(context: PlanContext, document: SalesDocument, expected: 
 
 /** An order has one invoice, so what a short delivery leaves over is closed rather than back-ordered. */
 async function planClosing({ change, work }: PlanContext, order: SalesDocument, known: TransactionRow): Promise<Plan> {
-  const invoices = await change.db
-    .selectFrom('documents')
-    .select('id')
-    .where('sourceDocumentId', '=', order.id)
-    .execute();
-  const posted = await loadKnown(
-    change.db,
-    invoices.map(({ id }) => id),
-  );
   const finished =
-    order.status === 'voided' || order.closedReason !== null || [...posted.values()].some((i) => !isGone(i));
+    order.status === 'voided' || order.closedReason !== null || (await hasPostedInvoice(change.db, order.id));
   if (!finished || work.done.includes('close')) return POSTED;
   if (!work.snapshots) return lookAt([known]);
   const snapshot = work.snapshots[known.txnId];

@@ -98,7 +98,7 @@ export function holdForDeleted(what: string): Plan {
   return hold(`QuickBooks no longer has the ${what}. Add it there again under that name, then retry.`);
 }
 
-function holdAsDuplicate(finding: string): Plan {
+export function holdAsDuplicate(finding: string): Plan {
   const problem = `${finding}, which may be this one. Retry this record to send it anyway, or mark it as already in QuickBooks.`;
   return { state: 'held', problem, suspected: 1 };
 }
@@ -110,8 +110,8 @@ export async function obstacleToAdding(
 ): Promise<Plan | null> {
   const { type, customerRef, customerName } = expected;
   if (!customerRef) return waitFor(`the customer ${customerName}`);
-  if ((await loadListed(change.db, 'customers', customerRef))?.deleted)
-    return holdForDeleted(`customer ${customerName}`);
+  const customer = await loadListed(change.db, 'customers', customerRef);
+  if (customer?.deleted) return holdForDeleted(`customer ${customer.name}`);
   const unread = refused[`${type}Query`];
   if (unread === STATUS.noPermission) {
     return hold(

@@ -15,7 +15,7 @@ function reapply({ txnId }: TxnRef, { editSequence }: Snapshot, applied: Record<
   return { ReceivePaymentModRq: { ReceivePaymentMod: { TxnID: txnId, EditSequence: editSequence, AppliedToTxnMod } } };
 }
 
-function failure({ title, customerName }: Expected): string {
+export function unappliedCredit({ title, customerName }: Expected): string {
   return `${title} for ${customerName}: the balance is right, but the credit could not be applied. Apply it in QuickBooks.`;
 }
 
@@ -34,7 +34,7 @@ export function planOffsets({ work }: PlanContext, offsets: readonly Offset[], e
     if (!credit || !debt || credit.applied[TxnID] || credit.customerRef !== debt.customerRef) continue;
     const cents = Math.min(offset.cents, credit.openCents, offset.debt.type === 'Check' ? Infinity : debt.openCents);
     if (cents <= 0) continue;
-    const effect = { followUp: nameOf(offset), otherwise: failure(expected) };
+    const effect = { followUp: nameOf(offset), otherwise: unappliedCredit(expected) };
     if (offset.credit.type === 'ReceivePayment') {
       return { write: reapply(offset.credit, credit, { ...credit.applied, [TxnID]: cents }), effect };
     }

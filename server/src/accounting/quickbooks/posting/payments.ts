@@ -18,7 +18,7 @@ import {
   planUnsentVoid,
   planVoid,
 } from './guards';
-import { planOffsets, planReopening } from './offsets';
+import { planOffsets, planReopening, unappliedCredit } from './offsets';
 import { NEEDLESS, POSTED, type Plan, type PlanContext, hold, waitFor } from './plan';
 import { STATUS } from './refusals';
 import { lookAt } from './snapshots';
@@ -131,6 +131,10 @@ export async function planPayment(context: PlanContext): Promise<Plan> {
     if (!known) return planCheck(context, payment, expected);
     if (reversesPaymentId) return planAfterReversal(context, reversesPaymentId, known, expected);
     return planOffsets(context, offsetsOf({ ...shares, debts: [known] }).offsets, expected);
+  }
+  // The opening entry is whatever else the balance holds, so it names no transaction that could be linked.
+  if (!isMoney && allocations.some(({ kind }) => kind === 'opening')) {
+    await flagPosting(context.change, context.row, 'unapplied', unappliedCredit(expected));
   }
   const { offsets, unpaid } = offsetsOf(shares);
   return isMoney && !known ? planReceipt(context, payment, unpaid, expected) : planOffsets(context, offsets, expected);

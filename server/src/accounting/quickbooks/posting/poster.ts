@@ -15,11 +15,12 @@ import { BadMessage, textAt } from '../wire/xml';
 import { planDocument } from './documents';
 import { linkAdded, planCustomer, planItem } from './listEntries';
 import { planPayment } from './payments';
-import type { Effect, Plan, PlanContext, Work } from './plan';
+import { type Effect, type Plan, type PlanContext, type Work, hold } from './plan';
 import { STATUS, describeRefusal, meansAbsent, natureOf } from './refusals';
 import { readSnapshots } from './snapshots';
 
 const TRIES = 5;
+const NEVER_ANSWERED = "The update broke off each time that this was sent. The Web Connector's log may say why.";
 const PLANNERS = { customers: planCustomer, items: planItem, documents: planDocument, payments: planPayment };
 
 /** A session's one pass through the queue. A record that cannot go on is left behind for the next session. */
@@ -67,11 +68,16 @@ async function storeWrite(
   const unanswered = row.request?.includes(writeRequests(plan.write)) ? row.request : null;
   const add = randomBytes(11).toString('hex');
   const request = unanswered ?? writeMessage(plan.write, { add, clear: posting.messageSetId });
-  await updatePosting(change.db, row.id, { request, sent: 1 });
+  await updatePosting(change.db, row.id, { request, sent: 1, failures: row.failures + Number(row.request !== null) });
   posting.balancesMoved = true;
   posting.messageSetId = /newMessageSetID="(\w+)"/.exec(request)?.[1];
   posting.effect = plan.effect;
   return request;
+}
+
+/** Its write has gone unanswered time after time, and nothing behind it in the queue has had a turn. */
+function endsEveryRun({ request, failures }: PostingRow): boolean {
+  return request !== null && failures + 1 >= TRIES;
 }
 
 /** The next request, or null when this session has nothing more to post. */
@@ -85,11 +91,12 @@ export async function nextPost(change: Change, posting: Posting, refused: Refuse
     if (posting.work?.id !== row.id) posting.work = { id: row.id, snapshots: null, plain: false, done: [] };
     if (row !== inHand) posting.position = row.position;
     shared ??= await sharedContext(change, refused);
-    const plan = await PLANNERS[row.kind]({ ...shared, row, work: posting.work });
+    const planned = await PLANNERS[row.kind]({ ...shared, row, work: posting.work });
+    const plan = 'write' in planned && endsEveryRun(row) ? hold(NEVER_ANSWERED) : planned;
     if ('write' in plan) return storeWrite(change, posting, row, plan);
     posting.effect = null;
     if ('look' in plan) return writeMessage(plan.look);
-    posting.balancesMoved ||= row.sent === 1 && (plan.state === 'posted' || plan.state === 'needless');
+    posting.balancesMoved ||= 'problem' in plan ? plan.suspected === 1 : row.sent === 1;
     await leave(change, posting, row, { ...plan, request: null });
   }
 }

@@ -1,6 +1,7 @@
 import { dueDateOf } from '@route-sales/core';
 import { refTo } from '@tests/quickbooks';
 import { linkedOffice } from '@tests/quickbooks/office';
+import { requestProcessor } from '@tests/quickbooks/processor';
 import { aCustomer, aDocument, aPayment } from '@tests/quickbooks/sales';
 import { expect, test } from 'vitest';
 
@@ -106,4 +107,32 @@ test('terms that fall due on a day of the month give that day, and go back to Qu
   await arrive(sale);
   await run();
   expect(office.txn(sale.number).TermsRef.ListID).toBe(terms.ListID);
+});
+
+test('a write that ends run after run unanswered is held, and the rest post', async () => {
+  const [fatal, next] = [invoice('1'), invoice('2')];
+  await arrive(fatal, next);
+  const carryOut = requestProcessor(office.file);
+  function process(request) {
+    if (request.includes(`>${fatal.number}<`)) throw new Error('QuickBooks closed');
+    return carryOut(request);
+  }
+  for (let tries = 0; tries < 5; tries++) await expect(run({ process })).rejects.toThrow('closed');
+  await run({ process });
+  expect([posted(), (await office.status()).held]).toMatchObject([['Invoice 2160'], [{ id: fatal.id }]]);
+});
+
+test('a credit from before the link, which names no transaction, is flagged for the office to apply', async () => {
+  office.file.enter('ReceivePayment', office.shop, 500, { TimeModified: '1995-01-01T09:00:00-06:00' });
+  await run();
+  const [[credit], sale] = [await account(), invoice()];
+  await arrive(
+    sale,
+    aPayment('credit', office.customer, 0, [
+      [sale, 500],
+      [credit, -500],
+    ]),
+  );
+  await run();
+  expect([await office.balance(), await flags()]).toEqual([580, [expect.stringContaining('Apply it in QuickBooks')]]);
 });

@@ -1,6 +1,6 @@
 import type { TxnType } from '../tables';
 import { TXN_TYPES } from '../transactions';
-import { type Reply, type Requests, centsAt, refAt, returned } from '../wire/qbxml';
+import { type Reply, type Requests, centsAt, decimalAt, refAt, returned } from '../wire/qbxml';
 import { children, textAt } from '../wire/xml';
 
 /** A transaction as it stands just before a write that refers to it. */
@@ -13,6 +13,8 @@ export interface Snapshot {
   applied: Record<string, number>;
   /** For an order: closed by hand, or invoiced in full. */
   closed: boolean;
+  /** For an order: invoiced, in full or in part. */
+  invoiced: boolean;
   lines: { lineId: string; itemRef: string; closed: boolean }[];
 }
 
@@ -45,14 +47,16 @@ export function readSnapshots(replies: readonly Reply[]): Snapshots {
     returned(replies, type).map((node): [string, Snapshot] => {
       const { party, ledger } = TXN_TYPES[type];
       const links = [...children(node, 'LinkedTxn'), ...children(node, 'AppliedToTxnRet')];
+      const [lines, fullyInvoiced] = [children(node, 'SalesOrderLineRet'), textAt(node, 'IsFullyInvoiced') === 'true'];
       const snapshot = {
         editSequence: textAt(node, 'EditSequence'),
         customerRef: refAt(node, party),
         receivablesRef: refAt(node, 'ARAccountRef'),
         openCents: ledger?.open ? centsAt(node, ledger.open) : 0,
         applied: Object.fromEntries(links.map((link) => [textAt(link, 'TxnID'), Math.abs(centsAt(link, 'Amount'))])),
-        closed: textAt(node, 'IsManuallyClosed') === 'true' || textAt(node, 'IsFullyInvoiced') === 'true',
-        lines: children(node, 'SalesOrderLineRet').map((line) => ({
+        closed: textAt(node, 'IsManuallyClosed') === 'true' || fullyInvoiced,
+        invoiced: fullyInvoiced || lines.some((line) => decimalAt(line, 'Invoiced') !== '0'),
+        lines: lines.map((line) => ({
           lineId: textAt(line, 'TxnLineID'),
           itemRef: refAt(line, 'ItemRef'),
           closed: textAt(line, 'IsManuallyClosed') === 'true',

@@ -4,7 +4,7 @@ import { isAmong } from '@route-sales/sql';
 import type { Db } from '../../../database/store';
 import { type MatchRule, matchRecords } from '../../matching';
 import { resolveAliases } from '../../records';
-import { type LinkedKind, type Listed, listDeleted } from '../lists';
+import { type LinkedKind, type Listed, listDeleted, loadList } from '../lists';
 import { derivedId, isOurs } from '../wire/ids';
 
 export type Theirs = Listed & { guidId?: string | null };
@@ -52,7 +52,16 @@ export async function identify<Kind extends LinkedKind, Their extends Theirs>(
     unpaired.delete(id);
   }
   const strangers = live.filter((record) => !ids.has(record));
-  const matches = matchRecords([...unpaired.values()], strangers, rules);
+  // A name that was shortened or respelled on its way out is added again as QuickBooks had it.
+  const former = await loadList<LinkedKind>(
+    db,
+    kind,
+    [...unpaired.values()].flatMap(({ externalRef }) => externalRef ?? []),
+  );
+  const matches = matchRecords([...unpaired.values()], strangers, [
+    [(ours) => former.get(ours.externalRef ?? '')?.name ?? null, (theirs) => theirs.name],
+    ...rules,
+  ]);
   for (const record of strangers)
     ids.set(record, matches.get(record)?.id ?? lostIds.get(record) ?? derivedId(kind, record.listId));
   const paired = new Set(ids.values());

@@ -11,7 +11,7 @@ const LISTED_FIELDS = ['ListID', 'TimeModified', 'Name', 'FullName', 'IsActive',
 export const CUSTOMER_FIELDS = [
   ...LISTED_FIELDS,
   ...['BillAddress', 'ShipAddress', 'Phone', 'Email', 'TermsRef', 'ItemSalesTaxRef'],
-  ...['AccountNumber', 'CreditLimit', 'PriceLevelRef'],
+  ...['ParentRef', 'AccountNumber', 'CreditLimit', 'PriceLevelRef'],
 ];
 export const ITEM_FIELDS = [
   ...LISTED_FIELDS,
@@ -41,11 +41,12 @@ export function readCustomer(node: XmlNode): ListedCustomer {
   return {
     ...listed(node),
     guidId: idInGuid(textAt(node, 'ExternalGUID')),
+    parentRef: refAt(node, 'ParentRef'),
     accountNumber: textAt(node, 'AccountNumber'),
     // The truck goes to the shipping address.
-    address: addressOf(child(node, 'ShipAddress')) || addressOf(child(node, 'BillAddress')),
-    phone: textAt(node, 'Phone'),
-    email: textAt(node, 'Email'),
+    address: addressOf(child(node, 'ShipAddress')) || addressOf(child(node, 'BillAddress')) || null,
+    phone: textAt(node, 'Phone') || null,
+    email: textAt(node, 'Email') || null,
     termsRef: refAt(node, 'TermsRef'),
     termsName: textAt(node, 'TermsRef', 'FullName'),
     taxCodeRef: refAt(node, 'SalesTaxCodeRef'),
@@ -103,14 +104,13 @@ function readTaxItems(replies: readonly Reply[]): CompanySetup['taxItems'] {
 export function readSetup(replies: readonly Reply[]): CompanySetup {
   const [preferences] = returned(replies, 'Preferences');
   const tax = child(preferences, 'SalesTaxPreferences');
-  const taxItems = readTaxItems(replies);
   const taxCodes = returned(replies, 'SalesTaxCode').map((node) => ({
     ...listed(node),
     taxable: textAt(node, 'IsTaxable') === 'true',
   }));
   const codeThatIs = (taxable: boolean): string =>
     taxCodes.find((code) => code.active && code.taxable === taxable)?.listId ?? '';
-  const rounding = textAt(preferences, 'SalesAndCustomersPreferences', 'PriceLevels', 'IsRoundingSalesPriceUp');
+  const levels = child(preferences, 'SalesAndCustomersPreferences', 'PriceLevels');
   return {
     accounts: returned(replies, 'Account').map((node) => ({
       ...listed(node),
@@ -133,15 +133,16 @@ export function readSetup(replies: readonly Reply[]): CompanySetup {
       })),
     ],
     taxCodes,
-    taxItems,
-    salesTax:
-      tax || taxItems.length > 0
-        ? {
-            itemRef: refAt(tax, 'DefaultItemSalesTaxRef'),
-            taxableRef: refAt(tax, 'DefaultTaxableSalesTaxCodeRef') || codeThatIs(true),
-            exemptRef: refAt(tax, 'DefaultNonTaxableSalesTaxCodeRef') || codeThatIs(false),
-          }
-        : null,
-    roundsPricesUp: rounding === 'true',
+    // A file keeps its tax items when sales tax is switched off, and refuses any request that names one.
+    taxItems: tax ? readTaxItems(replies) : [],
+    salesTax: tax
+      ? {
+          itemRef: refAt(tax, 'DefaultItemSalesTaxRef'),
+          taxableRef: refAt(tax, 'DefaultTaxableSalesTaxCodeRef') || codeThatIs(true),
+          exemptRef: refAt(tax, 'DefaultNonTaxableSalesTaxCodeRef') || codeThatIs(false),
+        }
+      : null,
+    priceLevelsOff: textAt(levels, 'IsUsingPriceLevels') === 'false',
+    roundsPricesUp: textAt(levels, 'IsRoundingSalesPriceUp') === 'true',
   };
 }

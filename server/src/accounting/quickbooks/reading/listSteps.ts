@@ -1,5 +1,5 @@
 import type { Db } from '../../../database/store';
-import { type LinkedKind, type Lists, stage, stageDeleted } from '../lists';
+import { type LinkedKind, type Lists, loadList, stage, stageDeleted } from '../lists';
 import { type Requests, returned } from '../wire/qbxml';
 import { textAt } from '../wire/xml';
 import {
@@ -52,7 +52,20 @@ async function changedEntries(db: Db, query: string, fields: readonly string[]):
 
 export const customers: ReadStep = {
   ask: ({ db }) => changedEntries(db, 'Customer', CUSTOMER_FIELDS),
-  take: ({ db }, replies) => stageListed(db, 'customers', returned(replies, 'Customer').map(readCustomer)),
+  async take({ db }, replies) {
+    const records = returned(replies, 'Customer').map(readCustomer);
+    const copies = await loadList(
+      db,
+      'customers',
+      records.map(({ listId }) => listId),
+    );
+    for (const record of records) {
+      for (const field of ['address', 'phone', 'email'] as const) {
+        if (typeof copies.get(record.listId)?.[field] === 'string') record[field] ??= '';
+      }
+    }
+    await stageListed(db, 'customers', records);
+  },
 };
 
 export const items: ReadStep = {
@@ -61,8 +74,11 @@ export const items: ReadStep = {
     stageListed(db, 'items', SELLABLE_TYPES.flatMap((type) => returned(replies, type)).map(readItem)),
 };
 
+/** Each list has a query of its own, so that one which the edition lacks hides no other's deletions. */
 export const deletedEntries: ReadStep = {
-  ask: async () => ({ ListDeletedQueryRq: { ListDelType: ['Customer', 'PriceLevel', ...SELLABLE_TYPES] } }),
+  ask: async () => ({
+    ListDeletedQueryRq: ['Customer', 'PriceLevel', ...SELLABLE_TYPES].map((ListDelType) => ({ ListDelType })),
+  }),
   async take({ db }, replies) {
     const deleted = returned(replies, 'ListDeleted');
     for (const [kind, type] of [
@@ -79,4 +95,5 @@ export const deletedEntries: ReadStep = {
         );
     }
   },
+  featuresMayBeOff: true,
 };

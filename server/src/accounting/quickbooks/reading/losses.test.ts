@@ -1,5 +1,5 @@
 import { linkedOffice } from '@tests/quickbooks/office';
-import { aPayment } from '@tests/quickbooks/sales';
+import { aCustomer, aDocument, aPayment } from '@tests/quickbooks/sales';
 import { expect, test } from 'vitest';
 
 import { retryPostings } from '../../queue';
@@ -52,8 +52,19 @@ test('what a restored company file has lost stays in the balance and is held, wh
   expect([posted(), await balance()]).toEqual([['Invoice 1080', 'Invoice 2160', 'ReceivePayment 500'], 2_740]);
 });
 
-test('an invoice that the office deleted is not taken for a restored file', async () => {
-  const sale = invoice();
+test('a deleted customer is paired again under the spelling that QuickBooks had', async () => {
+  const customer = aCustomer('Deli: North');
+  await office.server.save('customers', [customer]);
+  await run();
+  office.file.remove(office.file.find('Deli- North'));
+  await run();
+  const { ListID } = office.file.add('Customer', 'Deli- North');
+  await run();
+  expect(await rows('customers')).toContainEqual(expect.objectContaining({ id: customer.id, externalRef: ListID }));
+});
+
+test.each(['invoice', 'order'])('an %s that the office deleted is not taken for a restored file', async (type) => {
+  const sale = aDocument(type, office.customer, office.item, '1');
   await arrive(sale);
   await run();
   office.file.remove(office.txn(sale.number));

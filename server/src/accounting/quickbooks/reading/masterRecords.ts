@@ -56,6 +56,18 @@ function taxRatesOf(setup: CompanySetup, taxItemRef: string): string[] | null {
   return taxRatesField.safeParse(setup.taxItems.find(({ listId }) => listId === wanted)?.rates).data ?? null;
 }
 
+/** The app's own details stay where QuickBooks has never had any, or has them as they were shortened for it. */
+function contactChanges({ name, address, phone, email }: ListedCustomer, ours?: Customer): Partial<Customer> {
+  const changes: Partial<Customer> = {};
+  if (address !== null && address !== addressLines(ours?.address ?? '').join('\n')) {
+    // QuickBooks starts an address with the customer's name, which the paper prints already.
+    changes.address = cut(address.startsWith(`${name}\n`) ? address.slice(name.length + 1) : address, 'address');
+  }
+  if (phone !== null && phone !== fitText(ours?.phone ?? '', LIMITS.phone)) changes.phone = cut(phone, 'code') || null;
+  if (email !== null) changes.email = cut(email, 'name') || null;
+  return changes;
+}
+
 export function customerOf(
   theirs: ListedCustomer,
   { id, ours, updatedAt }: Target<Customer>,
@@ -63,7 +75,6 @@ export function customerOf(
   levelIds: ReadonlyMap<string, string>,
 ): Customer {
   const terms = setup.terms.find(({ listId }) => listId === theirs.termsRef);
-  const sameAddress = ours && addressLines(ours.address).join('\n') === theirs.address;
   // A level that exists only in the app is a price set there, and QuickBooks has nothing to say against it.
   const appLevelId =
     ours?.priceLevelId && ![...levelIds.values()].includes(ours.priceLevelId) ? ours.priceLevelId : null;
@@ -73,9 +84,7 @@ export function customerOf(
     externalRef: theirs.listId,
     code: ours?.code ?? (cut(theirs.accountNumber, 'code') || null),
     name: keptName(ours?.name, id, theirs.name, LIMITS.customerName),
-    address: sameAddress ? ours.address : cut(theirs.address, 'address'),
-    email: cut(theirs.email, 'name') || null,
-    phone: ours && fitText(ours.phone, LIMITS.phone) === theirs.phone ? ours.phone : cut(theirs.phone, 'code') || null,
+    ...contactChanges(theirs, ours),
     priceLevelId: levelIds.get(theirs.priceLevelRef) ?? appLevelId,
     creditLimitCents: Math.min(Math.max(theirs.creditLimitCents, 0), AMOUNT_LIMIT_CENTS - 1),
     taxable: isTaxable(setup, theirs.taxCodeRef) ?? true,
@@ -107,7 +116,7 @@ export function itemOf(theirs: ListedItem, { id, ours, updatedAt }: Target<Item>
   };
 }
 
-export function levelOf(theirs: ListedLevel, { id }: Target<PriceLevel>): PriceLevel {
+export function levelOf(theirs: ListedLevel, { id }: Target<PriceLevel>, setup: CompanySetup): PriceLevel {
   const percent = Decimal(theirs.percent).round(5);
   const usable = percent.gte(-100) && percent.lt(10_000);
   return {
@@ -115,6 +124,6 @@ export function levelOf(theirs: ListedLevel, { id }: Target<PriceLevel>): PriceL
     externalRef: theirs.listId,
     name: cut(theirs.name, 'name'),
     percentAdjust: usable ? percent.toFixed() : '0',
-    active: theirs.active && usable,
+    active: theirs.active && usable && !setup.priceLevelsOff,
   };
 }

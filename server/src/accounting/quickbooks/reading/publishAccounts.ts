@@ -4,7 +4,7 @@ import type { Change, Db } from '../../../database/store';
 import { loadMaster } from '../../../records/master';
 import { type BookAccount, type Presence, publishBalances } from '../../balances';
 import { discoverWork } from '../../discovery';
-import { addMarks } from '../../marks';
+import { addMarks, markedAmong } from '../../marks';
 import { loadPostings } from '../../queue';
 import { expectedOf } from '../expected';
 import { loadList } from '../lists';
@@ -38,11 +38,13 @@ function presenceIn(db: Db): Presence {
     const expected = records.map((record) => expectedOf(record, customers.get(record.customerId)));
     const [known, postings] = [await loadKnown(db, ids), await loadPostings(db, ids)];
     const copies = await findHandEntered(db, expected);
+    const billed = await markedAmong(db, 'billed', ids);
     const presence = new Map<string, 'live' | 'final'>();
     for (const { id, customerRef } of expected) {
       const ours = known.get(id);
+      const hasCopy = billed.has(id) || copies.get(id)?.customerRef === customerRef;
       if (ours) presence.set(id, isGone(ours) || ours.customerRef !== customerRef ? 'final' : 'live');
-      else if (copies.get(id)?.customerRef === customerRef && !postings.get(id)?.retried) presence.set(id, 'final');
+      else if (hasCopy && !postings.get(id)?.retried) presence.set(id, 'final');
     }
     return presence;
   };

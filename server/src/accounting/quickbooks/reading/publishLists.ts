@@ -18,20 +18,24 @@ import {
 } from '../lists';
 import { isOurs } from '../wire/ids';
 import { type Theirs, identify, linkedIds } from './identify';
+import { withTheirJobs } from './jobs';
 import { isUsablePrice } from './listRecords';
 import { type Target, customerOf, itemOf, levelOf } from './masterRecords';
 
 const SAVED_AT_ONCE = 1_000;
 
 const CUSTOMER_RULES: MatchRule<Customer, ListedCustomer>[] = [
-  // Jobs share their customer's account number, so it identifies only the customer itself.
+  // Jobs may share their customer's account number, so the customer itself has the first claim to it.
   [(ours) => ours.code, (theirs) => (theirs.name.includes(':') ? null : theirs.accountNumber)],
   [(ours) => ours.name, (theirs) => theirs.name],
+  [(ours) => ours.code, (theirs) => theirs.accountNumber],
 ];
 const ITEM_RULES: MatchRule<Item, ListedItem>[] = [
   [(ours) => ours.code, (theirs) => theirs.name],
   [(ours) => ours.code, (theirs) => theirs.name.split(':').at(-1) ?? null],
   [(ours) => ours.name, (theirs) => theirs.name],
+  // The description is what the app shows as the name. It is too weak to give a second partner to either side.
+  [(ours) => (ours.externalRef ? null : ours.name), (theirs) => (isOurs(theirs.guidId) ? null : theirs.description)],
 ];
 
 async function publish<Kind extends LinkedKind, Their extends Theirs>(
@@ -98,25 +102,30 @@ async function publishLevelPrices(change: Change, level: ListedLevel, priceLevel
   await stage(db, 'levelPrices', [[level.listId, after]]);
 }
 
+async function loadCustomers(db: Db, which: 'staged' | undefined): Promise<ListedCustomer[]> {
+  const changed = await loadList(db, 'customers', which);
+  return withTheirJobs(changed, which && changed.size > 0 ? await loadList(db, 'customers') : changed);
+}
+
 /** Turns what has been staged into the app's own levels, customers and items. */
 export async function publishLists(change: Change, setup: CompanySetup): Promise<void> {
   const { db } = change;
-  const stagedLevels = await loadList(db, 'priceLevels', 'staged');
+  // New terms, rates or preferences change records that QuickBooks itself does not count as modified.
+  const which = (await loadList(db, 'setup', 'staged')).size > 0 ? undefined : 'staged';
+  const levels = await loadList(db, 'priceLevels', which);
   const nameRule: MatchRule<{ name: string }, Listed> = [(ours) => ours.name, (theirs) => theirs.name];
-  await publish(change, 'priceLevels', stagedLevels.values(), [nameRule], levelOf);
+  await publish(change, 'priceLevels', levels.values(), [nameRule], (theirs, target) => levelOf(theirs, target, setup));
   const levelIds = await linkedIds(db, 'priceLevels');
 
-  // New terms or a new tax rate change records that QuickBooks itself does not count as modified.
-  const which = (await loadList(db, 'setup', 'staged')).size > 0 ? undefined : 'staged';
-  const customers = await loadList(db, 'customers', stagedLevels.size > 0 ? undefined : which);
-  await publish(change, 'customers', customers.values(), CUSTOMER_RULES, (theirs, target) =>
+  const customers = await loadCustomers(db, levels.size > 0 ? undefined : which);
+  await publish(change, 'customers', customers, CUSTOMER_RULES, (theirs, target) =>
     customerOf(theirs, target, setup, levelIds),
   );
   const items = await loadList(db, 'items', which);
   const changedItems = await publish(change, 'items', items.values(), ITEM_RULES, (theirs, target) =>
     theirs.price === null && !target.ours ? null : itemOf(theirs, target, setup),
   );
-  for (const level of (changedItems > 0 ? await loadList(db, 'priceLevels') : stagedLevels).values()) {
+  for (const level of (changedItems > 0 ? await loadList(db, 'priceLevels') : levels).values()) {
     const id = levelIds.get(level.listId);
     if (id) await publishLevelPrices(change, level, id);
   }

@@ -7,16 +7,16 @@ import { loadList, loadListed, stage, stageDeleted } from '../lists';
 import type { TransactionRow, TxnType } from '../tables';
 import { isGone, loadKnown } from '../transactions';
 import { isOurs } from '../wire/ids';
+import { BEFORE_ANY_RECORD } from './watermarks';
 
 // A company file that is restored from a backup loses its newest transactions, and lists none of them as deleted.
 // So every run asks after the last few that the link added, and reads the whole file again if one is missing.
 
 const WITNESSES = 20;
-const BEFORE_ANY_RECORD = '1971-01-01T00:00:00';
 const LOST =
   'It was posted, but QuickBooks no longer has it: the company file may have been restored from a backup. Retry to send it again.';
 
-/** Sales orders are left out, because QuickBooks is not asked which of them were deleted. */
+/** Sales orders are left out, because the office can switch them off. */
 export async function addWitnesses(db: Db, added: readonly Pick<TransactionRow, 'id' | 'type'>[]): Promise<void> {
   const ids = added.filter(({ id, type }) => isOurs(id) && type !== 'SalesOrder').map(({ id }) => id);
   if (ids.length === 0) return;

@@ -29,7 +29,7 @@ export function sweep(type: TxnType): ReadStep {
 }
 
 export const deletedTransactions: ReadStep = {
-  ask: async () => ({ TxnDeletedQueryRq: { TxnDelType: ['Invoice', 'CreditMemo', 'ReceivePayment', 'Check'] } }),
+  ask: async () => ({ TxnDeletedQueryRq: Object.keys(TXN_TYPES).map((TxnDelType) => ({ TxnDelType })) }),
   take: (change, replies) => noteDeletions(change, returned(replies, 'TxnDeleted')),
   optional: ['TxnDeletedQuery'],
 };

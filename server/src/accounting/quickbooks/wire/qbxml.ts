@@ -5,7 +5,7 @@ import { BadMessage, type XmlNode, child, children, textAt, writeXml, xmlReader 
 export const QBXML_VERSION = 13;
 
 /** Requests by element name. QuickBooks is strict about the order of elements, which is the order of the keys. */
-export type Requests = Record<string, object>;
+export type Requests = Record<string, object | object[]>;
 
 export interface Reply {
   /** The element's name without "Rs". */
@@ -23,9 +23,10 @@ export interface MessageSetIds {
 }
 
 export function writeRequests(requests: Requests): string {
-  return writeXml(
-    Object.fromEntries(Object.entries(requests).map(([name, body], n) => [name, { '@requestID': n + 1, ...body }])),
-  );
+  return Object.entries(requests)
+    .flatMap(([name, bodies]) => [bodies].flat().map((body) => ({ name, body })))
+    .map(({ name, body }, n) => writeXml({ [name]: { '@requestID': n + 1, ...body } }))
+    .join('');
 }
 
 export function writeMessage(requests: Requests, { add, clear }: MessageSetIds = {}): string {
