@@ -44,6 +44,8 @@ test.each([
   ['price', '-0.01', 'Price must be 0 or more and less than 1,000,000'],
   ['price', '1000000', 'Price must be 0 or more and less than 1,000,000'],
   ['price', '1.000001', 'Price can have at most 5 decimals'],
+  ['price', '10%', 'Price must be a number'],
+  ['discount', '$5', 'Discount is a percent, not dollars'],
   ['discount', '101', 'Discount must be between 0 and 100'],
   ['rate', '8.0001', 'Tax rate can have at most 3 decimals'],
   ['amount', '1.005', 'Amount can have at most 2 decimals'],
