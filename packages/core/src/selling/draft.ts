@@ -1,4 +1,5 @@
-import { lineTotalCents } from '../pricing/totals';
+import { Decimal } from '../money/decimal';
+import { type LineAmounts, lineTotalCents } from '../pricing/totals';
 import type { DocumentLine, DocumentType } from '../records/document';
 import type { PriceLevel } from '../records/master';
 
@@ -63,6 +64,15 @@ export function agreedLine({ lineNo, ...line }: DocumentLine, qty: string): NewL
     agreed: true,
     lineTotalCents: lineTotalCents({ ...line, qty }),
   };
+}
+
+/** Of one item's lines, the one that stands for its price, which free goods do not. The first wins a tie. */
+export function dearestLine<Line extends LineAmounts & { itemId: string }>(
+  lines: readonly Line[],
+  itemId: string,
+): Line | undefined {
+  const net = ({ unitPrice, discountPct }: Line): Decimal => Decimal(100).minus(discountPct).times(unitPrice);
+  return lines.filter((line) => line.itemId === itemId).sort((a, b) => net(b).cmp(net(a)))[0];
 }
 
 export function levelLabelOf({ name, percentAdjust }: Pick<PriceLevel, 'name' | 'percentAdjust'>): string {

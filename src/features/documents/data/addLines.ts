@@ -7,6 +7,7 @@ import {
   RuleError,
   agreedLine,
   checkReturnQuantity,
+  dearestLine,
   linesStillOut,
   quantitiesByItem,
   quotedLine,
@@ -40,7 +41,7 @@ function withItemReturned(draft: Draft, returnable: Returnable, adding: ItemToAd
 
 async function newLineFor(db: Db, draft: Draft, itemId: string, qty: string): Promise<NewLine> {
   const order = draft.sourceDocumentId ? await findDocument(db, draft.sourceDocumentId) : null;
-  const ordered = order?.lines.find((line) => line.itemId === itemId);
+  const ordered = order && dearestLine(order.lines, itemId);
   if (ordered) return agreedLine(ordered, qty);
   const quote = (await quoteItems(db, draft.customerId, [itemId])).get(itemId);
   if (!quote) throw new RuleError('That item is no longer on this device');
@@ -69,7 +70,7 @@ export function addItem(context: DataContext, draftId: string, adding: ItemToAdd
   return editDraft(context, draftId, async (draft, tx) => {
     const returnable = await returnableFor(tx, draft);
     if (returnable) return withItemReturned(draft, returnable, adding);
-    const line = separate ? undefined : draft.lines.find((other) => other.itemId === itemId);
+    const line = separate ? undefined : dearestLine(draft.lines, itemId);
     return line ? withMoreOf(draft, line, qty) : withLinesAdded(draft, [await newLineFor(tx, draft, itemId, qty)]);
   });
 }

@@ -55,6 +55,15 @@ test('rapid scans and taps each count', async () => {
   expect(shown(await read(getDraft, id))).toEqual(['25 Cola at 10']);
 });
 
+test('a scan adds to the line that is paid for, not to free goods', async () => {
+  const { phone, item, draftOf } = await aStop();
+  const id = await fillDraft(phone, await draftOf(10), [{ itemId: item.id, qty: 1, discountPct: '100' }]);
+  expect((await addItem(phone, id, { itemId: item.id })).lines).toMatchObject([
+    { qty: '11', lineTotalCents: 11000 },
+    { qty: '1', lineTotalCents: 0 },
+  ]);
+});
+
 test('an edit builds on what something else has written to the draft, and never revives a discarded one', async () => {
   const { phone, read, draftOf } = await aStop();
   const id = await draftOf(1);

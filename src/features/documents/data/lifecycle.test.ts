@@ -122,6 +122,15 @@ describe('a return', () => {
     await addMaster(phone, 'items', { ...item, basePrice: '11', active: false });
     expect((await sellItem(1, 'return')).lines).toMatchObject([{ priceSource: 'lastPaid', lineTotalCents: 810 }]);
   });
+
+  test('without an invoice takes its price neither from free goods nor from an invoice entered in error', async () => {
+    const { phone, customer, item, sellItem } = await aStop();
+    const lines = ['100', '10'].map((discountPct) => ({ itemId: item.id, qty: 2, discountPct }));
+    await sell(phone, { customerId: customer.id, lines });
+    expect((await sellItem(1, 'return')).subtotalCents).toBe(900);
+    await correctInvoice(phone, (await sellItem(1, 'invoice', { overridePrice: '100' })).id);
+    expect((await sellItem(1, 'return')).subtotalCents).toBe(900);
+  });
 });
 
 describe('a void', () => {

@@ -1,13 +1,19 @@
-import { type DocumentLine, type DocumentType, type SalesDocument } from '@route-sales/core';
+import { type DocumentLine, type DocumentType, type SalesDocument, dearestLine } from '@route-sales/core';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 
 import type { Db } from '@/services/database/database';
 import type { Tables } from '@/services/database/tables';
 
+import { notDismissed } from './dismissed';
+
 export type Sale = Pick<SalesDocument, 'id' | 'type' | 'number' | 'localDate' | 'lines'>;
 
 /** About three months of weekly visits. */
 const RECENT_SALES = 12;
+
+const NOT_CORRECTED = sql<SqlBool>`not exists (select 1 from documents as credit
+  where credit."sourceDocumentId" = documents.id and credit.status = 'finalized'
+    and instr(credit.lines, '"returnReason":"error"') > 0)`;
 
 function salesTo(db: Db, customerId: string, types: DocumentType[]): SelectQueryBuilder<Tables, 'documents', Sale> {
   return db
@@ -17,6 +23,8 @@ function salesTo(db: Db, customerId: string, types: DocumentType[]): SelectQuery
     .where('type', 'in', types)
     .where('status', '=', 'finalized')
     .where('closedReason', 'is', null)
+    .where(notDismissed('documents'))
+    .where(NOT_CORRECTED)
     .orderBy('createdAt', 'desc')
     .orderBy(sql`rowid`, 'desc');
 }
@@ -31,5 +39,5 @@ export async function lastPaidLine(db: Db, customerId: string, itemId: string): 
     .where(sql<SqlBool>`instr(lines, ${`"itemId":"${itemId}"`}) > 0`)
     .limit(1)
     .executeTakeFirst();
-  return invoice?.lines.find((line) => line.itemId === itemId) ?? null;
+  return dearestLine(invoice?.lines ?? [], itemId) ?? null;
 }

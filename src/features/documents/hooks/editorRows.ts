@@ -7,6 +7,7 @@ import {
   formatPrice,
   formatShortDate,
   linesStillOut,
+  quantitiesByItem,
 } from '@route-sales/core';
 
 import type { Editor } from './useEditor';
@@ -109,7 +110,7 @@ export function documentRows(editor: Editor): EditorRow[] {
 /** A return against an invoice searches that invoice, not the catalogue. */
 export function foundOffers(editor: Editor, text: string, found: readonly Quote[]): Offer[] {
   if (editor.returnable) return returnOffers(editor, text);
-  const quantities = new Map(editor.draft.lines.map((line) => [line.itemId, line.qty]));
+  const quantities = quantitiesByItem(editor.draft.lines);
   return found.map((quote) =>
     offerOf(quote, '1', [
       quote.itemCode,
