@@ -1,3 +1,4 @@
+import { plainBarcode } from '@route-sales/core';
 import { useMemo, useState } from 'react';
 
 import { itemsForCode } from '@/features/scanning/data/findItems';
@@ -57,7 +58,7 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
   const submit = useSteady((typed: string) => {
     const code = typed.trim();
     // A barcode clears the field at once, before the next scan can run into it.
-    if (BARCODE.test(code)) takeAsScan(code);
+    if (BARCODE.test(plainBarcode(code))) takeAsScan(code);
     else if (code !== '') addOnlyMatch.run(code);
   });
 
