@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DoubleTapShield, type Shield, TapCover, showTop } from '@/components/layout';
+import { type Shield, TapCover, showTop } from '@/components/layout';
 import { useSteady } from '@/hooks/useLatest';
 
 import type { ItemToAdd } from '../data/addLines';
@@ -72,11 +72,7 @@ export function DraftEditor({ draft, setting, editing }: DraftEditorProps): Reac
       editor={editor}
       onScanned={addScanned}
       onFound={addFound}
-      footer={
-        <DoubleTapShield after={sheet?.kind}>
-          <EditorFooter editor={editor} onFinalize={finalize.run} finalizing={finalize.busy} />
-        </DoubleTapShield>
-      }
+      footer={<EditorFooter editor={editor} onFinalize={finalize.run} finalizing={finalize.busy} />}
     >
       <EditorList
         ref={list}

@@ -2,9 +2,10 @@ import { CREDIT_LIMIT_EXCEEDED, countOf, formatCents } from '@route-sales/core';
 import { type ReactElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/layout';
+import { DoubleTapShield, Row } from '@/components/layout';
 import { ActionButton, Typography } from '@/components/ui';
 import { corner, palette, space } from '@/config/tokens';
+import { useFeedback } from '@/store/feedback';
 
 import type { Editor } from '../hooks/useEditor';
 
@@ -41,8 +42,10 @@ export const EditorFooter = memo(function EditorFooter({
   const totals = editor.preferences.showPrices ? editor.priced : null;
   const warning = warningOf(editor);
   const lineCount = countOf(editor.draft.lines.length, 'line');
+  // Finalize sits under each sheet's main button.
+  const topLayer = useFeedback(({ layers }) => layers.at(-1));
   return (
-    <>
+    <DoubleTapShield after={topLayer}>
       {warning && (
         <Typography role="alert" variant="label" color="warning" style={styles.warning}>
           {warning}
@@ -67,7 +70,7 @@ export const EditorFooter = memo(function EditorFooter({
         )}
         <ActionButton label="Finalize" onPress={onFinalize} busy={finalizing} style={styles.finalize} />
       </Row>
-    </>
+    </DoubleTapShield>
   );
 });
 

@@ -1,7 +1,7 @@
 import { type DraftLine, RETURN_REASON_LABELS, formatPrice, priceReason } from '@route-sales/core';
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/layout';
+import { DoubleTapShield, Row } from '@/components/layout';
 import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
 import { guardedClose } from '@/hooks/useLeaveGuard';
 
@@ -65,12 +65,14 @@ export function LineSheet({
       )}
       <FormFailure control={control} />
       {ownPrices && (
-        <ActionButton
-          label="Add a second line of this item"
-          variant="plain"
-          size="compact"
-          onPress={guardedClose(formState.isDirty, onAddSeparate)}
-        />
+        <DoubleTapShield>
+          <ActionButton
+            label="Add a second line of this item"
+            variant="plain"
+            size="compact"
+            onPress={guardedClose(formState.isDirty, onAddSeparate)}
+          />
+        </DoubleTapShield>
       )}
     </Sheet>
   );

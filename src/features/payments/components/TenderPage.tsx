@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { DoubleTapShield, Page, Section } from '@/components/layout';
 import { ActionButton, FigureRow, FormFailure, Panel, SwitchRow } from '@/components/ui';
 import { space } from '@/config/tokens';
+import { useFeedback } from '@/store/feedback';
 
 import type { Position } from '../data/position';
 import type { PaymentFlow } from '../hooks/usePaymentFlow';
@@ -30,9 +31,10 @@ function TenderFooter({ form }: { form: TenderForm }): ReactElement {
   const change = taking ? changeCents({ tenderedCents: null, ...taking }) : 0;
   const leftCents = taking ? toPay.dueCents - taking.amountCents : 0;
   const label = taking ? VERBS[values.method](formatCents(taking.amountCents)) : 'Take payment';
-  // The button sits where the last screen's did.
+  // The button sits where the last screen's did, and under each sheet's.
+  const topLayer = useFeedback(({ layers }) => layers.at(-1));
   return (
-    <DoubleTapShield>
+    <DoubleTapShield after={topLayer}>
       <FormFailure control={form.control} />
       {change > 0 && <FigureRow label="Change" value={formatCents(change)} emphasized />}
       {leftCents > 0 && <FigureRow label="Still due after this" value={formatCents(leftCents)} />}

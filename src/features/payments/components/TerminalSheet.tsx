@@ -2,7 +2,7 @@ import { approvalCodeEntry, formatCents } from '@route-sales/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { Row } from '@/components/layout';
+import { DoubleTapShield, Row } from '@/components/layout';
 import { ActionButton, FormEntry, Sheet, Typography } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { NO_ANSWER } from '@/services/cardReader/cardReader';
@@ -21,7 +21,7 @@ export function TerminalSheet({ step, amountCents, answer }: TerminalPrompt): Re
       title={step === 'charge' ? `Charge ${amount} on the terminal` : `Was ${amount} charged?`}
       onClose={() => answer(NO_ANSWER)}
       footer={
-        <>
+        <DoubleTapShield>
           <Row>
             <ActionButton
               label="Declined"
@@ -32,7 +32,7 @@ export function TerminalSheet({ step, amountCents, answer }: TerminalPrompt): Re
             <ActionButton label="Approved" grow onPress={submit} />
           </Row>
           <ActionButton label="No answer yet" variant="plain" onPress={() => answer(NO_ANSWER)} />
-        </>
+        </DoubleTapShield>
       }
     >
       <Typography color="textSoft">
@@ -40,7 +40,14 @@ export function TerminalSheet({ step, amountCents, answer }: TerminalPrompt): Re
           ? 'Then enter what the terminal says.'
           : 'Look it up on the terminal, and do not charge it again. If it is not there, choose Declined.'}
       </Typography>
-      <FormEntry control={control} name="code" label="Approval code" keypad="code" autoCapitalize="characters" />
+      <FormEntry
+        control={control}
+        name="code"
+        label="Approval code"
+        keypad="code"
+        autoCapitalize="characters"
+        onSubmitEditing={submit}
+      />
     </Sheet>
   );
 }
