@@ -21,6 +21,7 @@ export interface DocumentView {
   takesReturns: boolean;
   /** Money taken for an invoice, or refunded for a return. */
   moneyCents: number;
+  paidByCard: boolean;
 }
 
 export async function documentView(db: Db, id: string): Promise<DocumentView> {
@@ -45,5 +46,6 @@ export async function documentView(db: Db, id: string): Promise<DocumentView> {
     canVoid: stands && (await voidRefusal(db, document)) === null,
     takesReturns: stands && type === 'invoice' && linesStillOut(await returnableOn(db, document)).length > 0,
     moneyCents: Math.abs(sumCents(money, (payment) => shareOf(payment, id))),
+    paidByCard: money.some(({ method }) => method === 'card'),
   };
 }

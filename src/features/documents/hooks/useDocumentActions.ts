@@ -15,7 +15,7 @@ import { useOpenEditor } from './useOpenEditor';
 export type DocumentActions = Record<'deliver' | 'takeBack' | 'correct' | 'makeVoid', Action<[]>>;
 
 /** Resolves to whether the money went back, or to null when the driver keeps the document. */
-async function askAboutVoid({ document, moneyCents, followers }: DocumentView): Promise<boolean | null> {
+async function askAboutVoid({ document, moneyCents, paidByCard, followers }: DocumentView): Promise<boolean | null> {
   const title = `Void ${documentTitle(document)}?`;
   const returnsStand = followers.some(({ status }) => status === 'finalized') ? ' Its returns still stand.' : '';
   const effect = `It keeps its number, and this cannot be undone.${returnsStand}`;
@@ -25,9 +25,10 @@ async function askAboutVoid({ document, moneyCents, followers }: DocumentView): 
   }
   const refunded = document.type === 'return';
   const money = formatCents(moneyCents);
+  const asked = refunded ? `Did the ${money} refund come back?` : `Did the ${money} go back to the customer?`;
   const answer = await ask({
     title,
-    message: `${refunded ? `Did the ${money} refund come back?` : `Did the ${money} go back to the customer?`} ${effect}`,
+    message: [asked, paidByCard && 'A card must be refunded on the terminal.', effect].filter(Boolean).join(' '),
     choices: [
       { value: 'back', label: refunded ? 'Yes, it came back' : 'Yes, handed back', variant: 'danger' },
       { value: 'kept', label: refunded ? 'No, they owe it' : 'No, keep as credit', variant: 'danger' },
