@@ -1,6 +1,7 @@
 import { RuleError } from '../errors';
 import { balanceOf } from '../ledger/account';
 import { negated } from '../ledger/postings';
+import { sumCents } from '../money/decimal';
 import { formatCents } from '../money/format';
 import type { LedgerEntry } from '../records/ledgerEntry';
 import type { Payment } from '../records/payment';
@@ -40,6 +41,11 @@ export function allocateInOrder(entries: readonly LedgerEntry[], amountCents: nu
   return allocations;
 }
 
+/** The most that these debts can take, given the shares chosen. */
+export function payableCents(debts: readonly LedgerEntry[], shares: ChosenShares): number {
+  return sumCents(debts, ({ id, cents }) => Math.min(shares[id] ?? cents, cents));
+}
+
 /** Chosen shares first, then oldest first over the other debts. Any excess is left to stand as credit. */
 export function allocatePayment(
   debts: readonly LedgerEntry[],
@@ -64,6 +70,11 @@ export function allocatePayment(
 export function netCredits(debts: readonly LedgerEntry[], credits: readonly LedgerEntry[]): LedgerEntry[] {
   const cents = Math.min(balanceOf(debts), balanceOf(credits));
   return [...allocateInOrder(debts, cents), ...negated(allocateInOrder(credits, cents))];
+}
+
+/** The sum that a payment moves: its amount or, for credit applied, the credit. */
+export function wholeCentsOf({ method, amountCents, allocations }: Payment): number {
+  return method === 'credit' ? balanceOf(debtsOf(allocations)) : amountCents;
 }
 
 /** What a payment puts towards one document: negative where it uses up a return. */

@@ -1,4 +1,4 @@
-import { documentTitle, formatCents } from '@route-sales/core';
+import { balanceOf, documentTitle, formatCents } from '@route-sales/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +9,7 @@ import { space } from '@/config/tokens';
 import type { Position } from '../data/position';
 
 export function DueCard({ position, dueCents }: { position: Position; dueCents: number }): ReactElement {
-  const { customer, document, isSample } = position;
+  const { customer, document, isSample, otherDebts } = position;
   const ofTotal = document && document.totalCents !== dueCents ? ` · total ${formatCents(document.totalCents)}` : '';
   return (
     <Panel variant="summary" style={styles.card}>
@@ -30,6 +30,11 @@ export function DueCard({ position, dueCents }: { position: Position; dueCents: 
           {formatCents(dueCents)}
         </Typography>
       </Row>
+      {otherDebts.length > 0 && (
+        <Typography variant="caption" color="onDarkSoft" amount>
+          {`${formatCents(dueCents + balanceOf(otherDebts))} with other open invoices`}
+        </Typography>
+      )}
     </Panel>
   );
 }

@@ -6,10 +6,10 @@ import {
   countOf,
   entryTitle,
   formatCents,
+  formatDate,
   isOverdue,
   sumCents,
 } from '@route-sales/core';
-import { format, parseISO } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 
@@ -82,7 +82,7 @@ export function OpenInvoices({ form }: { form: TenderForm }): ReactElement | nul
             key={debt.id}
             variant="grouped"
             title={entryTitle(debt)}
-            subtitle={`${formatCents(debt.cents)} open${debt.dueDate ? `\nDue ${format(parseISO(debt.dueDate), 'MMM d, yyyy')}` : ''}`}
+            subtitle={`${formatCents(debt.cents)} open${debt.dueDate ? `\nDue ${formatDate(debt.dueDate)}` : ''}`}
             value={`Pay ${formatCents(paying.get(debt.id) ?? 0)}`}
             status={isOverdue(debt, today) && <StatusTag label="Overdue" tone="danger" />}
             onPress={() => setEditing(debt)}

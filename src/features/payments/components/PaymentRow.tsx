@@ -1,4 +1,4 @@
-import { type Payment, balanceOf, changeCents, debtsOf, formatCents, paymentTitle, shareOf } from '@route-sales/core';
+import { type Payment, changeCents, formatCents, paymentTitle, shareOf, wholeCentsOf } from '@route-sales/core';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 
@@ -20,7 +20,7 @@ interface PaymentRowProps {
 }
 
 export function PaymentRow({ payment, documentId, onPress, variant }: PaymentRowProps): ReactElement {
-  const wholeCents = payment.method === 'credit' ? balanceOf(debtsOf(payment.allocations)) : payment.amountCents;
+  const wholeCents = wholeCentsOf(payment);
   const cents = documentId ? shareOf(payment, documentId) : wholeCents;
   const tag = STATUS_TAGS[payment.status];
   const details = [

@@ -2,13 +2,14 @@ import { formatCents } from '@route-sales/core';
 import { type ReactElement, useState } from 'react';
 
 import { DoubleTapShield } from '@/components/layout';
-import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
+import { ActionButton, FormEntry, FormFailure, Notice, Sheet } from '@/components/ui';
 import { useEnsureDay } from '@/features/route/hooks/useEnsureDay';
 import { useAction } from '@/hooks/useAction';
 import { guardedClose } from '@/hooks/useLeaveGuard';
 
 import type { PaymentTarget } from '../data/position';
 import { useRefundForm } from '../hooks/usePaymentActions';
+import { useOwedCents } from '../hooks/usePaymentLists';
 
 interface RefundProps extends PaymentTarget {
   creditCents: number;
@@ -16,6 +17,7 @@ interface RefundProps extends PaymentTarget {
 
 function RefundSheet({ creditCents, onClose, ...target }: RefundProps & { onClose: () => void }): ReactElement {
   const { control, submit, submitting, formState } = useRefundForm(target, creditCents, onClose);
+  const owedCents = useOwedCents(target.customerId);
   return (
     <Sheet
       title="Refund in cash"
@@ -26,6 +28,13 @@ function RefundSheet({ creditCents, onClose, ...target }: RefundProps & { onClos
         </DoubleTapShield>
       }
     >
+      {owedCents > 0 && (
+        <Notice
+          tone="warning"
+          title={`They still owe ${formatCents(owedCents)}`}
+          message="Unless you refund it, this credit comes off their next payment."
+        />
+      )}
       <FormEntry
         control={control}
         name="amount"

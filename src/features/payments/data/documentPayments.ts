@@ -1,4 +1,4 @@
-import { type SalesDocument, shareOf, sumCents } from '@route-sales/core';
+import type { SalesDocument } from '@route-sales/core';
 import { type SqlBool, sql } from 'kysely';
 
 import { accountOf } from '@/features/records/data/accounts';
@@ -22,17 +22,4 @@ export function paymentsOfDocument(db: Db, documentId: string): Promise<StoredPa
 export async function amountDueCents(db: Db, document: Pick<SalesDocument, 'id' | 'customerId'>): Promise<number> {
   const open = (await accountOf(db, document.customerId)).find((entry) => entry.id === document.id);
   return open?.kind === 'invoice' ? Math.max(0, open.cents) : 0;
-}
-
-/** How much of an invoice has been charged on account. */
-export async function chargedCents(db: Db, invoice: Pick<SalesDocument, 'id' | 'customerId'>): Promise<number> {
-  const charges = await db
-    .selectFrom('payments')
-    .selectAll()
-    .where('customerId', '=', invoice.customerId)
-    .where('documentId', '=', invoice.id)
-    .where('method', '=', 'account')
-    .where('status', '=', 'approved')
-    .execute();
-  return sumCents(charges, (charge) => shareOf(charge, invoice.id));
 }

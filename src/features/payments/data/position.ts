@@ -7,6 +7,7 @@ import {
   balanceOf,
   creditsOf,
   debtsOf,
+  unpaidCentsOf,
 } from '@route-sales/core';
 
 import { accountOf } from '@/features/records/data/accounts';
@@ -14,7 +15,7 @@ import { getDevice } from '@/features/records/data/device';
 import { getPreferences } from '@/features/settings/data/preferences';
 import type { Db } from '@/services/database/database';
 
-import { chargedCents, paymentsOfDocument } from './documentPayments';
+import { paymentsOfDocument } from './documentPayments';
 import type { StoredPayment } from './paymentRecords';
 import { type PendingCard, listPendingCards } from './pendingCards';
 
@@ -27,6 +28,8 @@ export interface PaymentTarget {
 export interface Position extends PayingPosition {
   customer: Pick<Customer, 'name' | 'terms'>;
   document: Pick<SalesDocument, 'id' | 'type' | 'number' | 'status' | 'totalCents'> | null;
+  /** What is open besides the invoice in hand. A payment of more than that invoice goes on to these. */
+  otherDebts: LedgerEntry[];
   /** What has been taken for the document so far. */
   payments: StoredPayment[];
   isSample: boolean;
@@ -81,22 +84,23 @@ export async function getPosition(db: Db, { customerId, documentId }: PaymentTar
   const account = await accountOf(db, customerId);
   const entries = customer.isSample ? account : await entriesOfKind(db, customerId, account, isSample);
   const open = debtsOf(entries).filter(({ id }) => !document || id === document.id);
-  const charged = document ? await chargedCents(db, document) : 0;
-  const uncharged = debtsOf(open.map((debt) => ({ ...debt, cents: debt.cents - charged })));
+  const payments = document ? await paymentsOfDocument(db, document.id) : [];
+  const unpaidCents = document ? unpaidCentsOf(document.id, open, payments) : 0;
   const pendingCard = (await listPendingCards(db)).find(
     (card) => card.customerId === customerId && (!document || card.allocations.some(({ id }) => id === document.id)),
   );
   return {
     customer,
     document,
-    payments: document ? await paymentsOfDocument(db, document.id) : [],
+    payments,
     isSample,
     balanceCents: balanceOf(account),
     creditLimitCents: customer.creditLimitCents,
     // An invoice that was charged in full can still be paid.
-    debts: uncharged.length > 0 ? uncharged : open,
+    debts: open.map((debt) => ({ ...debt, cents: unpaidCents || debt.cents })),
+    otherDebts: document ? debtsOf(entries).filter(({ id }) => id !== document.id) : [],
     credits: creditsOf(entries),
-    chargeable: document !== null && uncharged.length > 0,
+    chargeable: unpaidCents > 0,
     takesCards: await takesCards(db, isSample),
     pendingCard: pendingCard ?? null,
   };

@@ -126,6 +126,15 @@ test('a collection covers the oldest first, takes chosen shares, and keeps any e
   expect(await open()).toEqual([['payment', -500]]);
 });
 
+test('a check for more than the invoice in hand goes on to the oldest, and only the rest is credit', async () => {
+  customer = await addCustomer(phone, { openingBalanceCents: 1000 });
+  await sellFor(phone, customer, '20');
+  await pay(phone, await sellFor(phone, customer, '30'), 'check', 4500);
+  expect(await open()).toEqual([['invoice', 1500]]);
+  await pay(phone, await sellFor(phone, customer, '5'), 'check', 2100);
+  expect(await open()).toEqual([['payment', -100]]);
+});
+
 test('a refund is negative cash, made once and capped at the credit', async () => {
   await sellFor(phone, customer, '9.96', 'return');
   await expect(refundCredit(phone, requestFor(phone, customer, 'cash', 997))).rejects.toThrow('up to $9.96');

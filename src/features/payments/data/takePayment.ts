@@ -71,7 +71,8 @@ export async function recordPayment(tx: Db, context: DataContext, request: Payme
     status: method === 'card' ? 'pending' : 'approved',
     tenderedCents: method === 'cash' ? (request.tenderedCents ?? null) : null,
     checkNo: method === 'check' ? (request.checkNo ?? null) : null,
-    allocations: method === 'account' ? [] : allocatePayment(debts, amountCents, request.shares),
+    allocations:
+      method === 'account' ? [] : allocatePayment([...debts, ...position.otherDebts], amountCents, request.shares),
   });
 }
 

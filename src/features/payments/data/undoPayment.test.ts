@@ -78,6 +78,13 @@ describe('voiding a paid invoice', () => {
     expect(await open()).toEqual([]);
   });
 
+  test('hands back its own 15.00 of 20.00 that was kept, and leaves the rest as credit', async () => {
+    await pay(phone, invoice, 'cash', 2000);
+    await voidDocument(phone, invoice.id, true);
+    expect(await summary()).toEqual(['cash 2000 approved', 'cash -1500 approved']);
+    expect(await balance(phone, customer)).toBe(-500);
+  });
+
   test('drops its charge and reopens a return netted against it', async () => {
     await sellFor(phone, customer, '5', 'return');
     await pay(phone, invoice, 'account', 1000, { withCredit: true });

@@ -1,4 +1,4 @@
-import { RuleError, isMoney, negated, shareOf } from '@route-sales/core';
+import { RuleError, isMoney, negated, shareOf, wholeCentsOf } from '@route-sales/core';
 
 import { wasDismissed } from '@/features/documents/data/dismissed';
 import { reviseActivity } from '@/features/records/data/activityRecords';
@@ -59,7 +59,7 @@ export function undoPayment(context: DataContext, paymentId: string): Promise<vo
 
 /**
  * Frees what was set against a document that is being voided. Money that did not go back stays as the customer's
- * credit. Money that did is undone whole or, where it also paid other invoices, refunded in cash.
+ * credit. Money that did is undone whole or, where only part of it went to this document, refunded in cash.
  */
 export async function releasePayments(
   tx: Db,
@@ -73,8 +73,7 @@ export async function releasePayments(
     if (share === 0 || payment.reversesPaymentId || (isMoney(payment.method) && !moneyWentBack)) continue;
     const way = await undoWayOf(tx, payment);
     if (!way) continue;
-    const paysOthers = payment.allocations.some(({ id, cents }) => id !== documentId && cents * share > 0);
-    if (!paysOthers || (payment.method === 'credit' && share < 0)) {
+    if (share === wholeCentsOf(payment) || (payment.method === 'credit' && share < 0)) {
       await undo(tx, context, payment, way);
     } else if (isMoney(payment.method)) {
       await addPayment(tx, context, {

@@ -1,4 +1,4 @@
-import { CREDIT_LIMIT_EXCEEDED, chargeOverLimitCents, formatCents } from '@route-sales/core';
+import { CREDIT_LIMIT_EXCEEDED, balanceOf, chargeOverLimitCents, formatCents } from '@route-sales/core';
 
 import { ask, askToConfirm, tell } from '@/store/feedback';
 
@@ -22,17 +22,30 @@ async function confirmCharge(position: Position, dueCents: number, tender: Tende
   });
 }
 
+/** What becomes of money over the amount due if it is kept. */
+function keepingWords({ otherDebts }: Position, excessCents: number): { message: string; label: string } {
+  const owedCents = balanceOf(otherDebts);
+  if (owedCents === 0)
+    return { message: 'Credit stays on the account for the next invoice.', label: 'Keep it as credit' };
+  const rest =
+    excessCents > owedCents
+      ? `The other ${formatCents(excessCents - owedCents)} would stay as credit.`
+      : 'The oldest is paid first.';
+  return { message: `${formatCents(owedCents)} is open on other invoices. ${rest}`, label: 'Pay other invoices' };
+}
+
 /** Asks about a tender that is probably not what the driver meant. Null means go back to the form. */
 export async function confirmTender(position: Position, dueCents: number, tender: Tender): Promise<Tender | null> {
   if (tender.method === 'account') return (await confirmCharge(position, dueCents, tender)) ? tender : null;
   if (tender.amountCents <= dueCents) return tender;
-  const excess = formatCents(tender.amountCents - dueCents);
+  const excessCents = tender.amountCents - dueCents;
+  const { message, label } = keepingWords(position, excessCents);
   const giveChange =
     tender.method === 'cash' && dueCents > 0 ? [{ value: 'change', label: 'Give it back as change' }] : [];
   const answer = await ask({
-    title: `That is ${excess} more than is due`,
-    message: 'Credit stays on the account for the next invoice.',
-    choices: [...giveChange, { value: 'credit', label: 'Keep it as credit', variant: 'secondary' }],
+    title: `That is ${formatCents(excessCents)} more than is due`,
+    message,
+    choices: [...giveChange, { value: 'keep', label, variant: 'secondary' }],
   });
   if (answer !== 'change') return answer ? tender : null;
   return { ...tender, amountCents: dueCents, tenderedCents: tender.tenderedCents ?? tender.amountCents };

@@ -1,3 +1,5 @@
+import { balanceOf } from '@route-sales/core';
+
 import { type Loadable, useStored } from '@/hooks/useStored';
 
 import {
@@ -6,6 +8,7 @@ import {
   getDocumentStanding,
   getCustomerPayments,
 } from '../data/paymentHistory';
+import { getPosition } from '../data/position';
 
 export function useDocumentStanding(documentId: string): Loadable<DocumentStanding> {
   return useStored(getDocumentStanding, documentId);
@@ -13,4 +16,9 @@ export function useDocumentStanding(documentId: string): Loadable<DocumentStandi
 
 export function useCustomerPayments(customerId: string): Loadable<CustomerPayments> {
   return useStored(getCustomerPayments, customerId);
+}
+
+/** What is open on a customer's invoices, before any credit is set against them. */
+export function useOwedCents(customerId: string): number {
+  return balanceOf(useStored(getPosition, { customerId, documentId: null }).data?.debts ?? []);
 }

@@ -1,4 +1,4 @@
-import { type AmountToPay, type ChosenShares, amountToPay, centsToDecimal } from '@route-sales/core';
+import { type AmountToPay, type ChosenShares, amountToPay, centsToDecimal, payableCents } from '@route-sales/core';
 import { useEffect, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -29,7 +29,8 @@ export function useTenderForm(position: Position, take: PaymentFlow['take']): Te
   const [withCredit, setWithCredit] = useState(true);
   const [shares, setShares] = useState<ChosenShares>({});
   const toPay = amountToPay(position, withCredit);
-  const due = toPay.dueCents > 0 ? centsToDecimal(toPay.dueCents) : '';
+  const chosenCents = payableCents(toPay.debts, shares);
+  const due = chosenCents > 0 ? centsToDecimal(chosenCents) : '';
 
   const methods: TenderValues['method'][] = ['cash', 'check'];
   if (position.takesCards) methods.push('card');
@@ -37,7 +38,7 @@ export function useTenderForm(position: Position, take: PaymentFlow['take']): Te
   const method = position.chargeable && position.customer.terms !== 'cod' ? 'account' : 'cash';
 
   const form = useEntryForm(tenderSchema, { method, amount: due, tendered: '', checkNo: '' }, async (typed) => {
-    const tender = await confirmTender(position, toPay.dueCents, { ...typed, withCredit, shares });
+    const tender = await confirmTender(position, chosenCents, { ...typed, withCredit, shares });
     if (tender) await take(tender);
   });
   const applyCredit = useAction('Could not apply the credit', () => take({ method: 'credit', amountCents: 0 }));
