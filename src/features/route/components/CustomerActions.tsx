@@ -2,6 +2,7 @@ import { type ReactElement, memo } from 'react';
 
 import { Row } from '@/components/layout';
 import { ActionButton, Emblem, EntryRow, type GlyphName, Panel } from '@/components/ui';
+import { useNewSale } from '@/features/documents/hooks/useNewSale';
 import { useStartDocument } from '@/features/documents/hooks/useStartDocument';
 import { useAction } from '@/hooks/useAction';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -9,22 +10,17 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { CustomerStanding } from '../data/customerStanding';
 import { useEnsureDay } from '../hooks/useEnsureDay';
 
-interface NewSaleProps extends Pick<CustomerStanding, 'defaultDocType'> {
+interface NewSaleProps extends Pick<CustomerStanding, 'defaultDocType' | 'openWork'> {
   customerId: string;
 }
 
-export function NewSaleButtons({ customerId, defaultDocType }: NewSaleProps): ReactElement {
-  const startDocument = useStartDocument();
+export function NewSaleButtons({ customerId, defaultDocType, openWork }: NewSaleProps): ReactElement {
+  const startSale = useNewSale(customerId, openWork);
   const otherType = defaultDocType === 'invoice' ? 'order' : 'invoice';
   return (
     <Row>
-      <ActionButton
-        label={`New ${otherType}`}
-        variant="secondary"
-        grow
-        onPress={() => startDocument(otherType, customerId)}
-      />
-      <ActionButton label={`New ${defaultDocType}`} grow onPress={() => startDocument(defaultDocType, customerId)} />
+      <ActionButton label={`New ${otherType}`} variant="secondary" grow onPress={() => startSale(otherType)} />
+      <ActionButton label={`New ${defaultDocType}`} grow onPress={() => startSale(defaultDocType)} />
     </Row>
   );
 }

@@ -1,0 +1,38 @@
+import { documentTitle } from '@route-sales/core';
+
+import { useAction } from '@/hooks/useAction';
+import { useDataContext } from '@/hooks/useDataContext';
+import { ask } from '@/store/feedback';
+
+import { startDraft } from '../data/drafts';
+import { startDelivery } from '../data/fromDocument';
+import type { OpenWorkList } from '../data/openWork';
+import { useOpenEditor } from './useOpenEditor';
+
+const SEPARATE = 'separate';
+
+/** Resolves to the id of the order to deliver, to `SEPARATE`, or to null when cancelled. */
+function askWhichOrder(orders: OpenWorkList['orders']): Promise<string | null> {
+  return ask({
+    title: orders.length === 1 ? 'An order is waiting' : `${orders.length} orders are waiting`,
+    message: 'A delivery keeps the ordered prices. A separate invoice leaves the order waiting.',
+    choices: [
+      ...orders.map((order) => ({ value: order.id, label: `Deliver ${documentTitle(order)}` })),
+      { value: SEPARATE, label: 'Write a separate invoice', variant: 'secondary' },
+    ],
+  });
+}
+
+/** As `useStartDocument`, but a new invoice first offers the orders that wait, so that none is billed twice. */
+export function useNewSale(customerId: string, { drafts, orders }: OpenWorkList): (type: 'order' | 'invoice') => void {
+  const context = useDataContext();
+  const openEditor = useOpenEditor();
+  return useAction('Could not open the editor', async (type: 'order' | 'invoice') => {
+    const resumes = drafts.some((draft) => draft.type === type && draft.sourceDocumentId === null);
+    const choice = type === 'invoice' && orders.length > 0 && !resumes ? await askWhichOrder(orders) : SEPARATE;
+    if (choice === null) return;
+    await openEditor(() =>
+      choice === SEPARATE ? startDraft(context, type, customerId) : startDelivery(context, choice),
+    );
+  }).run;
+}
