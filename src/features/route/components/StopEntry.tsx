@@ -16,7 +16,7 @@ export const STOP_TAGS: Record<StopState['status'], StatusTagProps> = {
 };
 
 export function StopEntry({ stop, ...link }: { stop: Stop } & CustomerLink): ReactElement {
-  const { name, address, position, status, reason, waitingOrders } = stop;
+  const { name, address, position, status, reason, waitingOrders, hasDraft, hasUnpaid } = stop;
   const tag = STOP_TAGS[status];
   const detail = reason ?? address.replace(/\s*\n\s*/g, ', ');
   return (
@@ -33,6 +33,8 @@ export function StopEntry({ stop, ...link }: { stop: Stop } & CustomerLink): Rea
         ) : null}
         <Row wrap style={styles.tags}>
           <StatusTag {...tag} />
+          {hasUnpaid && <StatusTag label="Unpaid invoice" tone="warning" />}
+          {hasDraft && <StatusTag label="Draft" tone="warning" />}
           {waitingOrders > 0 && <StatusTag label={`${countOf(waitingOrders, 'order')} waiting`} tone="info" />}
           {position === null && <StatusTag label="Off route" />}
         </Row>

@@ -2,6 +2,8 @@ import { pay, sellFor } from '@tests/paying';
 import { addCustomer, addMaster, freshPhone } from '@tests/phone';
 import { beforeEach, expect, test } from 'vitest';
 
+import { startDraft } from '@/features/documents/data/drafts';
+import { reorder } from '@/features/documents/data/fromDocument';
 import { updateDevice } from '@/features/records/data/device';
 import { LOCAL_ADMIN, setUpStandalone } from '@/features/setup/data/standalone';
 
@@ -32,6 +34,18 @@ test("lists the route's active customers in stop order, then sales off the route
     { name: 'Alder Deli', position: 2, status: 'pending' },
     { name: 'Dock Store', position: null, status: 'visited', waitingOrders: 1 },
   ]);
+});
+
+test('a stop shows its draft, and its invoice until that is paid or charged', async () => {
+  const invoice = await sellFor(phone, first, '5');
+  await reorder(phone, invoice.id);
+  await startDraft(phone, 'invoice', second.id);
+  expect(await stops()).toMatchObject([
+    { hasDraft: true, hasUnpaid: true },
+    { hasDraft: false, hasUnpaid: false },
+  ]);
+  await pay(phone, invoice, 'account', 500);
+  expect((await stops())[0].hasUnpaid).toBe(false);
 });
 
 test('a skip needs a reason, can be taken back, and gives way to a payment', async () => {

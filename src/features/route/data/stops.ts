@@ -1,7 +1,8 @@
 import { type Customer, RuleError, type StopOutcome } from '@route-sales/core';
 import { isAmong } from '@route-sales/sql';
 
-import { waitingOrderCounts } from '@/features/documents/data/openWork';
+import { listDrafts, waitingOrderCounts } from '@/features/documents/data/openWork';
+import { listUnpaidInvoices } from '@/features/payments/data/unpaidInvoices';
 import { reviseActivity } from '@/features/records/data/activityRecords';
 import type { DataContext, Db } from '@/services/database/database';
 
@@ -20,6 +21,9 @@ export interface Stop extends Pick<Customer, 'id' | 'name' | 'address'>, StopSta
   /** Its place in the route, from 1. Null for a sale off the route. */
   position: number | null;
   waitingOrders: number;
+  hasDraft: boolean;
+  /** One of the day's invoices is neither paid nor charged. */
+  hasUnpaid: boolean;
 }
 
 export interface RoutePlan {
@@ -63,11 +67,15 @@ export async function getRoutePlan(db: Db): Promise<RoutePlan> {
   const extraIds = [...states.keys()].filter((id) => !plannedIds.has(id));
   const extra = await customers.where(isAmong(db, 'id', extraIds)).execute();
   const orders = await waitingOrderCounts(db);
+  const drafting = new Set((await listDrafts(db)).map(({ customerId }) => customerId));
+  const owing = new Set((day ? await listUnpaidInvoices(db, day.id) : []).map(({ customerId }) => customerId));
   const stops = [...planned, ...extra].map((customer, index) => ({
     ...customer,
     ...(states.get(customer.id) ?? PENDING_STOP),
     position: index < planned.length ? index + 1 : null,
     waitingOrders: orders.get(customer.id) ?? 0,
+    hasDraft: drafting.has(customer.id),
+    hasUnpaid: owing.has(customer.id),
   }));
   return { day, route: route ?? null, stops };
 }
