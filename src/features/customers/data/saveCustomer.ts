@@ -2,7 +2,7 @@ import { type Customer, RuleError, matchKey, newCustomer } from '@route-sales/co
 
 import { createRecord, findRecord, requireRecord, reviseRecord } from '@/features/records/data/masterEdits';
 import { hasEveryWord } from '@/features/records/data/search';
-import { nextStopOrder } from '@/features/routeSetup/data/stops';
+import { nextStopOrder, resolveSharedStop } from '@/features/routeSetup/data/stops';
 import type { DataContext, Db } from '@/services/database/database';
 
 type FixedField = 'id' | 'externalRef' | 'updatedAt' | 'openingBalanceCents';
@@ -47,21 +47,18 @@ async function checked(tx: Db, before: Customer, changes: CustomerChanges): Prom
 export function createCustomer({ database, newId, now }: DataContext, entry: NewCustomer): Promise<string> {
   return database.write(async (tx) => {
     const blank = newCustomer({ id: newId(), name: entry.name, updatedAt: now().toISOString() });
-    await createRecord(tx, 'customers', { ...blank, ...(await checked(tx, blank, { stopOrder: null, ...entry })) });
-    return blank.id;
+    const customer = { ...blank, ...(await checked(tx, blank, { stopOrder: null, ...entry })) };
+    await createRecord(tx, 'customers', customer);
+    await resolveSharedStop(tx, blank, customer, now());
+    return customer.id;
   });
 }
 
 export function updateCustomer({ database, now }: DataContext, id: string, changes: CustomerChanges): Promise<void> {
   return database.write(async (tx) => {
     const stored = await requireRecord(tx, 'customers', id);
-    const { openingBalanceCents } = stored;
-    await reviseRecord(
-      tx,
-      'customers',
-      stored,
-      { ...(await checked(tx, stored, changes)), openingBalanceCents },
-      now(),
-    );
+    const revision = { ...(await checked(tx, stored, changes)), openingBalanceCents: stored.openingBalanceCents };
+    await reviseRecord(tx, 'customers', stored, revision, now());
+    await resolveSharedStop(tx, stored, { ...stored, ...revision }, now());
   });
 }

@@ -1,6 +1,7 @@
 import { addCustomer, sellingPhone } from '@tests/phone';
 import { expect, test } from 'vitest';
 
+import { createCustomer, updateCustomer } from '@/features/customers/data/saveCustomer';
 import { searchCustomers } from '@/features/customers/data/searchCustomers';
 import { updateDevice } from '@/features/records/data/device';
 import { LOCAL_ADMIN } from '@/features/setup/data/standalone';
@@ -41,6 +42,16 @@ test.each([
   const { phone, ids, stops } = await routeOf('A', 'B', 'C');
   await moveStop(phone, ids[name], position);
   expect(await stops()).toBe(order);
+});
+
+test('a customer saved with another stop’s number takes its place', async () => {
+  const { phone, routeId, ids, stops } = await routeOf('A', 'B', 'C');
+  await createCustomer(phone, { name: 'D', routeId, stopOrder: 2 });
+  expect(await stops()).toBe('1A 2D 3B 4C');
+  await updateCustomer(phone, ids.A, { stopOrder: 3 });
+  expect(await stops()).toBe('1D 2B 3A 4C');
+  await updateCustomer(phone, ids.C, { stopOrder: 1 });
+  expect(await stops()).toBe('1C 2D 3B 4A');
 });
 
 test('routes have names of their own and are listed in natural order, the inactive last', async () => {
