@@ -9,6 +9,7 @@ import { dumpTables } from '@/features/backup/data/tableDump';
 import { updateDevice } from '@/features/records/data/device';
 import { saveMaster } from '@/features/records/data/masterRecords';
 import { loadSample } from '@/features/sample/data/loadSample';
+import { lookUpCode } from '@/features/scanning/data/findItems';
 import { LOCAL_ADMIN } from '@/features/setup/data/standalone';
 
 import { exportFile } from './exportFile';
@@ -47,6 +48,13 @@ test('imported records are stored, searchable and queued for upload', async () =
   expect((await all(phone, 'outbox')).map(({ kind }) => kind)).toEqual(
     expect.arrayContaining(['routes', 'customers', 'items', 'customerPrices']),
   );
+});
+
+test('barcodes whose leading zeros a spreadsheet dropped are still found by a scan', async () => {
+  const phone = await sellingPhone();
+  await importText(phone, 'items', 'name,price,barcode\nCan,1,4965802\nCase,9,12345678905');
+  expect(await lookUpCode(phone, '04965802')).toMatchObject([{ name: 'Can' }]);
+  expect(await lookUpCode(phone, '012345678905')).toMatchObject([{ name: 'Case' }]);
 });
 
 test('the same file again, or a name-only file, changes nothing at all', async () => {

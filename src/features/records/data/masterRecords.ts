@@ -4,11 +4,11 @@ import {
   MASTER_SCHEMAS,
   type MasterKind,
   type MasterRecords,
-  barcodeKeys,
   foldText,
   masterKey,
   masterKeyColumns,
   matchKey,
+  storedBarcodeKeys,
 } from '@route-sales/core';
 import { deleteRows, upsertRows } from '@route-sales/sql';
 
@@ -26,7 +26,7 @@ export const LOOKUP_COLUMNS: { [Kind in MasterKind]?: (record: MasterRecords[Kin
     search: searchText(name, code, address, phone, phone?.replace(/\D/g, '')),
   }),
   items({ name, code, barcode, category }: Item) {
-    const [barcodeKey = null, barcodeAltKey = null] = barcodeKeys(barcode ?? '');
+    const [barcodeKey = null, barcodeAltKey = null] = storedBarcodeKeys(barcode ?? '');
     return { search: searchText(name, code, barcode, category), codeKey: matchKey(code), barcodeKey, barcodeAltKey };
   },
 };
