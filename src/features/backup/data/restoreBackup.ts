@@ -1,12 +1,13 @@
 import { RuleError } from '@route-sales/core';
 
+import { COUNTERS } from '@/features/company/data/company';
 import { getDevice, updateDevice } from '@/features/records/data/device';
 import type { DataContext } from '@/services/database/database';
 
 import type { CheckedBackup } from './checkBackup';
 import { replaceTables } from './tableDump';
 
-const COUNTERS = ['nextOrderNo', 'nextInvoiceNo', 'nextReturnNo', 'editCount'] as const;
+const NEVER_LOWERED = [...COUNTERS, 'editCount'] as const;
 
 /** Replaces everything on a standalone or new device. No counter goes down, so no number is issued twice here. */
 export function restoreBackup({ database }: DataContext, { tables }: CheckedBackup): Promise<void> {
@@ -17,7 +18,7 @@ export function restoreBackup({ database }: DataContext, { tables }: CheckedBack
     }
     await replaceTables(tx, tables);
     const restored = await getDevice(tx);
-    const counters = COUNTERS.map((counter) => [counter, Math.max(before[counter], restored[counter])]);
+    const counters = NEVER_LOWERED.map((counter) => [counter, Math.max(before[counter], restored[counter])]);
     await updateDevice(tx, { ...Object.fromEntries(counters), installationId: before.installationId });
   });
 }

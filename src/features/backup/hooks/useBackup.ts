@@ -1,5 +1,4 @@
-import { countOf, localDateOf } from '@route-sales/core';
-import { format } from 'date-fns';
+import { countOf, formatInstant, localDateOf } from '@route-sales/core';
 
 import { type Action, useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
@@ -24,7 +23,7 @@ function confirmRestore({ companyName, createdAt, counts }: CheckedBackup): Prom
   const holds = `${countOf(counts.customers, 'customer')}, ${countOf(counts.items, 'item')} and ${countOf(counts.documents, 'document')}`;
   return askToConfirm({
     title: 'Restore this backup?',
-    message: `${companyName}, saved ${format(createdAt, "MMM d, yyyy 'at' h:mm a")}, with ${holds}.\n\nIt replaces everything on this device.`,
+    message: `${companyName}, saved ${formatInstant(createdAt)}, with ${holds}.\n\nIt replaces everything on this device.`,
     confirmLabel: 'Replace and restore',
     destructive: true,
   });

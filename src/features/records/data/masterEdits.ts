@@ -6,8 +6,8 @@ import {
   changedFields,
   fieldLock,
   inNameOrder,
-  matchKey,
   mayCreate,
+  nameKey,
 } from '@route-sales/core';
 
 import type { Db } from '@/services/database/database';
@@ -48,7 +48,7 @@ export async function requireMayCreate(db: Db, kind: MasterKind): Promise<void> 
 
 export async function requireFreeName(db: Db, kind: 'routes' | 'priceLevels', name: string, id: string): Promise<void> {
   const others = await db.selectFrom(kind).select('name').where('id', '!=', id).execute();
-  if (others.some((other) => matchKey(other.name) === matchKey(name))) {
+  if (others.some((other) => nameKey(other.name) === nameKey(name))) {
     throw new RuleError(`Another ${RECORD_NOUNS[kind]} has this name`, 'name');
   }
 }

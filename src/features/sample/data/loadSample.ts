@@ -13,9 +13,7 @@ import { SAMPLE_COMPANY } from './sampleLists';
 export function loadSample(context: DataContext): Promise<void> {
   return context.database.write(async (tx) => {
     if ((await getDevice(tx)).mode !== null) return;
-    // The user's own company details may have outlived an earlier wipe.
-    const ownCompany = await tx.selectFrom('company').select('id').executeTakeFirst();
-    if (!ownCompany) await saveMaster(tx, 'company', [newCompany(SAMPLE_COMPANY)], true);
+    await saveMaster(tx, 'company', [newCompany(SAMPLE_COMPANY)], true);
     const catalog = sampleCatalog(context);
     for (const kind of Object.keys(catalog) as CatalogKind[]) await saveMaster(tx, kind, catalog[kind], true);
     await saveSampleHistory(tx, context, catalog);

@@ -1,13 +1,14 @@
-import { prefixField, taxRateEntry, textField } from '@route-sales/core';
+import { prefixField, taxRateEntry } from '@route-sales/core';
 import { z } from 'zod';
 
+import { requiredText } from '@/features/records/hooks/entryRules';
 import { useDataContext } from '@/hooks/useDataContext';
 import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
 
 import { type StandaloneSetup, setUpStandalone } from '../data/standalone';
 
 export const standaloneSchema = z.object({
-  name: textField('name').trim().min(1, 'Company name is required'),
+  name: requiredText('Company name', 'name'),
   taxRate: taxRateEntry,
   prefix: z
     .string()
