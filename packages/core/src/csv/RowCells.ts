@@ -10,7 +10,9 @@ import { type NumberKind, type NumberStyle, readNumber } from './numbers';
 export type Cell<Value> = Value | null | undefined;
 
 const YES = /^(y|yes|t|true|1|1\.0|x|✓|tax|taxable|active)$/i;
-const NO = /^(n|no|f|false|0|0\.0|non|non[- ]?tax(able)?|exempt|not[- ]?active|inactive)$/i;
+const NO = /^(n|no|f|false|0|0\.0|non|non[- ]?tax(able)?|(tax[- ])?exempt|not[- ]?active|inactive)$/i;
+/** These answer for themselves, whichever way round the header asks. */
+const SPELLED_OUT = /tax|non|exempt|active/i;
 
 /** Reads the cells of one row as values. A bad cell throws a `RuleError`, whose message is the row's reason. */
 export class RowCells<Column extends string> {
@@ -27,13 +29,17 @@ export class RowCells<Column extends string> {
     return this.cells[this.file.header.positions.get(column) ?? -1] ?? '';
   }
 
+  has(column: Column): boolean {
+    return this.file.header.positions.has(column);
+  }
+
   /** The header that the file gives a column. */
   heading(column: Column): string {
     return this.file.header.cells[this.file.header.positions.get(column) ?? -1] ?? '';
   }
 
   text(column: Column, limit: keyof typeof TEXT_LIMITS = 'name'): Cell<string> {
-    if (!this.file.header.positions.has(column)) return undefined;
+    if (!this.has(column)) return undefined;
     const text = textOfCell(this.written(column), this.label(column));
     if (text.length > TEXT_LIMITS[limit]) {
       throw new RuleError(`${this.label(column)} is longer than ${TEXT_LIMITS[limit]} characters`);
@@ -45,8 +51,9 @@ export class RowCells<Column extends string> {
   code(column: Column, limit: keyof typeof TEXT_LIMITS = 'code'): Cell<string> {
     const text = this.text(column, limit);
     if (!text || !isShortenedNumber(this.written(column))) return text;
+    const otherWay = column === 'barcode' ? ', or delete the column to import the rest' : '';
     throw new RuleError(
-      `${this.label(column)} ${text} is in scientific notation: a spreadsheet dropped its digits. Format the column as Text and enter it again`,
+      `${this.label(column)} ${text} is in scientific notation: a spreadsheet dropped its digits. Format the column as Text and enter it again${otherWay}`,
     );
   }
 
@@ -55,6 +62,12 @@ export class RowCells<Column extends string> {
     if (text == null) return text;
     if (YES.test(text) || NO.test(text)) return YES.test(text);
     throw new RuleError(`${this.label(column)} ${quoted(text)} must be yes or no`);
+  }
+
+  /** For a header that asks the opposite of the field, as "Tax exempt" does of taxable. */
+  oppositeFlag(column: Column): Cell<boolean> {
+    const flag = this.flag(column);
+    return flag == null || SPELLED_OUT.test(this.written(column)) ? flag : !flag;
   }
 
   /** `entry` is the rule that a form applies to the same field. */

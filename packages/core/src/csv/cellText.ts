@@ -1,7 +1,7 @@
 import { RuleError } from '../errors';
 
 const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
-const NO_VALUE = /^(null|n\/a)$/i;
+const NO_VALUE = /^(null|n\/a|[-–—]{1,3})$/i;
 /** How a spreadsheet shortens a long number: 4.9E+10. */
 const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{2,})$/;

@@ -1,10 +1,7 @@
-import { z } from 'zod';
-
 import { RuleError } from '../errors';
 import { amountEntry } from '../money/entry';
-import { TEXT_LIMITS } from '../records/fields';
-import { emailEntry } from '../records/user';
-import { nameKey } from '../text/fold';
+import { emailListEntry, latitudeEntry, longitudeEntry, stopOrderEntry } from '../text/entries';
+import { readAddress } from './addressCells';
 import { quoted } from './cellText';
 import { CUSTOMER_LAYOUT, type CustomerColumn } from './customerColumns';
 import { type CsvContents, codeOrName, readRows } from './readRows';
@@ -32,46 +29,17 @@ export interface CustomerCsvRow {
 
 type Cells = RowCells<CustomerColumn>;
 
-const SHIP_TO = ['shipTo1', 'shipTo2', 'shipTo3', 'shipTo4', 'shipTo5'] as const;
-const BILL_TO = ['billTo1', 'billTo2', 'billTo3', 'billTo4', 'billTo5'] as const;
-
 const creditLimit = amountEntry('Credit limit', 'zeroOrMore');
 const openingBalance = amountEntry('Opening balance', 'any');
-const stopOrder = z
-  .string()
-  .regex(/^\d{1,6}$/, 'Stop order must be a whole number from 0 to 999,999')
-  .transform(Number);
-
-function degrees(label: string, limit: number): z.ZodType<number, string> {
-  const within = (value: number): boolean => Math.abs(value) <= limit;
-  return z.string().transform(Number).refine(within, `${label} must be between −${limit} and ${limit}`);
-}
-const [latitude, longitude] = [degrees('lat', 90), degrees('lng', 180)];
-
-/** One address from however many columns the file spreads it over. */
-function readAddress(cells: Cells, name = ''): Cell<string> {
-  const read = (columns: readonly CustomerColumn[]): Cell<string>[] =>
-    columns.map((column) => cells.text(column, 'address'));
-  const [street, street2, city, state, zip] = read(['address', 'address2', 'city', 'state', 'zip']);
-  // QuickBooks' address blocks usually start with the customer's own name.
-  const blocks = [SHIP_TO, BILL_TO].map((block) =>
-    read(block).map((line) => (line && nameKey(line) === nameKey(name) ? null : line)),
-  );
-  if (street === undefined && blocks.flat().every((line) => line === undefined)) return undefined;
-  const parts = [street, street2, city, [state, zip].filter(Boolean).join(' ')];
-  const address = [parts, ...blocks].map((lines) => lines.filter(Boolean).join(', ')).find(Boolean) ?? null;
-  if (address && address.length > TEXT_LIMITS.address) {
-    throw new RuleError(`address is longer than ${TEXT_LIMITS.address} characters`);
-  }
-  return address;
-}
 
 function readEmail(cells: Cells): Cell<string> {
-  const email = cells.text('email');
-  // QuickBooks keeps several addresses in the one field.
-  const addresses = email?.split(/[;,]/).filter(Boolean) ?? [];
-  if (!email || addresses.every((address) => emailEntry.safeParse(address).success)) return email;
-  throw new RuleError(`email ${quoted(email)} is not an e-mail address`);
+  const written = cells.text('email');
+  if (written == null) return written;
+  if (/^(none|no e-?mail)$/i.test(written)) return null;
+  // An address copied from a mail program comes as: Pat Lee <pat@example.com>
+  const email = /^[^<>@]*<([^<>]+)>$/.exec(written)?.[1] ?? written;
+  if (emailListEntry.safeParse(email).success) return email;
+  throw new RuleError(`email ${quoted(written)} is not an e-mail address`);
 }
 
 function readCustomer(cells: Cells, readTerms: (text: string) => string): Omit<CustomerCsvRow, 'row'> {
@@ -90,11 +58,11 @@ function readCustomer(cells: Cells, readTerms: (text: string) => string): Omit<C
     creditLimitCents: unlimited ? 0 : cells.number('creditLimit', 'amount', creditLimit),
     code,
     priceLevel: cells.text('priceLevel'),
-    taxable: cells.flag('taxable'),
-    stopOrder: cells.number('stopOrder', 'amount', stopOrder),
+    taxable: cells.has('taxable') ? cells.flag('taxable') : cells.oppositeFlag('exempt'),
+    stopOrder: cells.number('stopOrder', 'amount', stopOrderEntry),
     openingBalanceCents: cells.number('openingBalance', 'amount', openingBalance),
-    lat: cells.number('lat', 'coordinate', latitude),
-    lng: cells.number('lng', 'coordinate', longitude),
+    lat: cells.number('lat', 'coordinate', latitudeEntry),
+    lng: cells.number('lng', 'coordinate', longitudeEntry),
     active: cells.flag('active'),
   };
 }

@@ -28,9 +28,9 @@ const LAYOUT: Layout<Column> = {
     barcode: ['barcode', 'upc', 'upc code', 'upc-a', 'ean', 'ean-13', 'upc/ean', 'gtin', 'barcode no'],
     name: ['name', 'item name', 'product name', 'product/service name', 'product/service', 'product', 'item',
       'description', 'item description', 'sales description', 'product description', 'desc'],
-    category: ['category', 'item category', 'product category', 'group', 'department'],
+    category: ['category', 'item category', 'product category', 'group', 'department', 'dept'],
     price: ['price', 'base price', 'unit price', 'sales price', 'sale price', 'selling price', 'list price',
-      'sales price / rate', 'price each', 'rate'],
+      'sales price / rate', 'price each', 'rate', 'item price', 'sell price', 'wholesale price'],
     taxable: ['taxable', 'is taxable', 'sales tax code', 'tax code', 'taxed', 'tax'],
     active: ['active', 'is active', 'active status'],
     type: ['type'],
@@ -51,6 +51,10 @@ function readItem(cells: RowCells<Column>): Omit<ItemCsvRow, 'row'> {
   if (type && NOT_GOODS.test(type)) throw new RuleError(`a ${type.toLowerCase()} line, which is not something to sell`);
   const code = cells.code('code', 'name');
   let name = cells.text('name');
+  // QuickBooks writes a line break in a description as a backslash and an n.
+  if (name?.includes('\\n') && /description/i.test(cells.heading('name'))) {
+    name = name.replace(/\s*(\\n\s*)+/g, ' ').trim() || null;
+  }
   // In QuickBooks' list, "Item" is the item's own name and the description is optional.
   const isItemColumn = !name && headerKey(cells.heading('code')) === 'item';
   if (name === null && isItemColumn) name = code ?? null;

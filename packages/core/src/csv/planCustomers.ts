@@ -2,6 +2,7 @@ import { RuleError } from '../errors';
 import { newCustomer } from '../records/defaults';
 import type { Customer, Route } from '../records/master';
 import { nameKey } from '../text/fold';
+import { blankIsTaxable } from './blankTaxable';
 import type { Catalog, ImportPlan, Importer } from './catalog';
 import { quoted } from './cellText';
 import type { CustomerCsvRow } from './customersFile';
@@ -57,6 +58,7 @@ export function planCustomers(contents: CsvContents<CustomerCsvRow>, catalog: Ca
   const uncodedByName = RecordIndex.byName(customers, ({ code, name }) => (code ? null : name));
   const routes = new NamedRecords(catalog.routes, 'route');
   const levels = new NamedRecords(catalog.priceLevels, 'price level');
+  const taxable = blankIsTaxable(contents.rows);
   const updatedAt = importer.now.toISOString();
 
   const lastStops = new Map<string | null, number>();
@@ -76,7 +78,7 @@ export function planCustomers(contents: CsvContents<CustomerCsvRow>, catalog: Ca
   function create({ code, name }: CustomerCsvRow): Customer {
     if (!name) throw new RuleError('name required for a new customer');
     checkZeros(code, name);
-    return newCustomer({ id: importer.newId(), name, updatedAt });
+    return newCustomer({ id: importer.newId(), name, taxable, updatedAt });
   }
 
   function levelId(name: string, currentId: string | null): string {

@@ -2,6 +2,7 @@ import { RuleError } from '../errors';
 import { Decimal } from '../money/decimal';
 import { newItem } from '../records/defaults';
 import type { Item } from '../records/master';
+import { blankIsTaxable } from './blankTaxable';
 import type { Catalog, ImportPlan, Importer } from './catalog';
 import { quoted } from './cellText';
 import { droppedZerosCheck, withoutZeros } from './droppedZeros';
@@ -20,17 +21,18 @@ export function planItems(contents: CsvContents<ItemCsvRow>, { items }: Catalog,
   const byCode = RecordIndex.byCode(items);
   const byName = RecordIndex.byName(items);
   const checkZeros = droppedZerosCheck(items);
+  const taxable = blankIsTaxable(contents.rows);
   const updatedAt = importer.now.toISOString();
 
   function create({ code, name, price }: ItemCsvRow): Item {
     if (!name) throw new RuleError('name required for a new item');
-    if (price === undefined) throw new RuleError('price required for a new item');
+    if (price === undefined) throw new RuleError('price required for a new item. No column is headed "Price"');
     // Every item needs a code, and its name serves as one.
     if (!code && byCode.find(name).length > 0) {
       throw new RuleError(`code required, because another item has ${quoted(name)} as its code`);
     }
     checkZeros(code, name);
-    return newItem({ id: importer.newId(), code: code ?? name, name, basePrice: price, updatedAt });
+    return newItem({ id: importer.newId(), code: code ?? name, name, basePrice: price, taxable, updatedAt });
   }
 
   /** A lone "Item" cell is a code if an item has that code, and otherwise a name. */

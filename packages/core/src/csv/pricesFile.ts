@@ -18,10 +18,11 @@ type Column = Exclude<keyof PriceCsvRow, 'row'>;
 
 const LAYOUT: Layout<Column> = {
   headers: {
-    customer: ['customer', 'customer name', 'company name', 'company', 'store', 'client'],
-    customerCode: ['customer code', 'customer no', 'customer id', 'account no'],
+    customer: ['customer', 'customer name', 'company name', 'company', 'store', 'store name', 'client'],
+    customerCode: ['customer code', 'customer no', 'customer id', 'cust no', 'account no', 'acct no'],
     itemCode: ['item code', 'sku', 'product code', 'item no', 'item id', 'product id', 'item', 'code'],
-    price: ['price', 'customer price', 'special price', 'custom price', 'contract price', 'unit price', 'rate'],
+    // Beside one of the others, a plain "Price" is the list price.
+    price: ['customer price', 'special price', 'custom price', 'contract price', 'price', 'unit price', 'rate'],
   },
   required: [['customer', 'customerCode'], ['itemCode'], ['price']],
   numbers: ['price'],

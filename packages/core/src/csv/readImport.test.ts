@@ -30,7 +30,9 @@ test('items match on code, and on name only when the code is blank', () => {
 
 test('a new item needs a name, a price and a code that is free', () => {
   expect(reasons(plan('items', 'code,price\nZ,1'))).toEqual(['1: name required for a new item']);
-  expect(reasons(plan('items', 'code,name\nZ,Tea'))).toEqual(['1: price required for a new item']);
+  expect(reasons(plan('items', 'code,name\nZ,Tea'))).toEqual([
+    '1: price required for a new item. No column is headed "Price"',
+  ]);
   expect(reasons(plan('items', 'name,price\nA1,1', { items: [item({})] }))[0]).toMatch(
     'another item has "A1" as its code',
   );
@@ -51,7 +53,7 @@ test('a row that repeats a key, matches two records or reaches one twice is repo
   const customers = [customer({}), customer({}), customer({ code: 'K', name: 'Kiosk' })];
   const result = plan('customers', 'code,name,phone\n,New,1\n,NEW,2\n,Deli,3\n,Kiosk,4\nK,Kiosk,5', { customers });
   expect(reasons(result)).toEqual([
-    '2: duplicate: repeats the name of row 1',
+    '2: duplicate: repeats the name of row 1. To keep both, give each a code',
     '3: "Deli" matches more than one customer',
     '4: duplicate: the same customer as row 5',
   ]);
@@ -130,7 +132,9 @@ test('a name matches whichever apostrophes and dashes the keyboard gave it', () 
   const catalog = { customers: [customer({ name: 'Joe’s Deli – East' })], items: [item({})] };
   expect(plan('customers', "name\nJOE'S DELI - East", catalog)).toMatchObject({ created: 0, unchanged: 1 });
   expect(plan('prices', "customer,item,price\nJoe's Deli - East,A1,1", catalog).created).toBe(1);
-  expect(reasons(plan('customers', "name\nJoe's\nJoe’s"))).toEqual(['2: duplicate: repeats the name of row 1']);
+  expect(reasons(plan('customers', "name\nJoe's\nJoe’s"))).toEqual([
+    '2: duplicate: repeats the name of row 1. To keep both, give each a code',
+  ]);
 });
 
 test('a code that lost its zeros in a spreadsheet adds no second record, and a barcode keeps them', () => {
@@ -160,6 +164,24 @@ test('terms may be any that state their days, and no others', () => {
     ['cod', 0],
   ]);
   expect(reasons(result)).toEqual(['5: terms "Whenever" must be COD, or Net and the days to pay, such as Net 30']);
+});
+
+test.each([
+  ['N/60', 'Net 60', 60],
+  ['45 days', 'Net 45', 45],
+  ['2/10, n/30', '2/10, n/30', 30],
+  ['COD check', 'cod', 0],
+])('the terms %s are read', (written, terms, termsDays) => {
+  expect(plan('customers', `name,terms\nA,"${written}"`).save.customers).toMatchObject([{ terms, termsDays }]);
+});
+
+test.each([
+  ['x', false],
+  ['no', true],
+  ['', true],
+])('beside a row marked "%s", a blank makes a new record taxable: %s', (mark, taxable) => {
+  expect(plan('items', `name,price,taxable\nA,1,${mark}\nB,1,`).save.items[1].taxable).toBe(taxable);
+  expect(plan('customers', `name,taxable\nA,${mark}\nB,`).save.customers[1].taxable).toBe(taxable);
 });
 
 test('a customer moved to another route goes to its end, and one that stays keeps its stop', () => {

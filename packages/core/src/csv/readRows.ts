@@ -45,6 +45,12 @@ function isTotalLine(cells: readonly string[]): boolean {
   return /^(grand )?totals?:?$/i.test(label) && figures.every((figure) => /^[-($ ]*\d[\d., ]*\)?$/.test(figure));
 }
 
+/** A report's last line, which says when it was run. */
+function isTimeLine(cells: readonly string[]): boolean {
+  const [text = '', ...others] = cells.filter((cell) => cell.trim() !== '');
+  return others.length === 0 && /\b20\d\d\b.{0,20}\d:\d\d/.test(text);
+}
+
 export function readRows<Column extends string, Fields>(
   bytes: Uint8Array,
   layout: Layout<Column>,
@@ -66,10 +72,14 @@ export function readRows<Column extends string, Fields>(
         throw new RuleError(`more cells than the header has; put quotes around a value that contains "${delimiter}"`);
       }
       if (row === table.length && isTotalLine(cells)) throw new RuleError('a line of totals, which is not imported');
+      if (row === table.length && isTimeLine(cells)) return;
       const fields = reader.read(new RowCells(cells, file));
       const [what, key] = reader.key(fields);
       const firstRow = firstRows.get(`${what}:${key}`);
-      if (firstRow) throw new RuleError(`duplicate: repeats the ${what} of row ${firstRow}`);
+      if (firstRow) {
+        const advice = what === 'name' ? '. To keep both, give each a code' : '';
+        throw new RuleError(`duplicate: repeats the ${what} of row ${firstRow}${advice}`);
+      }
       firstRows.set(`${what}:${key}`, row);
       rows.push({ row, ...fields });
     });

@@ -57,6 +57,9 @@ test.each([
   ['1 and 0', CLEAN.replace('yes', '1').replace(',no', ',0')],
   ['codes marked as text', CLEAN.replace('001', "'001").replace('012345678905', '"=""012345678905"""')],
   ['a barcode spaced as it is printed', CLEAN.replace('012345678905', '0 12345-67890 5')],
+  ['a dash for nothing', CLEAN.replace('002,,', '002,-,')],
+  ['unticked checkboxes below the data', `${CLEAN},,,,,FALSE\n,,,,,FALSE`],
+  ['a closing line that dates the report', `${CLEAN}\n"Monday, Jan 4, 2027 09:15:02 AM GMT-7"`],
   ['NULL for nothing', CLEAN.replace('002,,', '002,NULL,')],
 ])('a file with %s reads as the clean one', (_, text) => expect(items(text)).toEqual(items(CLEAN)));
 
@@ -90,9 +93,33 @@ test('the optional customer columns are read', () => {
       lng: -116.202,
     },
   ]);
-  expect(customers('name,street,city,state,zip\nA,1 Main St,Boise,ID,03702').rows[0].address).toBe(
-    '1 Main St, Boise, ID 03702',
-  );
+});
+
+test.each([
+  ['street,city,state,zip', '1 Main St,Boise,ID,83702', '1 Main St, Boise, ID 83702'],
+  ['street,city,st,zip', '1 Main St,Salem,MA,1970', '1 Main St, Salem, MA 01970'],
+  ['address,city,shipping address,shipping city', 'PO Box 9,Nampa,1 Main St,Boise', '1 Main St, Boise'],
+  ['billing address,billing city,ship to,ship to city', 'PO Box 9,Nampa,Same as billing,', 'PO Box 9, Nampa'],
+  ['delivery address,city', '1 Main St,Boise', '1 Main St, Boise'],
+  ['address,city', ',', null],
+  ['phone', '555-0101', undefined],
+])('the columns %s give the place to deliver to', (header, cells, address) => {
+  expect(customers(`name,${header}\nA,${cells}`).rows[0].address).toBe(address);
+});
+
+test('"Tax exempt" is the opposite of taxable, unless the cell spells it out', () => {
+  const { rows } = customers('name,Tax Exempt\nA,yes\nB,no\nC,Exempt\nD,Taxable');
+  expect(rows.map(({ taxable }) => taxable)).toEqual([false, true, false, true]);
+});
+
+test('an e-mail address is read out of a mail program’s form, and "none" is none', () => {
+  const { rows } = customers('name,email\nA,Orders <a@example.com>\nB,none');
+  expect(rows.map(({ email }) => email)).toEqual(['a@example.com', null]);
+});
+
+test('a customer’s own price is taken, and not the list price beside it', () => {
+  const { rows } = readPricesCsv(Buffer.from('Customer,SKU,Price,Special Price\nDeli,A1,2.00,1.75'));
+  expect(rows).toMatchObject([{ price: '1.75' }]);
 });
 
 test('QuickBooks’ own list exports are understood', () => {
@@ -105,7 +132,7 @@ test('QuickBooks’ own list exports are understood', () => {
   ]);
   expect(list.ignoredColumns).toEqual(['Balance', 'Company']);
   const stock =
-    'Type,Item,Description,Sales Tax Code,Cost,Price\nPart,Chips:Salt,Salted chips,Tax,1,2.00\nPart,Rye,,Non,1,3.00';
+    'Type,Item,Description,Sales Tax Code,Cost,Price\nPart,Chips:Salt,Salted\\nchips,Tax,1,2.00\nPart,Rye,,Non,1,3.00';
   expect(items(stock).rows).toMatchObject([
     { code: 'Chips:Salt', name: 'Salted chips', taxable: true, price: '2' },
     { code: 'Rye', name: 'Rye', taxable: false, price: '3' },

@@ -29,9 +29,9 @@ function textOf(bytes: Uint8Array): string {
   }
 }
 
-/** A ruled line, such as -----, is as empty as a blank one. */
+/** A ruled line, such as -----, is as empty as a blank one, and so is a row of nothing but unticked checkboxes. */
 function hasContent(cell: string): boolean {
-  return !/^([-=_*`]{3,})?$/.test(cell.trim());
+  return !/^([-=_*`]{3,}|FALSE)?$/.test(cell.trim());
 }
 
 /** Visits each row that is not empty, until `visit` returns false. */

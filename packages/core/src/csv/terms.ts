@@ -7,12 +7,12 @@ import { quoted } from './cellText';
 type Terms = Pick<Customer, 'terms' | 'termsDays'>;
 
 const SPELLINGS: [StandardTerms, RegExp][] = [
-  ['cod', /^(cod|cash|cashondelivery|due(up)?onreceipt|net0|0)$/],
+  ['cod', /^(cod(cash|check)?|cash|cashondelivery|due(up)?onreceipt|net0|0)$/],
   ['net15', /^(net|n)?15(days)?$/],
   ['net30', /^(net|n)?30(days)?$/],
 ];
-/** "Net 60", or with a discount for paying early, "2% 10 Net 30". */
-const NET_DAYS = /^([\d.]+[%/] ?\d+,? )?net ?(\d{1,3})( days)?$/;
+/** "Net 60", "N/60" or "60 days" or, with a discount for paying early, "2% 10 Net 30" and "2/10, n/30". */
+const NET_DAYS = /^(?=.*[a-z])(?:([\d.]+[%/] ?\d+,? )?n(?:et)?[ /-]?)?(\d{1,3})(?: days?)?$/;
 
 function spelledAs(text: string): StandardTerms | undefined {
   const spelling = text.toLowerCase().replace(/[\s._/-]/g, '');

@@ -4,6 +4,7 @@ import { Decimal, centsToDecimal } from '../money/decimal';
 import { DOCUMENT_TYPE_LABELS, RETURN_REASON_LABELS, type SalesDocument } from '../records/document';
 import { PAYMENT_METHOD_LABELS, type Payment } from '../records/payment';
 import { termsLabel } from '../records/terms';
+import { typedPrice } from '../text/entries';
 import type { Catalog } from './catalog';
 import { cellOfText as text } from './cellText';
 import { csvText } from './csvText';
@@ -21,11 +22,6 @@ function byId<Entry extends { id: string }>(records: readonly Entry[] = []): Map
 
 const yesNo = (flag: boolean): string => (flag ? 'yes' : 'no');
 const degrees = (value: number | null): string => (value === null ? '' : Decimal(value).toFixed());
-
-function price(decimal: string): string {
-  const value = Decimal(decimal);
-  return value.round(2).eq(value) ? value.toFixed(2) : value.toFixed();
-}
 
 /** With `balances`, in cents by customer id, it adds a column that an import ignores. */
 export function customersCsv(catalog: Catalog, balances?: ReadonlyMap<string, number>): string {
@@ -56,19 +52,25 @@ export function itemsCsv({ items }: Catalog): string {
     barcode: ({ barcode }) => text(barcode),
     name: ({ name }) => text(name),
     category: ({ category }) => text(category),
-    price: ({ basePrice }) => price(basePrice),
+    price: ({ basePrice }) => typedPrice(basePrice),
     taxable: ({ taxable }) => yesNo(taxable),
     active: ({ active }) => yesNo(active),
   });
 }
 
+/** In the order of the catalog's customers, and then of its items. */
 export function pricesCsv(catalog: Catalog): string {
   const [customers, items] = [byId(catalog.customers), byId(catalog.items)];
-  return table(catalog.customerPrices, {
+  const places = new Map([...customers.keys(), ...items.keys()].map((id, place) => [id, place]));
+  const apart = (a: string, b: string): number => (places.get(a) ?? 0) - (places.get(b) ?? 0);
+  const prices = [...(catalog.customerPrices ?? [])].sort(
+    (a, b) => apart(a.customerId, b.customerId) || apart(a.itemId, b.itemId),
+  );
+  return table(prices, {
     customer: ({ customerId }) => text(customers.get(customerId)?.name ?? null),
     customerCode: ({ customerId }) => text(customers.get(customerId)?.code ?? null),
     itemCode: ({ itemId }) => text(items.get(itemId)?.code ?? null),
-    price: (record) => price(record.price),
+    price: (record) => typedPrice(record.price),
   });
 }
 
@@ -107,7 +109,7 @@ export function documentLinesCsv(documents: readonly DocumentToExport[]): string
     itemCode: ({ line }) => text(line.itemCode),
     itemName: ({ line }) => text(line.itemName),
     quantity: ({ type, line }) => (type === 'return' ? `-${line.qty}` : line.qty),
-    unitPrice: ({ line }) => price(line.unitPrice),
+    unitPrice: ({ line }) => typedPrice(line.unitPrice),
     discountPercent: ({ line }) => line.discountPct,
     lineTotal: (document) => signed(document, document.line.lineTotalCents),
     taxable: ({ line }) => yesNo(line.taxable),

@@ -1,7 +1,7 @@
-import { fractionToPercent, taxRateEntry, textField } from '@route-sales/core';
+import { fractionToPercent, taxRateEntry, textField, wholeNumberEntry } from '@route-sales/core';
 import { z } from 'zod';
 
-import { optionalEmail, optionalText, requiredText, wholeNumber } from '@/features/records/hooks/entryRules';
+import { optionalEmail, optionalText, requiredText } from '@/features/records/hooks/entryRules';
 import { type RecordForm, useRecordForm } from '@/features/records/hooks/useRecordForm';
 import { useDataContext } from '@/hooks/useDataContext';
 import { type Loadable, useStored } from '@/hooks/useStored';
@@ -9,7 +9,7 @@ import { askToConfirm } from '@/store/feedback';
 
 import { COUNTERS, type CompanySettings, getCompanySettings, updateCompany } from '../data/company';
 
-const counter = wholeNumber('The next number', 1, 99_999_999);
+const counter = wholeNumberEntry('The next number', 1, 99_999_999);
 const preferenceLock = z.string().transform((choice) => (choice === '' ? null : choice === 'true'));
 
 const rules = z.object({

@@ -3,14 +3,19 @@ import {
   STANDARD_TERMS,
   amountEntry,
   centsToDecimal,
+  emailListEntry,
   fractionToPercent,
+  latitudeEntry,
+  longitudeEntry,
+  stopOrderEntry,
   taxRateEntry,
   taxRatesField,
   textField,
+  wholeNumberEntry,
 } from '@route-sales/core';
 import { z } from 'zod';
 
-import { optionalEmail, optionalText, orBlank, requiredText, wholeNumber } from '@/features/records/hooks/entryRules';
+import { optionalText, orBlank, requiredText } from '@/features/records/hooks/entryRules';
 import { type RecordForm, useRecordForm } from '@/features/records/hooks/useRecordForm';
 import { useDataContext } from '@/hooks/useDataContext';
 import { type Loadable, useStored } from '@/hooks/useStored';
@@ -18,14 +23,6 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { type CustomerFormData, getCustomerFormData } from '../data/customerForm';
 import { createCustomer, updateCustomer } from '../data/saveCustomer';
-
-function coordinate(label: string, limit: number): z.ZodType<number | null, string> {
-  const degrees = z
-    .string()
-    .transform((typed) => Number(typed.replace(',', '.').replace('−', '-')))
-    .refine((value) => Math.abs(value) <= limit, `${label} must be a number from −${limit} to ${limit}`);
-  return orBlank(degrees);
-}
 
 /** The members of a tax group are joined by plus signs. */
 const ownTaxRates = z
@@ -47,15 +44,15 @@ const rules = z.object({
   name: requiredText('Name', 'name'),
   address: textField('address').trim(),
   phone: optionalText('code'),
-  email: optionalEmail,
+  email: orBlank(emailListEntry),
   code: optionalText('code'),
   routeId: orBlank(z.string()),
-  stopOrder: orBlank(wholeNumber('Stop order', 0, 1_000_000)),
-  lat: coordinate('Latitude', 90),
-  lng: coordinate('Longitude', 180),
+  stopOrder: orBlank(stopOrderEntry),
+  lat: orBlank(latitudeEntry),
+  lng: orBlank(longitudeEntry),
   priceLevelId: orBlank(z.string()),
   terms: requiredText('A name for the terms', 'code'),
-  termsDays: wholeNumber('Days to pay', 0, 1_000),
+  termsDays: wholeNumberEntry('Days to pay', 0, 1_000),
   creditLimitCents: orZero(amountEntry('Credit limit', 'zeroOrMore')),
   openingBalanceCents: orZero(amountEntry('Opening balance', 'any')),
   taxable: z.boolean(),

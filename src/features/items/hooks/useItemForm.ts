@@ -1,8 +1,8 @@
-import { joinedBarcode, priceEntry } from '@route-sales/core';
+import { joinedBarcode, priceEntry, typedPrice } from '@route-sales/core';
 import { z } from 'zod';
 
 import type { Stored } from '@/features/records/data/masterEdits';
-import { optionalText, requiredText, typedPrice } from '@/features/records/hooks/entryRules';
+import { optionalText, requiredText } from '@/features/records/hooks/entryRules';
 import { type RecordForm, useRecordForm } from '@/features/records/hooks/useRecordForm';
 import { useDataContext } from '@/hooks/useDataContext';
 import { useRootNavigation } from '@/navigation/useRootNavigation';

@@ -1,9 +1,8 @@
-import { formatPrice, priceEntry } from '@route-sales/core';
+import { formatPrice, priceEntry, typedPrice } from '@route-sales/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
-import { typedPrice } from '@/features/records/hooks/entryRules';
 import { useAction } from '@/hooks/useAction';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { guardedClose } from '@/hooks/useLeaveGuard';

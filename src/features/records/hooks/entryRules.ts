@@ -23,19 +23,3 @@ export function optionalText(limit: TextLimit): z.ZodType<string | null, string>
 }
 
 export const optionalEmail = orBlank(textField('name').pipe(emailEntry));
-
-export function wholeNumber(label: string, least: number, most: number): z.ZodType<number, string> {
-  const message = `${label} must be a whole number from ${least} to ${most.toLocaleString('en-US')}`;
-  return z
-    .string()
-    .trim()
-    .regex(/^\d+$/, message)
-    .transform(Number)
-    .refine((value) => value >= least && value <= most, message);
-}
-
-/** A stored price as it goes into a field: "2.5" → "2.50". */
-export function typedPrice(price: string): string {
-  const [whole, fraction = ''] = price.split('.');
-  return `${whole}.${fraction.padEnd(2, '0')}`;
-}

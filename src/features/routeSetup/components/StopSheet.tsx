@@ -1,15 +1,15 @@
+import { wholeNumberEntry } from '@route-sales/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
 import type { ListedCustomer } from '@/features/customers/data/searchCustomers';
-import { wholeNumber } from '@/features/records/hooks/entryRules';
 import { useAction } from '@/hooks/useAction';
 import { useEntryForm } from '@/hooks/useEntryForm';
 
 import { useStopCommands } from '../hooks/useRoutes';
 
-const rules = z.object({ position: wholeNumber('Stop number', 1, 1_000_000) });
+const rules = z.object({ position: wholeNumberEntry('Stop number', 1, 1_000_000) });
 
 interface StopSheetProps {
   customer: ListedCustomer;
