@@ -12,6 +12,8 @@ import {
   type UploadReply,
 } from '@route-sales/core';
 
+import type { PackedBody } from '../compression/port';
+
 export class HostError extends RuleError {
   constructor(
     readonly code: RefusalCode | 'unreachable',
@@ -33,6 +35,6 @@ export interface Host {
   login(request: LoginRequest): Promise<LoginReply>;
   register(credentials: Credentials, request: RegisterRequest): Promise<RegisterReply>;
   /** `packed` is the records' `packUpload`, from a caller that made it ahead of time. */
-  upload(credentials: Credentials, records: UploadEntry[], packed?: ArrayBuffer): Promise<UploadReply>;
+  upload(credentials: Credentials, records: UploadEntry[], packed?: PackedBody): Promise<UploadReply>;
   download(credentials: Credentials, query: DownloadQuery): Promise<DownloadReply>;
 }

@@ -17,16 +17,23 @@ import { gzip } from '../compression/gzip';
 import { type Credentials, type Host, HostError } from './host';
 import { packUpload } from './packUpload';
 
-const client = create({ timeout: 20_000, validateStatus: null, headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION } });
+const client = create({
+  timeout: 20_000,
+  validateStatus: null,
+  // Bodies come packed, and axios would parse one that is still text.
+  transformRequest: [],
+  headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION },
+});
 const pageSchema = z.compile(downloadReplySchema);
 const answersSchema = z.compile(uploadReplySchema);
+/** What a proxy answers when the server behind it does not. */
+const GATEWAY_STATUSES = [502, 503, 504];
 
-/** A GET, or with a body a compressed POST. A buffer is taken as compressed already. */
-export async function callHost<Reply>(
+async function callPacked<Reply>(
   url: string,
   schema: z.ZodType<Reply>,
   credentials: Partial<Credentials>,
-  body?: unknown,
+  body?: PackedBody,
   adapter?: AxiosAdapter,
 ): Promise<Reply> {
   const { token, licenseKey, syncToken } = credentials;
@@ -36,13 +43,7 @@ export async function callHost<Reply>(
     [SYNC_TOKEN_HEADER]: syncToken,
   };
   const packed = { ...headers, 'content-type': 'application/json', 'content-encoding': 'gzip' };
-  const sent =
-    body === undefined
-      ? client.get(url, { headers, adapter })
-      : client.post(url, body instanceof ArrayBuffer ? body : await gzip(JSON.stringify(body)), {
-          headers: packed,
-          adapter,
-        });
+  const sent = body ? client.post(url, body, { headers: packed, adapter }) : client.get(url, { headers, adapter });
   const { status, data } = await sent.catch(() => {
     throw new HostError('unreachable', 'The host did not answer. Check the signal and the host URL.');
   });
@@ -50,7 +51,24 @@ export async function callHost<Reply>(
   if (reply?.success) return reply.data;
   const refusal = refusalSchema.safeParse(data).data;
   if (refusal) throw new HostError(refusal.code, refusal.message);
-  throw new HostError('unreachable', 'That address did not answer as a Route Sales host. Check the host URL.');
+  throw new HostError(
+    'unreachable',
+    GATEWAY_STATUSES.includes(status)
+      ? 'The host is not running just now. Tell the office if this lasts.'
+      : 'That address did not answer as a Route Sales host. Check the host URL.',
+  );
+}
+
+/** A GET, or with a body a compressed POST. */
+export async function callHost<Reply>(
+  url: string,
+  schema: z.ZodType<Reply>,
+  credentials: Partial<Credentials>,
+  body?: unknown,
+  adapter?: AxiosAdapter,
+): Promise<Reply> {
+  const packed = body === undefined ? undefined : await gzip(JSON.stringify(body));
+  return callPacked(url, schema, credentials, packed, adapter);
 }
 
 function searchOf(query: object): URLSearchParams {
@@ -66,7 +84,7 @@ export function httpHost(hostUrl: string, adapter?: AxiosAdapter): Host {
     login: (request) => call('/auth/login', loginReplySchema, {}, request),
     register: (credentials, request) => call('/sync/register', registerReplySchema, credentials, request),
     upload: async (credentials, records, packed) =>
-      call('/sync/upload', answersSchema, credentials, packed ?? (await packUpload(records))),
+      callPacked(`${hostUrl}/sync/upload`, answersSchema, credentials, packed ?? (await packUpload(records)), adapter),
     download: (credentials, query) => call(`/sync/download?${searchOf(query)}`, pageSchema, credentials),
   };
 }

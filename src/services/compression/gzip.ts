@@ -1,5 +1,7 @@
+import type { PackedBody } from './port';
+
 /** In a browser and under Node the platform compresses, off the JavaScript thread. */
-export async function gzip(text: string): Promise<ArrayBuffer> {
+export async function gzip(text: string): Promise<PackedBody> {
   const { readable, writable } = new CompressionStream('gzip');
   const writer = writable.getWriter();
   const [packed] = await Promise.all([

@@ -2,6 +2,7 @@ import { type UploadEntry, type UploadReply, sendInBatches } from '@route-sales/
 
 import type { Credentials } from '@/services/api/host';
 import { packUpload } from '@/services/api/packUpload';
+import type { PackedBody } from '@/services/compression/port';
 
 import { nextTurn, whileAwaiting } from './overlap';
 import type { SyncContext } from './registration';
@@ -33,7 +34,7 @@ export async function sendEntries(
   { onSending, store, prepareSequel }: Steps,
 ): Promise<Answered | undefined> {
   let answered: Answered | undefined;
-  let ahead: { batch: UploadEntry[]; packed: ArrayBuffer } | undefined;
+  let ahead: { batch: UploadEntry[]; packed: PackedBody } | undefined;
   await sendInBatches(entries, async (batch, alreadySent, likelyNext) => {
     onSending(alreadySent);
     const packed = ahead?.batch === batch ? ahead.packed : await packUpload(batch);
