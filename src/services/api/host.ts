@@ -23,6 +23,10 @@ export class HostError extends RuleError {
   }
 }
 
+export function isRefusal(error: unknown, code: RefusalCode): error is HostError {
+  return error instanceof HostError && error.code === code;
+}
+
 export interface Credentials {
   token: string;
   licenseKey: string;

@@ -82,6 +82,33 @@ test('after a sign-out another user signs in over the cable, and sends the work 
   expect(await server.store.db.selectFrom('customers').select('id').execute()).toEqual([{ id: customer.id }]);
 });
 
+test('a lapsed license keeps no user out, and after its renewal only the new work goes up', async () => {
+  const { server, phone, settings, device } = await aPhone();
+  const setLastDay = (validUntil) => server.store.db.updateTable('licenses').set({ validUntil }).execute();
+  const signInWith = (licenseKey) => signInAt(phone, { ...settings, licenseKey, email: DRIVER, password: PASSWORD }, vi.fn());
+  await runSync(phone);
+  await setLastDay('2020-01-01');
+  await signOut(phone);
+  await expect(signInWith('AAAA-BBBB')).rejects.toMatchObject({ field: 'licenseKey' });
+  await signInWith(server.licenseKey);
+  expect((await device()).user).toMatchObject({ email: DRIVER });
+  const customer = await addCustomer(phone);
+  await expect(runSync(phone)).rejects.toMatchObject({ code: 'license_required' });
+
+  await setLastDay('2999-12-31');
+  const upload = vi.spyOn(phone.host, 'upload');
+  await runSync(phone);
+  expect(upload.mock.lastCall[1]).toMatchObject([{ id: customer.id }]);
+  expect(await server.store.db.selectFrom('customers').select('id').execute()).toEqual([{ id: customer.id }]);
+
+  // A copy of the database has no prefix of its own to sell under.
+  await setLastDay('2020-01-01');
+  await phone.secrets.set('installation', '');
+  for (const _ of ['first', 'second']) {
+    await expect(signInWith(server.licenseKey)).rejects.toMatchObject({ field: 'licenseKey' });
+  }
+});
+
 test('another company’s host gets no password until the user agrees to the change', async () => {
   const [{ phone, settings, device }, other] = [await aPhone(), await aServer()];
   await runSync(phone);

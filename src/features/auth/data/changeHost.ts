@@ -10,7 +10,7 @@ import {
 } from '@/features/sync/data/chooseHost';
 import { type SyncContext, register } from '@/features/sync/data/registration';
 import { credentialsOf } from '@/features/sync/data/runSync';
-import { HostError } from '@/services/api/host';
+import { HostError, isRefusal } from '@/services/api/host';
 
 export interface HostSettings {
   hostUrl: string;
@@ -45,7 +45,7 @@ export async function changeHost({ connect, ...context }: HostContext, settings:
   if (licenseKey !== device.licenseKey) {
     const synced = { ...context, host: connect(await chooseHost(connect, { ...device, ...settings })) };
     await register(synced, { ...(await credentialsOf(synced)), licenseKey }, false).catch((error: unknown) => {
-      if (!(error instanceof HostError && error.code === 'license_required')) throw error;
+      if (!isRefusal(error, 'license_required')) throw error;
       throw new RuleError('This key is unknown or has expired.', 'licenseKey');
     });
   }

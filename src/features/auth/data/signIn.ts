@@ -2,7 +2,7 @@ import { type LoginRequest, RuleError } from '@route-sales/core';
 
 import { getDevice, updateDevice } from '@/features/records/data/device';
 import { type SyncContext, identify, adoptRegistration } from '@/features/sync/data/registration';
-import { HostError } from '@/services/api/host';
+import { HostError, isRefusal } from '@/services/api/host';
 
 import { checkMayJoin, checkMayLeave, leaveCompany } from './membership';
 
@@ -24,7 +24,7 @@ function blame(field: keyof SignInDetails, code?: HostError['code'], message?: s
  */
 export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...login }: SignInDetails): Promise<void> {
   const { database, host, secrets } = context;
-  const { mode, hostCompanyId } = await database.read(getDevice);
+  const { mode, hostCompanyId, licenseKey: savedKey } = await database.read(getDevice);
   const { companyId } = await host
     .describe()
     .catch(blame('hostUrl', 'not_found', 'No Route Sales host answers there. Check the host URL.'))
@@ -33,14 +33,18 @@ export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...log
   if (changesCompany) await database.read(checkMayLeave);
   const { token, user } = await host.login(login).catch(blame('password', 'wrong_password'));
   if (mode !== 'synced') await database.read((db) => checkMayJoin(db, user));
+  const identity = await identify(context);
+  // A lapsed license stops sync, not selling, so a device that has its prefix lets the user in and registers later.
+  const canWait = mode === 'synced' && !changesCompany && identity.prefix !== undefined && licenseKey === savedKey;
   const registration = await host
-    .register({ token, licenseKey, syncToken: '' }, await identify(context))
+    .register({ token, licenseKey, syncToken: '' }, identity)
+    .catch((error: unknown) => (canWait && isRefusal(error, 'license_required') ? null : Promise.reject(error)))
     .catch(blame('licenseKey', 'license_required', 'License required: this key is unknown or has expired.'));
   await secrets.set('session', token);
   await database.write(async (tx) => {
     if (changesCompany) await leaveCompany(tx);
     if (mode !== 'synced') await tx.updateTable('outbox').set({ beforeJoin: true }).execute();
-    await adoptRegistration(tx, registration, mode !== 'synced' || changesCompany);
+    if (registration) await adoptRegistration(tx, registration, mode !== 'synced' || changesCompany);
     await updateDevice(tx, { mode: 'synced', hostUrl, licenseKey, user });
   });
 }

@@ -1,7 +1,7 @@
 import { type DownloadReply, countOf } from '@route-sales/core';
 
 import { getDevice } from '@/features/records/data/device';
-import { type Credentials, HostError } from '@/services/api/host';
+import { type Credentials, isRefusal } from '@/services/api/host';
 import type { Db } from '@/services/database/database';
 import type { SyncLogRow } from '@/services/database/tables';
 import { describeError } from '@/services/errors/describeError';
@@ -107,6 +107,16 @@ async function exchange(run: Run): Promise<void> {
   await uploadAndDownload(run);
 }
 
+/** A session that began under a lapsed license has only to register. If that is not enough, the server was restored. */
+function exchangeRegistered(run: Run): Promise<void> {
+  const registering = (afresh: boolean) => async (error: unknown) => {
+    if (!isRefusal(error, 'register_again')) throw error;
+    await register(run, await credentialsOf(run), afresh);
+    await exchange(run);
+  };
+  return exchange(run).catch(registering(false)).catch(registering(true));
+}
+
 /** Uploads, downloads and logs the run. A failure is logged and thrown, and leaves unsent records pending. */
 export async function runSync(context: SyncContext, onProgress?: Run['onProgress']): Promise<void> {
   const startedAt = context.now().toISOString();
@@ -123,11 +133,7 @@ export async function runSync(context: SyncContext, onProgress?: Run['onProgress
     await tx.deleteFrom('syncLog').where('id', 'in', beyond.limit(-1).offset(LOGGED_RUNS)).execute();
   }
   try {
-    await exchange(run).catch(async (error: unknown) => {
-      if (!(error instanceof HostError && error.code === 'register_again')) throw error;
-      await register(context, await credentialsOf(context), true);
-      await exchange(run);
-    });
+    await exchangeRegistered(run);
   } catch (error) {
     const message = describeError(error);
     await context.database.write(async (tx) => {

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { getDevice } from '@/features/records/data/device';
 import { useDataContext } from '@/hooks/useDataContext';
 import type { Loadable } from '@/hooks/useStored';
-import { HostError } from '@/services/api/host';
+import { isRefusal } from '@/services/api/host';
 import { callHost, httpHost } from '@/services/api/httpHost';
 import { secrets } from '@/services/secrets/secrets';
 
@@ -24,7 +24,7 @@ export function useHostApi(): HostApi {
       const url = await addressForSession(httpHost, await database.read(getDevice));
       const token = (await secrets.get('session')) ?? '';
       return callHost(url + path, schema, { token }, body).catch((error: unknown) => {
-        if (error instanceof HostError && error.code === 'signed_out') noteSignedOut(error);
+        if (isRefusal(error, 'signed_out')) noteSignedOut(error);
         throw error;
       });
     }
