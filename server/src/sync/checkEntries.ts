@@ -8,6 +8,7 @@ import {
   type UploadResult,
   type User,
   arithmeticFault,
+  isMasterKind,
   masterKey,
   unpackLines,
 } from '@route-sales/core';
@@ -53,7 +54,7 @@ const SCHEMAS = Object.fromEntries(
 export function checkUpload(sender: Sender, entries: UploadEntry[]): CheckedUpload {
   const answers: Answers = new Map();
   const checked = entries.flatMap((entry): Checked[] => {
-    if (entry.record === null && entry.kind in MASTER_SCHEMAS) return [{ sender, entry, record: null }];
+    if (entry.record === null && isMasterKind(entry.kind)) return [{ sender, entry, record: null }];
     const { data: record, error } = SCHEMAS[entry.kind].safeParse(unpackLines(entry).record);
     if (record && ('id' in record ? record.id : masterKey(entry.kind as 'levelPrices', record as never)) === entry.id) {
       return [{ sender, entry, record, wrongFigure: 'lines' in record ? arithmeticFault(record) : null }];

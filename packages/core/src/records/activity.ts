@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { documentSchema } from './document';
-import type { MasterKind } from './master';
+import { MASTER_SCHEMAS, type MasterKind } from './master';
 import { paymentSchema } from './payment';
 import { routeDaySchema } from './routeDay';
 
@@ -13,6 +13,8 @@ export type ActivityRecords = { [Kind in ActivityKind]: z.infer<(typeof ACTIVITY
 export const ACTIVITY_KINDS = Object.keys(ACTIVITY_SCHEMAS) as ActivityKind[];
 
 export type RecordKind = MasterKind | ActivityKind;
+
+export const isMasterKind = (kind: RecordKind): kind is MasterKind => kind in MASTER_SCHEMAS;
 
 export const RECORD_KIND_LABELS: Record<RecordKind, string> = {
   company: 'Company details',

@@ -6,6 +6,8 @@ import type { Db } from '@/services/database/database';
 import type { SyncLogRow } from '@/services/database/tables';
 import { describeError } from '@/services/errors/describeError';
 
+import { type UploadTally, acknowledge } from './acknowledge';
+import { readBacklog } from './backlog';
 import {
   type Position,
   awaitsDeletedCustomer,
@@ -18,7 +20,6 @@ import {
 import { whileAwaiting } from './overlap';
 import { type SyncContext, register } from './registration';
 import { type Answered, sendEntries } from './sendEntries';
-import { type UploadTally, acknowledge, unsentEntries } from './upload';
 
 /** Counts records. */
 export interface SyncProgress {
@@ -50,11 +51,11 @@ function storeAnswer({ database, tally }: Run, { batch, reply }: Answered): Prom
 }
 
 async function upload(run: Run, credentials: Credentials): Promise<Handover> {
-  const entries = await run.database.read(unsentEntries);
+  const backlog = await readBacklog(run.database);
   run.tally.rejected = 0;
   let position: Position | undefined;
-  const answered = await sendEntries(run, credentials, entries, {
-    onSending: (done) => run.onProgress?.({ phase: 'upload', done, total: entries.length }),
+  const answered = await sendEntries(run, credentials, backlog, {
+    onSending: (done) => run.onProgress?.({ phase: 'upload', done, total: backlog.size }),
     store: (earlier) => storeAnswer(run, earlier),
     prepareSequel: async () => void (position = await run.database.read(downloadPosition)),
   });

@@ -1,11 +1,15 @@
+import { aCompany, rowsOf } from '@tests/company';
 import { addCustomer, addItem } from '@tests/phone';
 import { sell } from '@tests/selling';
 import { startServer } from '@tests/server';
 import { syncedPhone } from '@tests/syncedPhone';
+import { aDocument } from '@tests/uploads';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { reviseActivity, saveActivity } from '@/features/records/data/activityRecords';
 import { unsyncedCount } from '@/features/records/data/outbox';
 
+import { SALES_AT_ONCE, readBacklog } from './backlog';
 import { runSync } from './runSync';
 
 const SALES = 90;
@@ -61,4 +65,27 @@ test('the last answer is stored although the download is cut off', async () => {
   const { syncWith, held, unsynced } = await aBacklog();
   await expect(syncWith({ download: cut })).rejects.toThrow('cut');
   expect([await held(), await unsynced()]).toEqual([SALES, 0]);
+});
+
+test('a long backlog is read a part at a time, and arrives whole with a void made on the way', async () => {
+  const { server, customer, phone } = await aCompany();
+  const invoices = Array.from({ length: SALES_AT_ONCE + 20 }, () => aDocument(customer, { isSample: false }));
+  await phone.database.write(async (tx) => {
+    for (const invoice of invoices) await saveActivity(tx, 'documents', invoice);
+  });
+  const backlog = await readBacklog(phone.database);
+  expect(await backlog.readFrom(0)).toHaveLength(SALES_AT_ONCE);
+  const [last] = await backlog.readFrom(backlog.size - 1);
+
+  const voided = invoices.find(({ id }) => id === last.id);
+  let voiding;
+  await runSync(phone, () => {
+    voiding ??= phone.database.write((tx) => reviseActivity(tx, 'documents', voided, { status: 'voided' }));
+  });
+  expect(await rowsOf(server, 'documents', 'id')).toHaveLength(invoices.length);
+  await runSync(phone);
+  expect(await phone.database.read(unsyncedCount)).toBe(0);
+  for (const side of [server, phone]) {
+    expect(await rowsOf(side, 'accounts', 'balanceCents')).toEqual([{ balanceCents: (invoices.length - 1) * 1000 }]);
+  }
 });

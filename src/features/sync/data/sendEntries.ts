@@ -4,6 +4,7 @@ import type { Credentials } from '@/services/api/host';
 import { packUpload } from '@/services/api/packUpload';
 import type { PackedBody } from '@/services/compression/port';
 
+import type { Backlog } from './backlog';
 import { nextTurn, whileAwaiting } from './overlap';
 import type { SyncContext } from './registration';
 
@@ -30,12 +31,12 @@ const MAX_EXCUSED_MS = 500;
 export async function sendEntries(
   { host, now }: SyncContext,
   credentials: Credentials,
-  entries: readonly UploadEntry[],
+  backlog: Backlog,
   { onSending, store, prepareSequel }: Steps,
 ): Promise<Answered | undefined> {
   let answered: Answered | undefined;
   let ahead: { batch: UploadEntry[]; packed: PackedBody } | undefined;
-  await sendInBatches(entries, async (batch, alreadySent, likelyNext) => {
+  async function send(batch: UploadEntry[], alreadySent: number, likelyNext: () => UploadEntry[]): Promise<number> {
     onSending(alreadySent);
     const packed = ahead?.batch === batch ? ahead.packed : await packUpload(batch);
     const syncToken = answered?.reply.syncToken ?? credentials.syncToken;
@@ -47,11 +48,16 @@ export async function sendEntries(
       else await nextTurn();
       const next = likelyNext();
       if (next.length > 0) ahead = { batch: next, packed: await packUpload(next) };
-      if (alreadySent + batch.length === entries.length) await prepareSequel();
+      if (alreadySent + batch.length === backlog.size) await prepareSequel();
       busyMs = now().getTime() - startedAt;
     });
     answered = { batch, reply };
     return now().getTime() - startedAt - Math.min(busyMs, MAX_EXCUSED_MS);
-  });
+  }
+  for (let start = 0; start < backlog.size; ) {
+    const entries = await backlog.readFrom(start);
+    await sendInBatches(entries, (batch, sent, likelyNext) => send(batch, start + sent, likelyNext));
+    start += entries.length;
+  }
   return answered;
 }
