@@ -23,7 +23,7 @@ import { uploadReceiver } from './upload';
 
 const header = (request: Pick<FastifyRequest, 'headers'>, name: string): string => String(request.headers[name] ?? '');
 
-export function syncRoutes(app: Api, store: Store, pageBytes = TRANSFER_BYTES): void {
+export function syncRoutes(app: Api, store: Store, mostPageBytes = TRANSFER_BYTES): void {
   const receiveUpload = uploadReceiver(store);
 
   app.post(
@@ -56,6 +56,7 @@ export function syncRoutes(app: Api, store: Store, pageBytes = TRANSFER_BYTES): 
       const license = await requireLicense(store, header(request, LICENSE_HEADER));
       const presented = header(request, SYNC_TOKEN_HEADER);
       const caller = await requireDevice(store.db, session, presented);
+      const pageBytes = Math.min(request.query.pageBytes ?? Infinity, mostPageBytes);
       const page = await store.read((db) =>
         readPage(db, caller.deviceId, request.query, { now: store.now(), pageBytes }),
       );

@@ -30,6 +30,7 @@ export const downloadQuerySchema = z.object({
   began: stampField.optional().describe('The `began` of the first page of this download'),
   routes: routeListField.optional().describe('Routes whose history the device holds as of `since`'),
   newRoutes: routeListField.optional().describe('Routes whose history it wants from the start'),
+  pageBytes: z.coerce.number().int().min(1_000).optional().describe('Asks for a page smaller than the usual one'),
 });
 
 /** The server's short number for a customer or item. Prices are many, and ids would be most of their bytes. */

@@ -4,6 +4,7 @@ import {
   type DownloadReply,
   MAX_FOLLOWED_ROUTES,
   NO_ROUTE,
+  TRANSFER_BYTES,
   rowCount,
 } from '@route-sales/core';
 import { sql } from 'kysely';
@@ -55,6 +56,12 @@ export async function downloadPosition(db: Db): Promise<Position> {
 
 export function queryAt({ since, after, began, routes, newRoutes }: Position): DownloadQuery {
   return { since, after, began, routes: routes.join() || undefined, newRoutes: newRoutes.join() || undefined };
+}
+
+/** The last sync may have failed because a whole page does not cross this link in time. */
+export async function pageBytesToAsk(db: Db): Promise<number | undefined> {
+  const lastRun = db.selectFrom('syncLog').select('ok').orderBy(sql`rowid`, 'desc').limit(1);
+  return (await lastRun.executeTakeFirst())?.ok === false ? TRANSFER_BYTES / 4 : undefined;
 }
 
 const rowsIn = (changes: Changes): number =>

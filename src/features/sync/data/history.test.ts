@@ -1,5 +1,6 @@
 import { aCompany, rowsOf, syncEach } from '@tests/company';
 import { balance, pay } from '@tests/paying';
+import { aCustomer } from '@tests/phone';
 import { takeBack } from '@tests/selling';
 import { DRIVER } from '@tests/server';
 import { syncedPhone } from '@tests/syncedPhone';
@@ -94,4 +95,20 @@ test('a download that is cut changes nothing, and goes on from its last page', a
   expect(asked[2]).toBe(asked[1]);
   expect(await rowsOf(phone, 'customerPrices', 'price')).toEqual([{ price: '8' }]);
   expect(await rowsOf(phone, 'items', 'basePrice')).toEqual([{ basePrice: '12' }, { basePrice: '13' }]);
+});
+
+test('a link too slow for a whole page gets smaller ones at the next sync, and only then', async () => {
+  const { server, phone } = await aCompany();
+  await server.save('customers', Array.from({ length: 600 }, () => aCustomer()));
+  const asked = [];
+  async function download(credentials, query) {
+    asked.push(query.pageBytes);
+    const page = await phone.host.download(credentials, query);
+    return page.changes.customers?.id.length > 500 ? Promise.reject(new Error('timed out')) : page;
+  }
+  const slow = { ...phone, host: { ...phone.host, download } };
+  await expect(runSync(slow)).rejects.toThrow('timed out');
+  await syncEach(slow, slow);
+  expect(await rowsOf(phone, 'customers', 'id')).toHaveLength(601);
+  expect(asked).toEqual([undefined, 45_000, 45_000, undefined]);
 });

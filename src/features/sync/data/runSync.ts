@@ -12,6 +12,7 @@ import {
   type Position,
   awaitsDeletedCustomer,
   downloadPosition,
+  pageBytesToAsk,
   piecesToStage,
   positionAfter,
   queryAt,
@@ -30,6 +31,7 @@ export interface SyncProgress {
 
 interface Run extends SyncContext {
   tally: UploadTally;
+  pageBytes?: number;
   onProgress?: (progress: SyncProgress) => void;
 }
 
@@ -67,7 +69,7 @@ async function download(run: Run, credentials: Credentials, handover: Handover):
   const { database, host } = run;
   const { answered } = handover;
   const ask = (from: Position, syncToken: string): Promise<DownloadReply> =>
-    host.download({ ...credentials, syncToken }, queryAt(from));
+    host.download({ ...credentials, syncToken }, { ...queryAt(from), pageBytes: run.pageBytes });
   let position = handover.position ?? (await database.read(downloadPosition));
   const first = ask(position, (answered?.reply ?? credentials).syncToken);
   let page: DownloadReply | undefined = await (answered
@@ -122,7 +124,7 @@ function exchangeRegistered(run: Run): Promise<void> {
 export async function runSync(context: SyncContext, onProgress?: Run['onProgress']): Promise<void> {
   const startedAt = context.now().toISOString();
   const tally: UploadTally = { sales: 0, rejected: 0, notes: new Set() };
-  const run = { ...context, tally, onProgress };
+  const run = { ...context, tally, onProgress, pageBytes: await context.database.read(pageBytesToAsk) };
   async function log(tx: Db, ok: boolean, message: string): Promise<void> {
     const direction = tally.sales > 0 ? 'up' : 'down';
     const finishedAt = context.now().toISOString();
