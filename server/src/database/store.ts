@@ -8,7 +8,7 @@ import { firstRelease } from './migrations/001-first-release';
 import { accounting } from './migrations/002-accounting';
 import { sharedHistory } from './migrations/003-shared-history';
 import { bookMarks } from './migrations/004-book-marks';
-import { reviewIndexes } from './migrations/006-review-indexes';
+import { reviewIndexes } from './migrations/005-review-indexes';
 import { EncodingPostgresDialect } from './postgresDialect';
 import type { Tables } from './tables';
 
@@ -40,7 +40,7 @@ const MIGRATIONS = {
   '002-accounting': accounting,
   '003-shared-history': sharedHistory,
   '004-book-marks': bookMarks,
-  '006-review-indexes': reviewIndexes,
+  '005-review-indexes': reviewIndexes,
 };
 
 async function withClock<T>(db: Db, now: Date, work: (change: Change) => Promise<T>): Promise<T> {
