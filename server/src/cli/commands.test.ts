@@ -1,6 +1,7 @@
 import { aCustomer } from '@tests/phone';
 import { DRIVER, PASSWORD, startServer } from '@tests/server';
 import { storeSales } from '@tests/serverRows';
+import { aDevice, aDocument, aPayment, saleEntry } from '@tests/uploads';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -98,7 +99,19 @@ test('revoking a device refuses its session, and its quarantined records are lis
     .insertInto('quarantine')
     .values({ ...held, deviceId: device.id, reason: 'bad\u001b[2Jtotal' })
     .execute();
-  expect(await run('quarantine', 'list')).toMatch(/sale +documents +R07 +now +held +bad \[2Jtotal/);
+  expect(await run('quarantine', 'list')).toMatch(/sale +Document +R07 +now +held +bad \[2Jtotal/);
+});
+
+test('a quarantined sale is listed as its driver knows it, and accepted by its id', async () => {
+  const customer = aCustomer();
+  await server.save('customers', [customer]);
+  const invoice = aDocument(customer, { number: 'R07-3', totalCents: 1_001 });
+  await (await aDevice(server)).upload([invoice, aPayment(aDocument(aCustomer()))].map(saleEntry));
+  const listed = await run('quarantine', 'list');
+  expect(listed).toMatch(/Invoice R07-3 · Corner Market · \$10.01 .* should be \$10.00/);
+  expect(listed).toMatch(/Cash · \$10.00 .* does not know this customer/);
+  await run('quarantine', 'accept', invoice.id);
+  expect(await run('export', 'documents')).toContain('R07-3');
 });
 
 test('a renewal works at once, runs on from the last day and keeps the tier', async () => {

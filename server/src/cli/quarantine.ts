@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 
 import type { Db } from '../database/store';
+import { describeSent } from '../sync/describeSent';
 import { decideQuarantined } from '../sync/quarantine';
 import { printTable } from './terminal';
 import type { WithStore } from './withStore';
@@ -9,13 +10,13 @@ async function listQuarantine(db: Db, { all = false }): Promise<void> {
   const records = await db
     .selectFrom('quarantine')
     .leftJoin('devices', 'devices.id', 'quarantine.deviceId')
-    .select(['quarantine.id', 'kind', 'prefix', 'receivedAt', 'state', 'reason'])
+    .select(['quarantine.id', 'kind', 'sent', 'prefix', 'receivedAt', 'state', 'reason'])
     .$if(!all, (query) => query.where('state', '=', 'held'))
     .orderBy('receivedAt')
     .execute();
-  const rows = records.map(({ id, kind, prefix, receivedAt, state, reason }) => ({
+  const rows = records.map(({ id, kind, sent, prefix, receivedAt, state, reason }) => ({
     Id: id,
-    Kind: kind,
+    Record: describeSent({ kind, sent }),
     Device: prefix ?? '',
     Received: receivedAt,
     State: state,
