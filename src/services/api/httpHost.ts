@@ -14,6 +14,7 @@ import { type AxiosAdapter, create } from 'axios';
 import { z } from 'zod';
 
 import { gzip } from '../compression/gzip';
+import type { PackedBody } from '../compression/port';
 import { type Credentials, type Host, HostError } from './host';
 import { packUpload } from './packUpload';
 

@@ -85,7 +85,8 @@ test('after a sign-out another user signs in over the cable, and sends the work 
 test('a lapsed license keeps no user out, and after its renewal only the new work goes up', async () => {
   const { server, phone, settings, device } = await aPhone();
   const setLastDay = (validUntil) => server.store.db.updateTable('licenses').set({ validUntil }).execute();
-  const signInWith = (licenseKey) => signInAt(phone, { ...settings, licenseKey, email: DRIVER, password: PASSWORD }, vi.fn());
+  const signInWith = (licenseKey) =>
+    signInAt(phone, { ...settings, licenseKey, email: DRIVER, password: PASSWORD }, vi.fn());
   await runSync(phone);
   await setLastDay('2020-01-01');
   await signOut(phone);
@@ -104,7 +105,7 @@ test('a lapsed license keeps no user out, and after its renewal only the new wor
   // A copy of the database has no prefix of its own to sell under.
   await setLastDay('2020-01-01');
   await phone.secrets.set('installation', '');
-  for (const _ of ['first', 'second']) {
+  for (let attempt = 1; attempt <= 2; attempt++) {
     await expect(signInWith(server.licenseKey)).rejects.toMatchObject({ field: 'licenseKey' });
   }
 });

@@ -54,14 +54,24 @@ export async function downloadPosition(db: Db): Promise<Position> {
   return { since, routes, newRoutes: wanted.filter((id) => !routes.includes(id)), done: 0, total: 0 };
 }
 
-export function queryAt({ since, after, began, routes, newRoutes }: Position): DownloadQuery {
-  return { since, after, began, routes: routes.join() || undefined, newRoutes: newRoutes.join() || undefined };
+export interface DownloadPlan {
+  position: Position;
+  pageBytes?: number;
 }
 
-/** The last sync may have failed because a whole page does not cross this link in time. */
-export async function pageBytesToAsk(db: Db): Promise<number | undefined> {
-  const lastRun = db.selectFrom('syncLog').select('ok').orderBy(sql`rowid`, 'desc').limit(1);
-  return (await lastRun.executeTakeFirst())?.ok === false ? TRANSFER_BYTES / 4 : undefined;
+/** Pages are smaller after a failed sync, which may have failed because a whole one does not cross the link in time. */
+export async function planDownload(db: Db): Promise<DownloadPlan> {
+  const lastRun = db
+    .selectFrom('syncLog')
+    .select('ok')
+    .orderBy(sql`rowid`, 'desc')
+    .limit(1);
+  const failed = (await lastRun.executeTakeFirst())?.ok === false;
+  return { position: await downloadPosition(db), pageBytes: failed ? TRANSFER_BYTES / 4 : undefined };
+}
+
+export function queryAt({ since, after, began, routes, newRoutes }: Position): DownloadQuery {
+  return { since, after, began, routes: routes.join() || undefined, newRoutes: newRoutes.join() || undefined };
 }
 
 const rowsIn = (changes: Changes): number =>

@@ -99,7 +99,10 @@ test('a download that is cut changes nothing, and goes on from its last page', a
 
 test('a link too slow for a whole page gets smaller ones at the next sync, and only then', async () => {
   const { server, phone } = await aCompany();
-  await server.save('customers', Array.from({ length: 600 }, () => aCustomer()));
+  await server.save(
+    'customers',
+    Array.from({ length: 600 }, () => aCustomer()),
+  );
   const asked = [];
   async function download(credentials, query) {
     asked.push(query.pageBytes);

@@ -9,11 +9,12 @@ import { describeError } from '@/services/errors/describeError';
 import { type UploadTally, acknowledge } from './acknowledge';
 import { readBacklog } from './backlog';
 import {
+  type DownloadPlan,
   type Position,
   awaitsDeletedCustomer,
   downloadPosition,
-  pageBytesToAsk,
   piecesToStage,
+  planDownload,
   positionAfter,
   queryAt,
   takePage,
@@ -31,7 +32,6 @@ export interface SyncProgress {
 
 interface Run extends SyncContext {
   tally: UploadTally;
-  pageBytes?: number;
   onProgress?: (progress: SyncProgress) => void;
 }
 
@@ -42,10 +42,10 @@ export async function credentialsOf({ database, secrets }: SyncContext): Promise
   return { token: (await secrets.get('session')) ?? '', licenseKey: licenseKey ?? '', syncToken: syncToken ?? '' };
 }
 
-/** What an upload leaves to the download: its last answer to store, and the position that it read while it waited. */
+/** What an upload leaves to the download: its last answer to store, and the plan that it read while it waited. */
 interface Handover {
   answered?: Answered;
-  position?: Position;
+  plan?: DownloadPlan;
 }
 
 function storeAnswer({ database, tally }: Run, { batch, reply }: Answered): Promise<void> {
@@ -55,22 +55,23 @@ function storeAnswer({ database, tally }: Run, { batch, reply }: Answered): Prom
 async function upload(run: Run, credentials: Credentials): Promise<Handover> {
   const backlog = await readBacklog(run.database);
   run.tally.rejected = 0;
-  let position: Position | undefined;
+  let plan: DownloadPlan | undefined;
   const answered = await sendEntries(run, credentials, backlog, {
     onSending: (done) => run.onProgress?.({ phase: 'upload', done, total: backlog.size }),
     store: (earlier) => storeAnswer(run, earlier),
-    prepareSequel: async () => void (position = await run.database.read(downloadPosition)),
+    prepareSequel: async () => void (plan = await run.database.read(planDownload)),
   });
-  return { answered, position };
+  return { answered, plan };
 }
 
 /** The next page is on its way while this one is stored. Says whether the download was from the start. */
 async function download(run: Run, credentials: Credentials, handover: Handover): Promise<boolean> {
   const { database, host } = run;
   const { answered } = handover;
+  const plan = handover.plan ?? (await database.read(planDownload));
   const ask = (from: Position, syncToken: string): Promise<DownloadReply> =>
-    host.download({ ...credentials, syncToken }, { ...queryAt(from), pageBytes: run.pageBytes });
-  let position = handover.position ?? (await database.read(downloadPosition));
+    host.download({ ...credentials, syncToken }, { ...queryAt(from), pageBytes: plan.pageBytes });
+  let { position } = plan;
   const first = ask(position, (answered?.reply ?? credentials).syncToken);
   let page: DownloadReply | undefined = await (answered
     ? whileAwaiting(first, () => storeAnswer(run, answered))
@@ -124,7 +125,7 @@ function exchangeRegistered(run: Run): Promise<void> {
 export async function runSync(context: SyncContext, onProgress?: Run['onProgress']): Promise<void> {
   const startedAt = context.now().toISOString();
   const tally: UploadTally = { sales: 0, rejected: 0, notes: new Set() };
-  const run = { ...context, tally, onProgress, pageBytes: await context.database.read(pageBytesToAsk) };
+  const run = { ...context, tally, onProgress };
   async function log(tx: Db, ok: boolean, message: string): Promise<void> {
     const direction = tally.sales > 0 ? 'up' : 'down';
     const finishedAt = context.now().toISOString();

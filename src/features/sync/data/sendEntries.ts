@@ -54,7 +54,7 @@ export async function sendEntries(
     answered = { batch, reply };
     return now().getTime() - startedAt - Math.min(busyMs, MAX_EXCUSED_MS);
   }
-  for (let start = 0; start < backlog.size; ) {
+  for (let start = 0; start < backlog.size;) {
     const entries = await backlog.readFrom(start);
     await sendInBatches(entries, (batch, sent, likelyNext) => send(batch, start + sent, likelyNext));
     start += entries.length;
