@@ -178,3 +178,10 @@ test.each([
   const body = jsonWith({ records: [saleEntry(aDocument(customer))] }, ['records', 0, 'record', 'lines'], json);
   expect(await call('POST', '/sync/upload', body)).toMatchObject({ status, message: expect.stringContaining(message) });
 });
+
+test('a record with many faults is rejected in one short line', async () => {
+  const sale = aDocument(customer, { lines: Array(1_000).fill({}) });
+  const lines = sale.lines.map((line) => ({ ...line, qty: 'one' }));
+  const [{ message }] = await device.upload([saleEntry({ ...sale, lines })]);
+  expect(message).toMatch(/^(lines\.\d\.qty: must be a decimal such as "12.5"; ){5}and 995 more$/);
+});

@@ -4,19 +4,13 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { ZodError } from 'zod';
 
+import { describeFaults } from './describeFaults';
 import { Refusal } from './refusal';
 
-const FIELDS_NAMED = 5;
 const FAULT = new Refusal(
   'server_fault',
   'The server had a fault. Try again, and tell the office if it keeps happening.',
 );
-
-function invalidFields(faults: readonly { path: string; message?: string }[]): Refusal {
-  const named = faults.slice(0, FIELDS_NAMED).map(({ path, message }) => `${path}: ${message}`);
-  if (faults.length > FIELDS_NAMED) named.push(`and ${faults.length - FIELDS_NAMED} more`);
-  return new Refusal('invalid', named.join('; '));
-}
 
 /** Null for an error that is not the caller's doing. */
 function refusalOf(error: Error, request: FastifyRequest): Refusal | null {
@@ -24,13 +18,11 @@ function refusalOf(error: Error, request: FastifyRequest): Refusal | null {
   if (error instanceof RuleError) {
     return new Refusal('invalid', error.field ? `${error.field}: ${error.message}` : error.message);
   }
-  if (error instanceof ZodError) {
-    return invalidFields(error.issues.map(({ path, message }) => ({ path: path.join('.'), message })));
-  }
+  if (error instanceof ZodError) return new Refusal('invalid', describeFaults(error.issues, 'request'));
   const { validation, validationContext, statusCode } = error as FastifyError;
   if (validation) {
-    const pathOf = (pointer: string): string => pointer.slice(1).replaceAll('/', '.') || `${validationContext}`;
-    return invalidFields(validation.map(({ instancePath, message }) => ({ path: pathOf(instancePath), message })));
+    const faults = validation.map(({ instancePath, message }) => ({ path: instancePath.split('/').slice(1), message }));
+    return new Refusal('invalid', describeFaults(faults, `${validationContext}`));
   }
   if (statusCode === 413) {
     const limit = request.routeOptions.bodyLimit.toLocaleString('en-US');

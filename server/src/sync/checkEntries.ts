@@ -14,6 +14,8 @@ import {
 } from '@route-sales/core';
 import { z } from 'zod';
 
+import { describeFaults } from '../http/describeFaults';
+
 export interface Sender {
   deviceId: string;
   role: User['role'];
@@ -61,7 +63,7 @@ export function checkUpload(sender: Sender, entries: UploadEntry[]): CheckedUplo
     }
     answers.set(entry, {
       status: 'rejected',
-      message: error ? z.prettifyError(error) : 'id differs from the record’s',
+      message: error ? describeFaults(error.issues, 'record') : 'id differs from the record’s',
     });
     return [];
   });
