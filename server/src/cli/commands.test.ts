@@ -129,6 +129,10 @@ test('renewing a license that never ends leaves it current', async () => {
   expect(await run('license', 'renew', server.licenseKey)).toMatch(/9999-12-31 +no +current/);
 });
 
+test('a backup is never written over the database', async () => {
+  await expect(run('backup', path.join(folder, 'route-sales.db'), '--replace')).rejects.toThrow('the database itself');
+});
+
 test('dates in the wrong order are refused, not exported as an empty file', async () => {
   await expect(run('export', 'payments', '--from', '2027-02-01', '--to', '2027-01-01')).rejects.toThrow(
     '--from is later',

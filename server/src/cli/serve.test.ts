@@ -94,12 +94,16 @@ test('serves HTTPS from certificate files', async () => {
   expect(await json(reply)).toMatchObject({ product: 'route-sales' });
 });
 
-test('a refused command prints one line and fails', () => {
-  const args = [...MAIN, 'user', 'add', 'a@example.com', '--password-stdin'];
-  expect(spawnSync(process.execPath, args, { env, input: 'short\n', encoding: 'utf8' })).toMatchObject({
+test.each([
+  ['user add a@example.com --password-stdin', 'A password is one line of 10 to 200 characters.'],
+  ['import items missing.csv', 'missing.csv: no such file or directory'],
+])('"%s" prints one line and fails', (command, line) => {
+  expect(
+    spawnSync(process.execPath, [...MAIN, ...command.split(' ')], { env, input: 'short\n', encoding: 'utf8' }),
+  ).toMatchObject({
     status: 1,
     stdout: '',
-    stderr: 'error: A password is one line of 10 to 200 characters.\n',
+    stderr: `error: ${line}\n`,
   });
 });
 

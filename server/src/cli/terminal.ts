@@ -1,6 +1,13 @@
+import { getSystemErrorMap } from 'node:util';
+
 /** Text from a device or a file must not be able to steer the terminal. */
 export function printable(text: string): string {
   return text.replace(/\p{Cc}+/gu, ' ');
+}
+
+/** A file's error reads as it does from other commands: "items.csv: no such file or directory". */
+export function describeFailure({ path, errno = 0, message, code }: NodeJS.ErrnoException): string {
+  return path ? `${path}: ${getSystemErrorMap().get(errno)?.[1]}` : message || `${code}`;
 }
 
 export function printTable(rows: readonly Record<string, string>[], whenEmpty: string): void {
