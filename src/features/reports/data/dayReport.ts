@@ -3,6 +3,8 @@ import { type DayTotals, type Payment, type RouteDay, RuleError, dayTotals } fro
 import type { StoredDay } from '@/features/route/data/openDay';
 import type { Db } from '@/services/database/database';
 
+import { withoutDismissed } from './withoutDismissed';
+
 export interface DayReport {
   day: StoredDay;
   /** Null for a day on no route. */
@@ -28,20 +30,25 @@ export async function dayReport(db: Db, routeDayId: string): Promise<DayReport> 
   const { routeName, ...day } = found;
   const documents = await db
     .selectFrom('documents')
-    .select(['type', 'status', 'totalCents'])
+    .select(['id', 'type', 'status', 'totalCents'])
     .where('routeDayId', '=', routeDayId)
     .execute();
   const payments = await db
     .selectFrom('payments')
-    .select(['method', 'status', 'amountCents'])
+    .select(['id', 'method', 'status', 'amountCents'])
     .where('routeDayId', '=', routeDayId)
     .execute();
-  return { day, routeName, totals: dayTotals(day, documents, payments) };
+  const totals = dayTotals(
+    day,
+    await withoutDismissed(db, 'documents', documents),
+    await withoutDismissed(db, 'payments', payments),
+  );
+  return { day, routeName, totals };
 }
 
 /** In the order taken, which is how they lie in the bag. */
-export function checksOfDay(db: Db, routeDayId: string): Promise<ListedCheck[]> {
-  return db
+export async function checksOfDay(db: Db, routeDayId: string): Promise<ListedCheck[]> {
+  const checks = await db
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
     .select(['payments.id', 'method', 'checkNo', 'amountCents', 'reversesPaymentId', 'customers.name as customerName'])
@@ -50,6 +57,7 @@ export function checksOfDay(db: Db, routeDayId: string): Promise<ListedCheck[]> 
     .where('status', '=', 'approved')
     .orderBy('createdAt')
     .execute();
+  return withoutDismissed(db, 'payments', checks);
 }
 
 /** Newest first. */

@@ -14,6 +14,7 @@ import { listUnpaidInvoices } from '@/features/payments/data/unpaidInvoices';
 import { checksOfDay, dayReport, listDays } from '@/features/reports/data/dayReport';
 import { startDay } from '@/features/route/data/openDay';
 
+import { decideQuarantined } from '../../../../server/src/sync/quarantine';
 import { looseEndsOf, settleDay } from './settleDay';
 
 const COUNTS = { countedCashCents: 14800, countedChecksCents: 4000 };
@@ -146,4 +147,22 @@ test("another phone's sales and money are no part of the day, though they pay do
     unpaidInvoices: [{ id: invoice.id, unpaidCents: 680 }],
     pendingCards: [],
   });
+});
+
+test('a sale and a check that the office dismissed count once when they are entered again', async () => {
+  const { server, customer, phone, sellOn } = await aCompany();
+  const enter = async () => [await sellOn(phone), await collect(phone, customer.id, 'check', 400, { checkNo: '7' })];
+  const damaged = await enter();
+  for (const table of ['documents', 'payments']) {
+    await phone.database.write((tx) => tx.updateTable(table).set({ localDate: 'damaged' }).execute());
+  }
+  await syncEach(phone);
+  for (const { id } of damaged) await server.store.write((change) => decideQuarantined(change, id, 'dismissed'));
+  await syncEach(phone);
+  const [, check] = await enter();
+
+  const dayId = await openDayId(phone);
+  const { totals } = await phone.database.read((db) => dayReport(db, dayId));
+  expect(totals).toMatchObject({ netSalesCents: 1080, expectedChecksCents: 400 });
+  expect(await phone.database.read((db) => checksOfDay(db, dayId))).toMatchObject([{ id: check.id }]);
 });
