@@ -9,10 +9,10 @@ import {
   type SalesDocument,
   documentTitle,
 } from '../records/document';
-import type { Payment } from '../records/payment';
+import { type Payment, isMoney } from '../records/payment';
 import { termsLabel } from '../records/terms';
 import { formatDate } from '../text/dates';
-import { tenderFigures } from './paymentPrintout';
+import { tenderFigures, unallocatedCents } from './paymentPrintout';
 import {
   type PrintSetting,
   type PrintedFigure,
@@ -65,22 +65,29 @@ function paymentGroups(document: SalesDocument, { payments, dueCents }: Document
   const share = (payment: Payment): number => shareOf(payment, document.id);
   const approved = payments.filter((payment) => payment.status === 'approved' && share(payment) !== 0);
   const settling = approved.filter((payment) => payment.method !== 'account');
-  const listed = (sign: number): PrintedFigure[] =>
-    settling.map((payment) => amount(settledBy(payment, document.id), sign * share(payment)));
-  if (document.type === 'return') return [listed(-1)];
+  const listed = (cents: (payment: Payment) => number): PrintedFigure[] =>
+    settling.map((payment) => amount(settledBy(payment, document.id), cents(payment)));
+  if (document.type === 'return') return [listed((payment) => -share(payment))];
 
+  // The invoice is the only receipt for money that was taken with it, so it shows that money whole.
+  const takenWithIt = settling.filter((payment) => payment.documentId === document.id && isMoney(payment.method));
+  const shown = (payment: Payment): number => (takenWithIt.includes(payment) ? payment.amountCents : share(payment));
   const paidCents = sumCents(settling, share);
-  // What the office or another driver took is in the amount due, so the paper needs it to add up.
+  const creditCents = sumCents(takenWithIt, unallocatedCents);
+  const otherDebtsCents = sumCents(settling, shown) - paidCents - creditCents;
+  // What the office or another driver took or undid is in the amount due, so the paper needs it to add up.
   const elsewhereCents = document.totalCents - paidCents - dueCents;
   const chargedCents = Math.min(sumCents(approved, share) - paidCents, dueCents);
   return [
     applicable(
-      ...listed(1),
-      elsewhereCents > 0 && amount('Other payments', elsewhereCents),
+      ...listed(shown),
+      elsewhereCents !== 0 && amount(elsewhereCents > 0 ? 'Other payments' : 'Adjustments', elsewhereCents),
       amount('Amount due', dueCents, true),
       chargedCents > 0 && amount('Charged on account', chargedCents),
+      otherDebtsCents > 0 && amount('Paid on earlier balance', otherDebtsCents),
+      creditCents > 0 && amount('Account credit', creditCents),
     ),
-    tenderFigures(settling.filter((payment) => payment.documentId === document.id)),
+    tenderFigures(takenWithIt.filter(({ id }) => !approved.some((other) => other.reversesPaymentId === id))),
   ];
 }
 

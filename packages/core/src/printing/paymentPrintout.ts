@@ -25,8 +25,12 @@ export function tenderFigures(payments: readonly Payment[]): PrintedFigure[] {
   return [amount('Cash tendered', tenderedCents), amount('Change', sumCents(withChange, changeCents))];
 }
 
+export function unallocatedCents({ amountCents, allocations }: Payment): number {
+  return amountCents - balanceOf(allocations);
+}
+
 function allocationFigures(payment: Payment): PrintedFigure[] {
-  const creditCents = payment.amountCents - balanceOf(payment.allocations);
+  const creditCents = unallocatedCents(payment);
   return applicable(
     ...payment.allocations.map((entry) => amount(entryTitle(entry), entry.cents)),
     isMoney(payment.method) && creditCents !== 0 && amount('Account credit', creditCents),
@@ -41,12 +45,12 @@ function slipTitle({ method, amountCents, reversesPaymentId }: Payment): string 
 }
 
 export function paymentPrintout(
-  payment: Payment,
+  payment: Payment & { reversed: boolean },
   customer: Pick<Customer, 'name' | 'address'> & { balanceCents: number },
   setting: PrintSetting,
 ): Printout {
   return {
-    ...blankPrintout(setting, slipTitle(payment), STATUS_MARKS[payment.status]),
+    ...blankPrintout(setting, slipTitle(payment), payment.reversed ? 'REVERSED' : STATUS_MARKS[payment.status]),
     facts: applicable(
       fact('Date', formatDate(payment.localDate)),
       // A payment has no number, and this is enough of its id to find it by.

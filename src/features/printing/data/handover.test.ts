@@ -1,6 +1,6 @@
 import { settlementOf } from '@route-sales/core';
-import { aCompany } from '@tests/company';
-import { pay as payInvoice } from '@tests/paying';
+import { aCompany, syncEach } from '@tests/company';
+import { markSynced, pay as payInvoice } from '@tests/paying';
 import { addCustomer, addItem, addMaster, sellingPhone } from '@tests/phone';
 import { anInvoice } from '@tests/printing/samples';
 import { sell, takeBack } from '@tests/selling';
@@ -10,6 +10,7 @@ import { expect, test } from 'vitest';
 
 import { closeOrder, voidDocument } from '@/features/documents/data/undoDocument';
 import { refundCredit, takePayment } from '@/features/payments/data/takePayment';
+import { undoPayment } from '@/features/payments/data/undoPayment';
 import { reviseActivity, saveActivity } from '@/features/records/data/activityRecords';
 import { requireOpenDay } from '@/features/route/data/openDay';
 import { runSync } from '@/features/sync/data/runSync';
@@ -62,6 +63,42 @@ test('a return, cash with change and a charge add up on the paper', async () => 
   expect(await figures(credit.id)).toEqual([
     ['Subtotal $11.00', 'Tax (8%) $0.88', 'Total credit $11.88'],
     ['Applied to Invoice R07-1 $11.88'],
+  ]);
+});
+
+test('a check for more than the invoice prints whole, with the credit that it leaves', async () => {
+  const { figures, pay } = await aSale();
+  await pay({ method: 'check', checkNo: '1042', amountCents: 5000 });
+  expect((await figures())[1]).toEqual(['Check 1042 $50.00', 'Amount due $0.00', 'Account credit $14.36']);
+});
+
+test('cash that was reversed and taken again gives its change once, and its first receipt says so', async () => {
+  const { phone, handover, figures, pay } = await aSale();
+  const first = await pay({ method: 'cash', amountCents: 3564, tenderedCents: 4000 });
+  await markSynced(phone, first.id);
+  await undoPayment(phone, first.id);
+  await pay({ method: 'cash', amountCents: 3564, tenderedCents: 5000 });
+  expect((await figures()).slice(1)).toEqual([
+    ['Cash $35.64', 'Cash reversal −$35.64', 'Cash $35.64', 'Amount due $0.00'],
+    ['Cash tendered $50.00', 'Change $14.36'],
+  ]);
+  expect((await handover()).changeDueCents).toBe(1436);
+  expect(await handover(first.id, 'payment')).toMatchObject({ changeDueCents: 0, printout: { marks: ['REVERSED'] } });
+});
+
+test('an invoice that two phones collected still adds up', async () => {
+  const { server, phone, sellOn } = await aCompany();
+  const other = await syncedPhone(server, DRIVER);
+  const invoice = await sellOn(phone);
+  await syncEach(phone, other);
+  for (const collector of [phone, other]) await payInvoice(collector, invoice, 'cash', 1080);
+  await syncEach(other, phone);
+  const { printout } = await phone.database.read((db) => getHandover(db, { kind: 'document', id: invoice.id }));
+  expect(worded(printout.figureGroups[1])).toEqual([
+    'Cash $10.80',
+    'Cash $10.80',
+    'Adjustments −$10.80',
+    'Amount due $0.00',
   ]);
 });
 

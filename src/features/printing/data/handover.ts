@@ -8,7 +8,6 @@ import {
   documentPrintout,
   paymentPrintout,
   settlementPrintout,
-  sumCents,
 } from '@route-sales/core';
 
 import { getLogo } from '@/features/company/data/logo';
@@ -19,6 +18,7 @@ import { accountOf } from '@/features/records/data/accounts';
 import { getCompany, getDevice } from '@/features/records/data/device';
 import { syncStatusOf } from '@/features/records/data/outbox';
 import { dayReport } from '@/features/reports/data/dayReport';
+import { withoutDismissed } from '@/features/reports/data/withoutDismissed';
 import { findOpenDay } from '@/features/route/data/openDay';
 import type { DataContext, Db } from '@/services/database/database';
 
@@ -29,7 +29,7 @@ export interface HandoverSubject {
 
 export interface Handover {
   printout: Printout;
-  /** Cash to give back, from today's payments. */
+  /** Cash to give back, from the last cash payment if it was taken today. */
   changeDueCents: number;
   /** Null for the settlement slip, which goes to the company's address. */
   customerId: string | null;
@@ -60,9 +60,8 @@ async function voidIfDismissed<Sale extends { id: string; status: string }>(
 }
 
 async function changeDue(db: Db, payments: readonly Payment[]): Promise<number> {
-  const today = await findOpenDay(db);
-  const taken = payments.filter(({ status, routeDayId }) => status === 'approved' && routeDayId === today?.id);
-  return sumCents(taken, changeCents);
+  const last = payments.findLast(({ method }) => method === 'cash');
+  return last?.status === 'approved' && last.routeDayId === (await findOpenDay(db))?.id ? changeCents(last) : 0;
 }
 
 async function documentHandover(db: Db, id: string): Promise<Handover> {
@@ -74,7 +73,7 @@ async function documentHandover(db: Db, id: string): Promise<Handover> {
     .select(['type', 'number'])
     .where('id', '=', document.sourceDocumentId)
     .executeTakeFirst();
-  const payments = await paymentsOfDocument(db, id);
+  const payments = await withoutDismissed(db, 'payments', await paymentsOfDocument(db, id));
   const standing = { payments, dueCents: await amountDueCents(db, document), source: source ?? null };
   const takenForThis = payments.filter((payment) => payment.documentId === id && document.status === 'finalized');
   return {
@@ -95,9 +94,15 @@ async function paymentHandover(db: Db, id: string): Promise<Handover> {
     .where('id', '=', payment.customerId)
     .executeTakeFirstOrThrow();
   const balanceCents = balanceOf(await accountOf(db, customer.id));
+  const reversal = await db
+    .selectFrom('payments')
+    .select('id')
+    .where((eb) => eb.and({ customerId: customer.id, reversesPaymentId: id, status: 'approved' }))
+    .executeTakeFirst();
+  const reversed = reversal !== undefined;
   return {
-    printout: paymentPrintout(payment, { ...customer, balanceCents }, await settingFor(db, payment)),
-    changeDueCents: await changeDue(db, [payment]),
+    printout: paymentPrintout({ ...payment, reversed }, { ...customer, balanceCents }, await settingFor(db, payment)),
+    changeDueCents: reversed ? 0 : await changeDue(db, [payment]),
     customerId: customer.id,
     email: customer.email,
   };
