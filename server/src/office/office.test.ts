@@ -84,6 +84,7 @@ beforeAll(async () => {
   await voidDocument(phone, (await sell(phone, { customerId, lines: [{ itemId, qty: 1 }] })).id);
   await collect(phone, customerId, 'cash', 10000);
   await collect(phone, customerId, 'cash', 2500, { status: 'voided' });
+  await collect(phone, customerId, 'credit', 0, { status: 'voided' });
   dayId = await openDayId(phone);
   await settleDay(phone, dayId, { countedCashCents: 14800, countedChecksCents: 0 });
   await storeWorkOf(phone, customer);

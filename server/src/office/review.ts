@@ -105,13 +105,14 @@ const overrides: ReviewQuery = async (db, page) => {
   }));
 };
 
-/** Payments too: a voided one lowers the cash that a driver must hand in. */
+/** Payments too: a voided one lowers the cash that a driver must hand in. An applied credit has no amount. */
 const voids: ReviewQuery = async (db, page) => {
+  const payments = db.selectFrom('payments').where(VOIDED).where('method', '!=', 'credit');
   const query = db
     .selectFrom('documents')
     .where(VOIDED)
     .select(['id', 'createdAt', 'totalCents as cents', sql<string | null>`id`.as('documentId')])
-    .unionAll(db.selectFrom('payments').where(VOIDED).select(['id', 'createdAt', 'amountCents as cents', 'documentId']))
+    .unionAll(payments.select(['id', 'createdAt', 'amountCents as cents', 'documentId']))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc');
   const records = await readPage(query, page);
