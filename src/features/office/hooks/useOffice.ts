@@ -38,12 +38,15 @@ export function useOfficeDays(routeId: string): HostPages<OfficeDay> {
   return useHostPages(routeId ? `/office/days?routeId=${routeId}` : '/office/days', officeDaysSchema);
 }
 
-export function useOfficeDay(routeDayId: string): Loadable<OfficeDay> {
-  return useHostQuery(`/office/days/${routeDayId}`, officeDaySchema);
-}
-
-export function useOfficeDocuments(routeDayId: string): HostPages<OfficeDocument> {
-  return useHostPages(`/office/days/${routeDayId}/documents`, officeDocumentsSchema);
+/** Reloading either reloads both, so that the totals agree with the documents under them. */
+export function useOfficeDay(routeDayId: string): { day: Loadable<OfficeDay>; documents: HostPages<OfficeDocument> } {
+  const day = useHostQuery(`/office/days/${routeDayId}`, officeDaySchema);
+  const documents = useHostPages(`/office/days/${routeDayId}/documents`, officeDocumentsSchema);
+  function reload(): void {
+    day.reload();
+    documents.reload();
+  }
+  return { day: { ...day, reload }, documents: { ...documents, reload } };
 }
 
 export function useOfficeDocument(documentId: string): Loadable<SalesDocument> {

@@ -9,7 +9,7 @@ import { SettlementPanel } from '@/features/settlement/components/SettlementPane
 import type { ScreenProps } from '@/navigation/types';
 
 import { PagedRows } from '../components/PagedRows';
-import { useOfficeDay, useOfficeDocuments } from '../hooks/useOffice';
+import { useOfficeDay } from '../hooks/useOffice';
 
 function DocumentTags({ status, unpaidCents, overridden }: OfficeDocument): ReactElement {
   if (status === 'voided') return <StatusTag label="Void" tone="danger" />;
@@ -23,10 +23,10 @@ function DocumentTags({ status, unpaidCents, overridden }: OfficeDocument): Reac
 
 export function OfficeDayScreen({ route, navigation }: ScreenProps<'OfficeDay'>): ReactElement {
   const { routeDayId } = route.params;
-  const documents = useOfficeDocuments(routeDayId);
+  const { day, documents } = useOfficeDay(routeDayId);
   return (
     <Page>
-      <Loaded from={useOfficeDay(routeDayId)}>
+      <Loaded from={day}>
         {({ localDate, status, routeName, driver, openingCashCents, settlement, totals }) => (
           <>
             <DayHeading localDate={localDate} status={status} routeName={routeName} />

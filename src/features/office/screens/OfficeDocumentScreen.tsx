@@ -1,4 +1,4 @@
-import { type DocumentLine, documentTitle, formatCents, formatInstant, formatPrice } from '@route-sales/core';
+import { type DocumentLine, documentTitle, formatCents, formatDate, formatPrice } from '@route-sales/core';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
@@ -30,7 +30,7 @@ export function OfficeDocumentScreen({ route }: ScreenProps<'OfficeDocument'>): 
                   {document.status === 'voided' && <StatusTag label="Void" tone="danger" />}
                 </Row>
                 <Typography variant="strong">{document.customerName}</Typography>
-                <Typography variant="caption">{formatInstant(document.createdAt)}</Typography>
+                <Typography variant="caption">{formatDate(document.localDate)}</Typography>
                 {document.poNumber ? <Typography variant="caption">PO {document.poNumber}</Typography> : null}
                 {document.closedReason !== null && (
                   <Typography>Closed without delivery: {document.closedReason}</Typography>
