@@ -35,8 +35,7 @@ function printedLine(line: DocumentLine): PrintedLine {
   const discount = Decimal(line.discountPct);
   return {
     code: line.itemCode,
-    name: line.itemName,
-    remark: line.returnReason ? RETURN_REASON_LABELS[line.returnReason] : null,
+    name: line.returnReason ? `${line.itemName} (${RETURN_REASON_LABELS[line.returnReason]})` : line.itemName,
     qty: Decimal(line.qty).toFixed(),
     unitPrice: formatPrice(line.unitPrice),
     discount: discount.eq(0) ? null : `${discount.toFixed()}%`,

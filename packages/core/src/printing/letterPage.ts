@@ -1,16 +1,7 @@
+import { linesByPage } from './pageBreaks';
 import { type PrintedFigure, type PrintedLine, type Printout, applicable } from './printout';
 
 export const PAGE_MARGIN_POINTS = 36;
-
-/** A cautious model of the page, in lines of text, for deciding where the table breaks. */
-const PAGE = {
-  lines: 57,
-  letterheadLines: 13,
-  signatureLines: 10,
-  rowPaddingLines: 0.5,
-  nameCharacters: 42,
-  codeCharacters: 12,
-};
 
 const STYLE = `
 @page { size: letter; margin: ${PAGE_MARGIN_POINTS}pt; }
@@ -68,34 +59,13 @@ function figureTable(figures: readonly PrintedFigure[], className: string): stri
   return `<table class="${className}">${rows.join('')}</table>`;
 }
 
-function nameOf({ name, remark }: PrintedLine): string {
-  return remark ? `${name} (${remark})` : name;
-}
-
 function lineTable(lines: readonly PrintedLine[]): string {
   const row = (tag: string, cells: string[]): string => `<tr>${cells.map((cell) => element(tag, cell)).join('')}</tr>`;
   const head = row('th', ['Code', 'Item', 'Qty', 'Unit price', 'Discount', 'Amount']);
   const body = lines.map((line) =>
-    row('td', [line.code, nameOf(line), line.qty, line.unitPrice, line.discount ?? '', line.total]),
+    row('td', [line.code, line.name, line.qty, line.unitPrice, line.discount ?? '', line.total]),
   );
   return `<table class="lines"><thead>${head}</thead><tbody>${body.join('')}</tbody></table>`;
-}
-
-/** The print engine on iOS does not repeat a table's header, so each page gets a table of its own. */
-function linesByPage({ lines, companyDetails, customer, facts, figureGroups }: Printout): PrintedLine[][] {
-  // The last line stays with the totals, so that they never stand on a page alone.
-  const closingLines = Math.max(PAGE.signatureLines, figureGroups.flat().length * 2);
-  const addressLines = [...companyDetails, customer?.address].join('\n').split('\n').length;
-  let room = PAGE.lines - PAGE.letterheadLines - Math.max(addressLines, facts.length);
-  const pages: PrintedLine[][] = [];
-  for (const [index, line] of lines.entries()) {
-    const textLines = Math.max(nameOf(line).length / PAGE.nameCharacters, line.code.length / PAGE.codeCharacters);
-    const height = Math.ceil(textLines) + PAGE.rowPaddingLines + (index === lines.length - 1 ? closingLines : 0);
-    if (pages.length === 0 || height > room) pages.push([]);
-    room = (height > room ? PAGE.lines : room) - height;
-    pages.at(-1)?.push(line);
-  }
-  return pages;
 }
 
 /** A whole HTML page for US Letter paper. It loads nothing and runs nothing. */

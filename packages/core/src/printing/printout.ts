@@ -10,9 +10,8 @@ export interface PrintedFigure {
 
 export interface PrintedLine {
   code: string;
+  /** On a return, with why the goods came back. */
   name: string;
-  /** Why the goods came back. */
-  remark: string | null;
   qty: string;
   unitPrice: string;
   discount: string | null;

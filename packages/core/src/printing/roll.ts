@@ -67,12 +67,9 @@ export function layOutRoll(printout: Printout, { columns, spell, logo, signature
     return rows.map((row) => textRow(row, emphasized));
   }
 
-  function line({ code, name, remark, qty, unitPrice, discount, total }: PrintedLine): RollRow[] {
+  function line({ code, name, qty, unitPrice, discount, total }: PrintedLine): RollRow[] {
     const label = `${qty} x ${unitPrice}${discount ? ` less ${discount}` : ''}`;
-    return [
-      ...flush(wrapped(`${code} ${name}${remark ? ` (${remark})` : ''}`)),
-      ...figure({ label, value: total }, '  '),
-    ];
+    return [...flush(wrapped(`${code} ${name}`)), ...figure({ label, value: total }, '  ')];
   }
 
   const { customer, marks, note } = printout;

@@ -59,7 +59,9 @@ test('a return, cash with change and a charge add up on the paper', async () => 
     ['Cash tendered $20.00', 'Change $5.00'],
   ]);
   expect((await handover()).changeDueCents).toBe(500);
-  expect((await handover(credit.id)).printout.lines).toMatchObject([{ qty: '1', remark: 'Stale' }]);
+  expect((await handover(credit.id)).printout.lines).toMatchObject([
+    { qty: '1', name: `${invoice.lines[0].itemName} (Stale)` },
+  ]);
   expect(await figures(credit.id)).toEqual([
     ['Subtotal $11.00', 'Tax (8%) $0.88', 'Total credit $11.88'],
     ['Applied to Invoice R07-1 $11.88'],
