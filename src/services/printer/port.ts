@@ -13,5 +13,7 @@ export interface PrinterPort {
   scan(onFound: (printer: NearbyPrinter) => void, signal: AbortSignal): Promise<void>;
   /** Connects once, to be sure that the device takes print data. */
   probe(printerId: string): Promise<void>;
+  /** Does the slow work that a first print with this logo would otherwise wait for. */
+  prepare(logo: string | null): void;
   print(printer: Printer, printout: Printout, onProgress: OnProgress): Promise<void>;
 }

@@ -1,17 +1,17 @@
 import { File, Paths } from 'expo-file-system';
 
 import { probeDevice, scanDevices, sendBytes } from './bleTransport';
-import type * as Encoding from './encoding/encodePrintout';
+import { encodePrintout } from './encoding/encodePrintout';
+import { logoDots } from './encoding/logoDots';
 import type { PrinterPort } from './port';
+
+const logoCache = (): File => new File(Paths.cache, 'logo-dots.json');
 
 export const printers: PrinterPort = {
   unsupported: null,
   scan: scanDevices,
   probe: probeDevice,
-  async print(printer, printout, onProgress) {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the encoders' tables out of start-up
-    const { encodePrintout } = require('./encoding/encodePrintout') as typeof Encoding;
-    const logoCache = new File(Paths.cache, 'logo-dots.json');
-    await sendBytes(printer.id, () => encodePrintout(printout, printer, logoCache), onProgress);
-  },
+  prepare: (logo) => void logoDots(logo, logoCache()),
+  print: (printer, printout, onProgress) =>
+    sendBytes(printer.id, () => encodePrintout(printout, printer, logoCache()), onProgress),
 };

@@ -34,6 +34,13 @@ export function useLetterhead(): Loadable<PrintSetting> {
   return useStored(letterhead);
 }
 
+/** Gets the logo ready while the driver reads the screen. A phone with no printer is spared the work. */
+export function usePreparedLogo(logo: string | null, hasPrinter: boolean): void {
+  useEffect(() => {
+    if (hasPrinter) printers.prepare(logo);
+  }, [logo, hasPrinter]);
+}
+
 export function usePairing(onPaired: (printerId: string) => void): Pairing {
   const commands = usePrinterCommands();
   const [nearby, setNearby] = useState<NearbyPrinter[] | null>(null);

@@ -3,17 +3,21 @@ import { NavigationContainer } from '@react-navigation/native';
 import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addCustomer, addItem, sellingPhone } from '@tests/phone';
 import { DECODERS } from '@tests/printing/decoders';
+import { aCacheFile, aLogo } from '@tests/printing/samples';
 import { sell } from '@tests/selling';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { NativeModules } from 'react-native';
 
+import { saveLogo } from '@/features/company/data/logo';
 import { printingScreens } from '@/navigation/groups/printing';
 import { Stack } from '@/navigation/Stack';
 import { RootProviders } from '@/providers/RootProviders';
 
 import { listPrinters, savePrinter } from '../data/pairedPrinters';
+
+let mockCacheFile;
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -24,7 +28,7 @@ jest.mock('expo-mail-composer', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((...parts) => ({ uri: parts.join('/'), move: jest.fn() })),
+  File: jest.fn((...parts) => ({ uri: parts.join('/'), move: jest.fn(), ...mockCacheFile })),
 }));
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -34,11 +38,12 @@ const press = async (name, role = 'button') => userEvent.press(await screen.find
 const storedDocuments = (phone) => phone.database.read((db) => db.selectFrom('documents').selectAll().execute());
 const printedText = (language) => DECODERS[language](receivedBytes()).rows.join('\n').replace(/ +/g, ' ');
 
-async function openHandover({ email = 'buyer@example.com', printer = ZEBRA } = {}) {
+async function openHandover({ email = 'buyer@example.com', printer = ZEBRA, logo = null } = {}) {
   const phone = await sellingPhone();
   const [customer, item] = [await addCustomer(phone, { email }), await addItem(phone, { basePrice: '11' })];
   const { id } = await sell(phone, { customerId: customer.id, lines: [{ itemId: item.id, qty: 3 }] });
   if (printer) await savePrinter(phone, printer);
+  if (logo) await saveLogo(phone, logo);
   render(
     <RootProviders data={phone}>
       <NavigationContainer initialState={{ routes: [{ name: 'Handover', params: { kind: 'document', id } }] }}>
@@ -52,6 +57,7 @@ async function openHandover({ email = 'buyer@example.com', printer = ZEBRA } = {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockCacheFile = aCacheFile();
   resetRadio();
   isAvailableAsync.mockResolvedValue(true);
   composeAsync.mockResolvedValue({ status: 'sent' });
@@ -96,6 +102,14 @@ test('a print that is cut off does not count, and the one after a whole print is
   resetRadio();
   await press('Print');
   await waitFor(() => expect(printedText('zpl')).toMatch(/COPY.*Amount due/s));
+});
+
+test('the logo is turned into dots before the first print is asked for', async () => {
+  await openHandover({ logo: aLogo(24, 8) });
+  const { bits } = JSON.parse(mockCacheFile.textSync());
+  await press('Print');
+  await screen.findByText('Sent to XXZQ320');
+  expect(DECODERS.zpl(receivedBytes()).images).toEqual([Buffer.from(bits)]);
 });
 
 test('a print that fails after the driver has moved on is still reported', async () => {

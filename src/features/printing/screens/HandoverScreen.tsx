@@ -12,7 +12,7 @@ import { HandoverSummary } from '../components/HandoverSummary';
 import { PrintStatus } from '../components/PrintStatus';
 import type { Handover } from '../data/handover';
 import { useHandover, useHandoverActions } from '../hooks/useHandover';
-import { usePairedPrinters } from '../hooks/usePrinters';
+import { usePairedPrinters, usePreparedLogo } from '../hooks/usePrinters';
 
 export function HandoverScreen({ route: { params } }: ScreenProps<'Handover'>): ReactElement {
   return (
@@ -26,6 +26,7 @@ function HandoverPage({ id, handover }: { id: string; handover: Handover }): Rea
   const { data: paired } = usePairedPrinters();
   const [chosenId, setChosenId] = useState<string>();
   const printer = paired?.find((candidate) => candidate.id === chosenId) ?? paired?.[0];
+  usePreparedLogo(handover.printout.logo, printer !== undefined);
   const emailButton = (
     <ActionButton label="E-mail PDF" icon="mail-outline" variant="secondary" onPress={email.run} busy={email.busy} />
   );
