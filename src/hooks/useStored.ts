@@ -59,7 +59,7 @@ export function useStored<Args extends unknown[], T>(query: Query<Args, T>, ...a
       if (queued || ![...changed].some((table) => tablesRead.has(table))) return;
       stale = true;
       // A command often leads to another screen, whose queries should not wait behind this one.
-      setTimeout(catchUp);
+      void database.idle().then(catchUp);
     });
     const stopWaiting = screen?.addListener('focus', catchUp);
     runAgain.current = refresh;

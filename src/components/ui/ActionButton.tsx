@@ -21,6 +21,7 @@ export type ActionLook = keyof typeof VARIANTS;
 interface ActionButtonProps {
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   variant?: ActionLook;
   size?: 'regular' | 'compact';
   icon?: GlyphName;
@@ -46,6 +47,7 @@ const Face = memo(function Face(props: ActionButtonProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
+      onPressIn={props.onPressIn}
       style={({ pressed }) => [
         styles.button,
         iconOnly ? styles.square : styles[size],

@@ -43,3 +43,41 @@ test('a commit announces the tables that it changed, and values come back as the
   expect(announced).not.toContain('items');
   expect(await phone.database.read((db) => db.selectFrom('customers').selectAll().execute())).toMatchObject([customer]);
 });
+
+test('a repeated look-up is answered without SQLite, and never with a changed or rolled-back value', async () => {
+  const real = openSqliteFile(':memory:');
+  const statements = [];
+  const file = { ...real, run: (sql, values) => (statements.push(sql), real.run(sql, values)) };
+  const { database } = await freshPhone({ file });
+  const prefix = async (db) => (await getDevice(db)).prefix;
+  await database.write((tx) => updateDevice(tx, { prefix: 'A' }));
+  expect(await database.read(prefix)).toBe('A');
+  statements.length = 0;
+  expect(await database.read(prefix)).toBe('A');
+  expect(statements).toEqual([]);
+
+  const abandoned = database.write(async (tx) => {
+    await updateDevice(tx, { prefix: 'B' });
+    throw new Error(await prefix(tx));
+  });
+  await expect(abandoned).rejects.toThrow('B');
+  expect(await database.read(prefix)).toBe('A');
+});
+
+test('no table changes without a statement that names it', async () => {
+  const file = openSqliteFile(':memory:');
+  await freshPhone({ file });
+  const { rows } = await file.run(`select sql from sqlite_master where sql is not null`, []);
+  expect(rows.filter(({ sql }) => /\b(trigger|view|on (delete|update))\b/i.test(sql))).toEqual([]);
+});
+
+test('idle waits out a read that follows a write', async () => {
+  const { database } = await freshPhone();
+  const order = [];
+  const command = database
+    .write((tx) => updateDevice(tx, { prefix: 'A' }))
+    .then(() => database.read(() => new Promise((resume) => setTimeout(resume, 20))))
+    .then(() => order.push('command'));
+  await Promise.all([command, database.idle().then(() => order.push('idle'))]);
+  expect(order).toEqual(['command', 'idle']);
+});

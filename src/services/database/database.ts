@@ -5,6 +5,8 @@ import { Kysely, sql } from 'kysely';
 import { firstRelease } from './migrations/001-first-release';
 import { sharedHistory } from './migrations/002-shared-history';
 import { openWork } from './migrations/003-open-work';
+import { rememberingLookups } from './rememberingLookups';
+import { tablesRead, tablesWritten } from './statementTables';
 import type { Tables } from './tables';
 
 /** What a query or a step of a command is given to run SQL on. */
@@ -19,6 +21,8 @@ export interface Database {
   subscribe(listener: (tables: ReadonlySet<string>) => void): () => void;
   /** Goes up with each statement that writes the table, committed or not. While it stands, nothing has changed. */
   writesTo(table: string): number;
+  /** Resolves once no read or write is running, and none has followed on from the last. */
+  idle(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -43,9 +47,6 @@ const decodeColumns = decodeColumnsPlugin({
   json: [...RECORD_COLUMNS.json, 'user', 'historyRouteIds', 'downloadCursor', 'body'],
 });
 
-const TABLES_READ = /\b(?:from|join) "?(\w+)/g;
-const TABLES_WRITTEN = /\b(?:into|update|delete from) "?(\w+)/g;
-
 /** Spares every start but the first the migrator's two inspections of the whole schema. */
 async function isUpToDate(db: Db): Promise<boolean> {
   const started = await sql`select 1 from sqlite_master where name = 'kysely_migration'`.execute(db);
@@ -54,16 +55,19 @@ async function isUpToDate(db: Db): Promise<boolean> {
   return done.rows.map(({ name }) => name).join() === Object.keys(MIGRATIONS).join();
 }
 
-export async function openDatabase(file: SqliteFile): Promise<Database> {
+export async function openDatabase(opened: SqliteFile): Promise<Database> {
+  const file = rememberingLookups(opened);
   const queue = new Mutex();
   const listeners = new Set<(tables: ReadonlySet<string>) => void>();
   const writes = new Map<string, number>();
-  let watch: { pattern: RegExp; onTable?: (table: string) => void } = { pattern: TABLES_READ };
+  let watch: { tablesOf: (statement: string) => string[]; onTable?: (table: string) => void } = {
+    tablesOf: tablesRead,
+  };
 
   const watchedFile: SqliteFile = {
     close: () => file.close(),
     run(statement, parameters) {
-      for (const [, table = ''] of statement.matchAll(watch.pattern)) watch.onTable?.(table);
+      for (const table of watch.tablesOf(statement)) watch.onTable?.(table);
       return file.run(statement, parameters);
     },
   };
@@ -73,14 +77,14 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
   return {
     read: (work, onTable) =>
       queue.runExclusive(() => {
-        watch = { pattern: TABLES_READ, onTable };
+        watch = { tablesOf: tablesRead, onTable };
         return work(db);
       }),
     async write(work) {
       const changed = new Set<string>();
       const result = await queue.runExclusive(() => {
         watch = {
-          pattern: TABLES_WRITTEN,
+          tablesOf: tablesWritten,
           onTable: (table) => {
             changed.add(table);
             writes.set(table, (writes.get(table) ?? 0) + 1);
@@ -96,6 +100,12 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
       return () => void listeners.delete(listener);
     },
     writesTo: (table) => writes.get(table) ?? 0,
+    async idle() {
+      do {
+        await queue.waitForUnlock();
+        await new Promise((resume) => setTimeout(resume));
+      } while (queue.isLocked());
+    },
     close: () => queue.runExclusive(() => db.destroy()),
   };
 }

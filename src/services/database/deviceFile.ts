@@ -1,13 +1,9 @@
 import type { SqliteFile } from '@route-sales/sql';
-import { type SQLiteStatement, openDatabaseAsync } from 'expo-sqlite';
-
-import { runSelect } from './runSelect';
-import { runStatement } from './runStatement';
+import { type SQLiteBindValue, type SQLiteStatement, openDatabaseAsync } from 'expo-sqlite';
 
 const KEPT_STATEMENTS = 150;
 /** A pragma acts when it is prepared, so it cannot be run again. */
 const REUSABLE = /^\s*(select|with|insert|update|delete|begin|commit)\b/;
-const ONLY_READS = /^\s*(select\b|with\b(?!.*\b(insert|update|delete)\b))/s;
 
 /**
  * The name `:memory:` gives a scratch database, which is gone once it is closed. Every call to SQLite crosses to
@@ -32,9 +28,10 @@ export async function openDeviceFile(name = 'route-sales.db'): Promise<SqliteFil
       const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
       kept.delete(sql);
       try {
-        const result = await (ONLY_READS.test(sql) ? runSelect : runStatement)(statement, parameters);
+        const result = await statement.executeAsync(parameters as SQLiteBindValue[]);
+        const rows = await result.getAllAsync();
         if (REUSABLE.test(sql)) kept.set(sql, statement);
-        return result;
+        return { rows, changes: result.changes };
       } finally {
         if (!kept.has(sql)) await statement.finalizeAsync();
       }

@@ -2,9 +2,11 @@ import { documentTitle } from '@route-sales/core';
 
 import { useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
+import { readAhead } from '@/services/database/readAhead';
 import { ask } from '@/store/feedback';
 
 import { startDraft } from '../data/drafts';
+import { editorSetting } from '../data/editorView';
 import { startDelivery } from '../data/fromDocument';
 import type { OpenWorkList } from '../data/openWork';
 import { useOpenEditor } from './useOpenEditor';
@@ -23,16 +25,31 @@ function askWhichOrder(orders: OpenWorkList['orders']): Promise<string | null> {
   });
 }
 
-/** As `useStartDocument`, but a new invoice first offers the orders that wait, so that none is billed twice. */
-export function useNewSale(customerId: string, { drafts, orders }: OpenWorkList): (type: 'order' | 'invoice') => void {
+export interface SaleLink {
+  onPressIn: () => void;
+  onPress: () => void;
+}
+
+/**
+ * Gives the props of a button that starts a sale, whose usual items are read while the finger is still down. A new
+ * invoice first offers the orders that wait, so that none is billed twice.
+ */
+export function useNewSale(
+  customerId: string,
+  { drafts, orders }: OpenWorkList,
+): (type: 'order' | 'invoice') => SaleLink {
   const context = useDataContext();
   const openEditor = useOpenEditor();
-  return useAction('Could not open the editor', async (type: 'order' | 'invoice') => {
+  const { run } = useAction('Could not open the editor', async (type: 'order' | 'invoice') => {
     const resumes = drafts.some((draft) => draft.type === type && draft.sourceDocumentId === null);
     const choice = type === 'invoice' && orders.length > 0 && !resumes ? await askWhichOrder(orders) : SEPARATE;
     if (choice === null) return;
     await openEditor(() =>
       choice === SEPARATE ? startDraft(context, type, customerId) : startDelivery(context, choice),
     );
-  }).run;
+  });
+  return (type) => ({
+    onPressIn: () => void readAhead(context.database, editorSetting, { type, customerId, sourceDocumentId: null }),
+    onPress: () => run(type),
+  });
 }

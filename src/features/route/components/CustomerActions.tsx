@@ -15,12 +15,12 @@ interface NewSaleProps extends Pick<CustomerStanding, 'defaultDocType' | 'openWo
 }
 
 export function NewSaleButtons({ customerId, defaultDocType, openWork }: NewSaleProps): ReactElement {
-  const startSale = useNewSale(customerId, openWork);
+  const saleLink = useNewSale(customerId, openWork);
   const otherType = defaultDocType === 'invoice' ? 'order' : 'invoice';
   return (
     <Row>
-      <ActionButton label={`New ${otherType}`} variant="secondary" grow onPress={() => startSale(otherType)} />
-      <ActionButton label={`New ${defaultDocType}`} grow onPress={() => startSale(defaultDocType)} />
+      <ActionButton label={`New ${otherType}`} variant="secondary" grow {...saleLink(otherType)} />
+      <ActionButton label={`New ${defaultDocType}`} grow {...saleLink(defaultDocType)} />
     </Row>
   );
 }

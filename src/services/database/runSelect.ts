@@ -1,1 +1,0 @@
-export { runStatement as runSelect } from './runStatement';
