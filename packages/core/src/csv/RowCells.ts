@@ -57,17 +57,18 @@ export class RowCells<Column extends string> {
     );
   }
 
-  flag(column: Column): Cell<boolean> {
+  private flag(column: Column): Cell<boolean> {
     const text = this.text(column);
     if (text == null) return text;
     if (YES.test(text) || NO.test(text)) return YES.test(text);
     throw new RuleError(`${this.label(column)} ${quoted(text)} must be yes or no`);
   }
 
-  /** For a header that asks the opposite of the field, as "Tax exempt" does of taxable. */
-  oppositeFlag(column: Column): Cell<boolean> {
-    const flag = this.flag(column);
-    return flag == null || SPELLED_OUT.test(this.written(column)) ? flag : !flag;
+  /** A file may ask the opposite of the field, as "Tax exempt" does of taxable. */
+  flagOrOpposite(column: Column, opposite: Column): Cell<boolean> {
+    if (this.has(column)) return this.flag(column);
+    const flag = this.flag(opposite);
+    return flag == null || SPELLED_OUT.test(this.written(opposite)) ? flag : !flag;
   }
 
   /** `entry` is the rule that a form applies to the same field. */

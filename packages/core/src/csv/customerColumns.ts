@@ -1,5 +1,5 @@
 import { ADDRESS_HEADERS } from './addressCells';
-import type { Layout } from './headers';
+import { type Layout, STATUS_HEADERS } from './headers';
 
 // prettier-ignore
 const HEADERS = {
@@ -16,11 +16,9 @@ const HEADERS = {
   terms: ['terms', 'payment terms', 'credit terms'],
   creditLimit: ['credit limit', 'limit'],
   openingBalance: ['opening balance', 'starting balance', 'beginning balance'],
-  taxable: ['taxable', 'is taxable', 'sales tax code', 'tax code'],
-  exempt: ['tax exempt', 'exempt'],
   lat: ['lat', 'latitude'],
   lng: ['lng', 'longitude', 'lon', 'long'],
-  active: ['active', 'is active', 'active status'],
+  ...STATUS_HEADERS,
 };
 
 export type CustomerColumn = keyof typeof HEADERS;

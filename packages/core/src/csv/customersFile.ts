@@ -42,6 +42,20 @@ function readEmail(cells: Cells): Cell<string> {
   throw new RuleError(`email ${quoted(written)} is not an e-mail address`);
 }
 
+/** A contact list may hold every number in one cell, "Phone: 555-0101 Fax: 555-0102". The first is kept. */
+function readPhone(cells: Cells): Cell<string> {
+  const listed =
+    /numbers/i.test(cells.heading('phone')) && /^\w+: *([^a-z]{7,30})/i.exec(cells.text('phone') ?? '')?.[1];
+  return listed ? listed.trim() : cells.code('phone');
+}
+
+/** Other programs write 0, 0 for no position, and directions to it would lead out to sea. */
+function readPosition(cells: Cells): Pick<CustomerCsvRow, 'lat' | 'lng'> {
+  const lat = cells.number('lat', 'coordinate', latitudeEntry);
+  const lng = cells.number('lng', 'coordinate', longitudeEntry);
+  return lat === 0 && lng === 0 ? { lat: null, lng: null } : { lat, lng };
+}
+
 function readCustomer(cells: Cells, readTerms: (text: string) => string): Omit<CustomerCsvRow, 'row'> {
   const [name, code] = [cells.text('name'), cells.code('code')];
   if (name === null) throw new RuleError('name required');
@@ -52,18 +66,17 @@ function readCustomer(cells: Cells, readTerms: (text: string) => string): Omit<C
     name,
     address: readAddress(cells, name),
     email: readEmail(cells),
-    phone: cells.code('phone'),
+    phone: readPhone(cells),
     route: cells.text('route'),
     terms: terms && readTerms(terms),
     creditLimitCents: unlimited ? 0 : cells.number('creditLimit', 'amount', creditLimit),
     code,
     priceLevel: cells.text('priceLevel'),
-    taxable: cells.has('taxable') ? cells.flag('taxable') : cells.oppositeFlag('exempt'),
+    taxable: cells.flagOrOpposite('taxable', 'exempt'),
     stopOrder: cells.number('stopOrder', 'amount', stopOrderEntry),
     openingBalanceCents: cells.number('openingBalance', 'amount', openingBalance),
-    lat: cells.number('lat', 'coordinate', latitudeEntry),
-    lng: cells.number('lng', 'coordinate', longitudeEntry),
-    active: cells.flag('active'),
+    ...readPosition(cells),
+    active: cells.flagOrOpposite('active', 'inactive'),
   };
 }
 

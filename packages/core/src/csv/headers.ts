@@ -11,12 +11,22 @@ export interface Layout<Column extends string> {
   numbers: readonly Column[];
   /** Headers that give away another kind of file, which would overwrite the wrong records. */
   foreign: { headers: readonly string[]; kind: string }[];
+  /** For a file with several price columns: the headers that say which is meant, and those that never are. */
+  price?: { sure: readonly string[]; never: RegExp };
 }
 
 export interface Header<Column extends string> {
   cells: readonly string[];
   positions: Map<Column, number>;
 }
+
+/** The yes-or-no columns that customers and items share, each with its opposite. */
+export const STATUS_HEADERS = {
+  taxable: ['taxable', 'is taxable', 'sales tax code', 'tax code'],
+  exempt: ['tax exempt', 'exempt', 'non-taxable'],
+  active: ['active', 'is active', 'active status'],
+  inactive: ['inactive', 'is inactive'],
+};
 
 /** "Credit_Limit ($)" and "creditLimit" are one header, and so are "Item #" and "Item No." */
 export function headerKey(header: string): string {
@@ -40,6 +50,14 @@ export function matchHeader<Column extends string>(cells: readonly string[], lay
   return { cells, positions };
 }
 
+/** A list with a case price and a unit price does not say which one to sell at. */
+function checkOnePrice(cells: readonly string[], { sure, never }: NonNullable<Layout<string>['price']>): void {
+  const prices = cells.filter((cell) => /price(each)?$|^wholesale$/.test(headerKey(cell)) && !never.test(cell));
+  if (prices.length < 2 || prices.some((cell) => sure.map(headerKey).includes(headerKey(cell)))) return;
+  const names = prices.slice(0, 3).map((cell) => quoted(cell.trim()));
+  throw new RuleError(`This file has several prices: ${names.join(', ')}. Rename the one to sell at to "${sure[0]}".`);
+}
+
 export function checkHeader<Column extends string>({ cells, positions }: Header<Column>, layout: Layout<Column>): void {
   const keys = cells.map(headerKey);
   for (const { headers, kind } of layout.foreign) {
@@ -58,6 +76,7 @@ export function checkHeader<Column extends string>({ cells, positions }: Header<
     if (keys.indexOf(keys[position] ?? '') === position) continue;
     throw new RuleError(`Two columns are headed ${quoted(cells[position] ?? '')}. Delete or rename one of them.`);
   }
+  if (layout.price) checkOnePrice(cells, layout.price);
 }
 
 export function ignoredHeaders({ cells, positions }: Header<string>): string[] {

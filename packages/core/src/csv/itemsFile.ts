@@ -1,7 +1,7 @@
 import { RuleError } from '../errors';
 import { priceEntry } from '../money/entry';
 import { joinedBarcode } from '../text/barcodeText';
-import { type Layout, headerKey } from './headers';
+import { type Layout, STATUS_HEADERS, headerKey } from './headers';
 import { type CsvContents, codeOrName, readRows } from './readRows';
 import type { Cell, RowCells } from './RowCells';
 
@@ -18,7 +18,7 @@ export interface ItemCsvRow {
   codeMayBeName?: true;
 }
 
-type Column = Exclude<keyof ItemCsvRow, 'row' | 'codeMayBeName'> | 'type';
+type Column = Exclude<keyof ItemCsvRow, 'row' | 'codeMayBeName'> | keyof typeof STATUS_HEADERS | 'type';
 
 // prettier-ignore
 const LAYOUT: Layout<Column> = {
@@ -30,13 +30,15 @@ const LAYOUT: Layout<Column> = {
       'description', 'item description', 'sales description', 'product description', 'desc'],
     category: ['category', 'item category', 'product category', 'group', 'department', 'dept'],
     price: ['price', 'base price', 'unit price', 'sales price', 'sale price', 'selling price', 'list price',
-      'sales price / rate', 'price each', 'rate', 'item price', 'sell price', 'wholesale price'],
-    taxable: ['taxable', 'is taxable', 'sales tax code', 'tax code', 'taxed', 'tax'],
-    active: ['active', 'is active', 'active status'],
+      'sales price / rate', 'price each', 'rate', 'item price', 'sell price', 'wholesale price', 'wholesale',
+      'regular price', 'case price'],
+    ...STATUS_HEADERS,
+    taxable: [...STATUS_HEADERS.taxable, 'taxed', 'tax'],
     type: ['type'],
   },
   required: [['code', 'name']],
   numbers: ['price'],
+  price: { sure: ['Price', 'Base price'], never: /cost|purchase|buy|vendor|supplier|retail|suggested/i },
   foreign: [
     { headers: ['customer', 'customername', 'customercode'], kind: 'customers or customer prices' },
     { headers: ['creditlimit'], kind: 'customers' },
@@ -44,7 +46,7 @@ const LAYOUT: Layout<Column> = {
 };
 
 /** QuickBooks keeps these in its item list, beside the goods. */
-const NOT_GOODS = /^(subtotal|discount|payment|sales tax( item| group)?)$/i;
+const NOT_GOODS = /^(subtotal|group|discount|payment|sales tax( item| group)?)$/i;
 
 function readItem(cells: RowCells<Column>): Omit<ItemCsvRow, 'row'> {
   const type = cells.text('type');
@@ -69,8 +71,8 @@ function readItem(cells: RowCells<Column>): Omit<ItemCsvRow, 'row'> {
     name,
     category: cells.text('category'),
     price,
-    taxable: cells.flag('taxable'),
-    active: cells.flag('active'),
+    taxable: cells.flagOrOpposite('taxable', 'exempt'),
+    active: cells.flagOrOpposite('active', 'inactive'),
     ...(name === undefined && isItemColumn && { codeMayBeName: true }),
   };
 }

@@ -16,16 +16,19 @@ export interface PriceCsvRow {
 
 type Column = Exclude<keyof PriceCsvRow, 'row'>;
 
+/** Beside one of these, a plain "Price" is the list price. */
+const OWN_PRICE = ['customer price', 'special price', 'custom price', 'contract price'];
+
 const LAYOUT: Layout<Column> = {
   headers: {
     customer: ['customer', 'customer name', 'company name', 'company', 'store', 'store name', 'client'],
     customerCode: ['customer code', 'customer no', 'customer id', 'cust no', 'account no', 'acct no'],
     itemCode: ['item code', 'sku', 'product code', 'item no', 'item id', 'product id', 'item', 'code'],
-    // Beside one of the others, a plain "Price" is the list price.
-    price: ['customer price', 'special price', 'custom price', 'contract price', 'price', 'unit price', 'rate'],
+    price: [...OWN_PRICE, 'price', 'unit price', 'rate'],
   },
   required: [['customer', 'customerCode'], ['itemCode'], ['price']],
   numbers: ['price'],
+  price: { sure: OWN_PRICE, never: /cost|list|base|regular|standard|retail|suggested/i },
   foreign: [],
 };
 

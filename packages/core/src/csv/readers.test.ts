@@ -117,9 +117,43 @@ test('an e-mail address is read out of a mail program’s form, and "none" is no
   expect(rows.map(({ email }) => email)).toEqual(['a@example.com', null]);
 });
 
+test('items and customers may be marked as exempt or inactive', () => {
+  const marks = [
+    { taxable: false, active: true },
+    { taxable: true, active: false },
+  ];
+  const text = 'name,Tax Exempt,Inactive\nA,TRUE,FALSE\nB,N,Inactive';
+  expect([items(text).rows, customers(text).rows]).toMatchObject([marks, marks]);
+});
+
+test('the first of a contact list’s phone numbers is kept', () => {
+  const numbers = 'Phone: (208) 555-0101 Fax: (208) 555-0102 Mobile: (208) 555-0103 Other: (208) 555-0104';
+  expect(customers(`Customer,Phone Numbers\nA,${numbers}`).rows).toMatchObject([{ phone: '(208) 555-0101' }]);
+});
+
+test('a position of 0, 0 is none', () => {
+  expect(customers('name,lat,lng\nA,0,0.000\nB,0,-78.5').rows).toMatchObject([
+    { lat: null, lng: null },
+    { lat: 0, lng: -78.5 },
+  ]);
+});
+
+test.each(['Case Price,Unit Price', 'Wholesale,List Price', 'Regular price,Sale price'])(
+  'an item file with the prices %s is refused until one is chosen',
+  (headers) =>
+    expect(() => items(`name,${headers}\nA,24,1`)).toThrow(/several prices.*Rename the one to sell at to "Price"/),
+);
+
+test.each(['Case Price,Price', 'Retail Price,Wholesale Price', 'Purchase Price,Sales Price', 'Pack,Case Price'])(
+  'of the columns %s, the second is the price',
+  (headers) => expect(items(`name,${headers}\nA,24,1`).rows).toMatchObject([{ price: '1' }]),
+);
+
 test('a customer’s own price is taken, and not the list price beside it', () => {
-  const { rows } = readPricesCsv(Buffer.from('Customer,SKU,Price,Special Price\nDeli,A1,2.00,1.75'));
-  expect(rows).toMatchObject([{ price: '1.75' }]);
+  const prices = (headers) => readPricesCsv(Buffer.from(`Customer,SKU,${headers}\nDeli,A1,2.00,1.75`)).rows;
+  expect(prices('Price,Special Price')).toMatchObject([{ price: '1.75' }]);
+  expect(prices('List Price,Price')).toMatchObject([{ price: '1.75' }]);
+  expect(() => prices('Price,Net Price')).toThrow('Rename the one to sell at to "customer price"');
 });
 
 test('QuickBooks’ own list exports are understood', () => {
@@ -140,11 +174,14 @@ test('QuickBooks’ own list exports are understood', () => {
 });
 
 test('the discounts, subtotals and taxes in QuickBooks’ item list do not become goods', () => {
-  const { rows, errors } = items('Type,Item,Price\nSubtotal,Sum,0\nSales Tax Item,State,6%\nService,Delivery,5');
+  const { rows, errors } = items(
+    'Type,Item,Price\nSubtotal,Sum,0\nSales Tax Item,State,6%\nGroup,Kit,0\nService,Delivery,5',
+  );
   expect(rows).toMatchObject([{ code: 'Delivery' }]);
   expect(errors.map(({ reason }) => reason)).toEqual([
     'a subtotal line, which is not something to sell',
     'a sales tax item line, which is not something to sell',
+    'a group line, which is not something to sell',
   ]);
 });
 

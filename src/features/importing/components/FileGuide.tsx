@@ -9,7 +9,7 @@ import { useSaveTemplate } from '../hooks/useSaveCsv';
 const GUIDES: Record<ImportKind, Record<string, string>> = {
   customers: {
     Columns:
-      'Name is required. Optional: address, email, phone, route, terms, credit limit, code, price level, taxable, stop order, opening balance, lat and lng.',
+      'Name is required. Optional: address, email, phone, route, terms, credit limit, code, price level, taxable, stop order, opening balance, lat and lng. To bring in what customers owe, head that column “Opening balance”.',
     Matching:
       'A row updates the customer with the same code, or else the same name. Any other row adds one. A new route name adds the route.',
   },
