@@ -3,6 +3,7 @@ import { button, expect, field, fill, openTab, screenshot, tap, test, text } fro
 import { leaveUnpaid } from '../support/paying';
 import { addLine, finalize, openCustomer, startDocument } from '../support/selling';
 import { heldDocuments, joinHost, startSyncedDay, stockHost } from '../support/sync';
+import { addRoute } from '../support/tables';
 
 test('an ended session waits for the sale in hand, and signing in sends it', async ({ page, server }) => {
   const sessions = () => server.store.db.selectFrom('sessions').select('userId').execute();
@@ -47,4 +48,23 @@ test('an ended session waits for the sale in hand, and signing in sends it', asy
   await fill(page, { 'E-mail': DRIVER, Password: PASSWORD });
   await tap(page, 'Sign in');
   await expect(button(page, 'Settle day')).toBeVisible();
+});
+
+test('an admin’s edits go up at sign-out, since a driver could not send them', async ({ page, server }) => {
+  await joinHost(page, server);
+  await addRoute(page, 'North');
+  await openTab(page, 'Settings');
+  await expect(text(page, '1 edit to send')).toBeVisible();
+  await screenshot(page, 'edit-waiting');
+
+  await page.route('**/sync/upload', (route) => route.abort());
+  await tap(page, 'Sign out');
+  await expect(text(page, /^1 edit could not be sent/)).toBeVisible();
+  await screenshot(page, 'sign-out-edits');
+  await tap(page, 'Cancel');
+
+  await page.unrouteAll();
+  await tap(page, 'Sign out');
+  await expect(text(page, /^Nothing is deleted from this device/)).toBeVisible();
+  expect(await server.store.db.selectFrom('routes').select('name').execute()).toEqual([{ name: 'North' }]);
 });

@@ -52,7 +52,14 @@ export function HostRows(): ReactElement | null {
         subtitle={`${user.role === 'admin' ? 'Admin' : 'Driver'} · device prefix ${prefix}`}
         leading={<Emblem icon="person-outline" />}
       />
-      <ActionButton label="Sign out" icon="log-out-outline" variant="plain" size="compact" onPress={signOut.run} />
+      <ActionButton
+        label="Sign out"
+        icon="log-out-outline"
+        variant="plain"
+        size="compact"
+        busy={signOut.busy}
+        onPress={signOut.run}
+      />
     </Panel>
   );
 }

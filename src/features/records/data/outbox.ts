@@ -1,4 +1,4 @@
-import type { RecordKind } from '@route-sales/core';
+import { MASTER_KINDS, type RecordKind } from '@route-sales/core';
 import { sql } from 'kysely';
 
 import type { Db } from '@/services/database/database';
@@ -35,13 +35,15 @@ export async function syncStatusOf(db: Db, kind: RecordKind, id: string): Promis
   return own ?? { state: 'synced', error: null, reachedHost: true };
 }
 
-/** Counts documents and payments only. */
-export async function unsyncedCount(db: Db): Promise<number> {
+async function countUnsent(db: Db, kinds: readonly RecordKind[]): Promise<number> {
   const { count } = await db
     .selectFrom('outbox')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('state', 'in', UNSENT_STATES)
-    .where('kind', 'in', ['documents', 'payments'])
+    .where('kind', 'in', kinds)
     .executeTakeFirstOrThrow();
   return count;
 }
+
+export const unsyncedCount = (db: Db): Promise<number> => countUnsent(db, ['documents', 'payments']);
+export const unsentEditCount = (db: Db): Promise<number> => countUnsent(db, MASTER_KINDS);

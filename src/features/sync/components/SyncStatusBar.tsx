@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { useSyncStatus } from '../hooks/syncStatus';
-import { useFailedCount, useLastSyncedAt, useUnsyncedCount } from '../hooks/useQueue';
+import { useFailedCount, useLastSyncedAt, useUnsentEditCount, useUnsyncedCount } from '../hooks/useQueue';
 import { SyncFailureNotice } from './SyncFailureNotice';
 import { SyncNowButton } from './SyncNowButton';
 import { lastSyncText, progressText } from './syncText';
@@ -23,6 +23,8 @@ function NetworkTag(): ReactElement {
 /** Always one line, so that a sync never moves the stops under the driver's thumb. */
 function ActivityLine(): ReactElement {
   const lastSync = lastSyncText(useLastSyncedAt(), useToday());
+  // The unsynced count leaves these out, so a new price would otherwise seem to have reached the drivers.
+  const edits = useUnsentEditCount();
   const activity = useSyncStatus(({ running, progress, failure }) => {
     if (running) return progressText(progress);
     return failure?.code === 'unreachable' ? 'Host out of reach' : null;
@@ -30,7 +32,7 @@ function ActivityLine(): ReactElement {
   return (
     <Row style={styles.line}>
       <Typography variant="caption" numberOfLines={1} style={styles.activity}>
-        {activity ?? lastSync}
+        {activity ?? (edits > 0 ? `${countOf(edits, 'edit')} to send` : lastSync)}
       </Typography>
       <Glyph name="chevron-forward" size={14} color={palette.textSoft} />
     </Row>

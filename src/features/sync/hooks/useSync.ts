@@ -15,6 +15,8 @@ import { NO_FAILURE, noteFailure, useSyncStatus } from './syncStatus';
 export interface SyncControl {
   /** Always tries, whatever the network state claims, and reports through `useSyncStatus`. */
   syncInBackground: () => void;
+  /** The same, for a caller that waits until the sync has ended, well or not. */
+  sync: () => Promise<void>;
   /** Changes the user or the host while no sync runs, and then syncs. Work that gives false changed nothing. */
   betweenSyncs: <T>(work: () => Promise<T>) => Promise<T>;
 }
@@ -39,7 +41,8 @@ async function syncOnce(context: DataContext, stop: AbortSignal): Promise<void> 
 export function useSync(): SyncControl {
   const context = useDataContext();
   return useMemo(() => {
-    const syncInBackground = (): void => void turns.request((stop) => syncOnce(context, stop));
+    const sync = (): Promise<void> => turns.request((stop) => syncOnce(context, stop));
+    const syncInBackground = (): void => void sync();
     async function betweenSyncs<T>(work: () => Promise<T>): Promise<T> {
       const cutShort = useSyncStatus.getState().running;
       let changed = false;
@@ -54,6 +57,6 @@ export function useSync(): SyncControl {
         if (changed || cutShort) syncInBackground();
       }
     }
-    return { syncInBackground, betweenSyncs };
+    return { sync, syncInBackground, betweenSyncs };
   }, [context]);
 }
