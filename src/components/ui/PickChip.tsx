@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
@@ -35,7 +35,7 @@ export function PickChip<Value extends string>(props: PickChipProps<Value>): Rea
     </View>
   );
   const picker = { 'aria-label': label, selectedValue: value, onValueChange: (picked: Value) => onChange(picked) };
-  const items = options.map((option) => <Picker.Item key={option.value} {...option} />);
+  const items = useMemo(() => options.map((option) => <Picker.Item key={option.value} {...option} />), [options]);
 
   // On iOS the picker is a wheel, shown in a sheet. Elsewhere it is a menu, laid unseen over the chip.
   if (Platform.OS === 'ios') {
