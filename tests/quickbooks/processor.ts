@@ -15,7 +15,11 @@ function retOf(file, record, wanted = []) {
   if (total !== undefined) {
     const open = dollars(file.openCents(record));
     const linked = file.links.filter(({ from }) => from === record);
-    const applied = linked.map(({ to, cents }) => ({ TxnID: to.TxnID, Amount: dollars(cents) }));
+    const applied = linked.map(({ to, cents, DiscountAmount }) => ({
+      TxnID: to.TxnID,
+      Amount: dollars(cents),
+      DiscountAmount,
+    }));
     const TotalAmount = dollars(total);
     const byType = {
       Invoice: { Subtotal: dollars(total - tax), SalesTaxTotal: dollars(tax), BalanceRemaining: open },

@@ -6,7 +6,7 @@ import type { PostingRow } from './tables';
 
 export const FLAG_PREFIX = 'accounting_';
 
-type FlagReason = 'total' | 'changed' | 'renamed' | 'unapplied' | 'unsent';
+type FlagReason = 'total' | 'tax' | 'changed' | 'renamed' | 'unapplied' | 'unsent';
 
 export function flagPosting(
   change: Change,

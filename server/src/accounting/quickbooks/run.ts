@@ -1,6 +1,6 @@
 import type { Change } from '../../database/store';
 import { type Posting, type Refused, nextPost, takePostReplies } from './posting/poster';
-import { STATUS } from './posting/refusals';
+import { meansUnavailable } from './posting/refusals';
 import { loadSetup } from './lists';
 import { publishAccounts } from './reading/publishAccounts';
 import { publishLists } from './reading/publishLists';
@@ -104,7 +104,7 @@ async function takePage(
 ): Promise<void> {
   const step = READ_STEPS[stage];
   for (const { name, code, message } of replies.filter(({ failed }) => failed)) {
-    const bearable = step.optional?.includes(name) || (step.featuresMayBeOff && code === STATUS.unavailable);
+    const bearable = step.optional?.includes(name) || (step.featuresMayBeOff && meansUnavailable(code));
     if (!bearable) throw new RunStopped(`QuickBooks refused a request (${name}). It said: ${message} (${code})`);
     if (stage in CHANGE_STEPS) run.refused[name] = code;
   }

@@ -10,6 +10,7 @@ import {
 
 import type { Db } from '../../../database/store';
 import { loadMaster } from '../../../records/master';
+import { flagPosting } from '../../flags';
 import { addMarks, clearMarks } from '../../marks';
 import { reopenDeliveredOrder } from '../../queue';
 import { loadDocuments, resolveAliases } from '../../records';
@@ -32,7 +33,7 @@ import {
 } from './guards';
 import { termsRefOf } from './listEntries';
 import { NEEDLESS, POSTED, type Plan, type PlanContext, waitFor } from './plan';
-import { STATUS } from './refusals';
+import { STATUS, meansUnavailable } from './refusals';
 import { lookAt } from './snapshots';
 import { taxCodeFor, taxItemCharging } from './tax';
 
@@ -66,7 +67,9 @@ async function orderLinksOf(
   const links: OrderLinks = new Map();
   const snapshot = work.snapshots?.[known.txnId];
   const [order] = await loadDocuments(db, [known.id]);
-  if (!order || !snapshot || snapshot.closed || snapshot.customerRef !== customerRef) return links;
+  if (!order || !snapshot || snapshot.customerRef !== customerRef) return links;
+  // QuickBooks cannot link to what is closed or already invoiced, and may say so with no more than a warning.
+  if (snapshot.closed || snapshot.invoiced) return links;
   const positions = new Map(order.lines.map(({ lineNo }, position) => [lineNo, position]));
   let last = -1;
   for (const { lineNo, sourceLineNo = 0, itemId } of invoice.lines) {
@@ -99,6 +102,13 @@ async function checkBilledByOffice(
   return billed;
 }
 
+/** Another item at the printed rate keeps the total, but may owe the tax to another agency. */
+function flagTaxItem({ change, row, setup }: PlanContext, expected: Expected, listId: string): Promise<void> {
+  const name = setup.taxItems.find((item) => item.listId === listId)?.name;
+  const message = `${expected.title} for ${expected.customerName} goes to QuickBooks with the tax item ${name}, because the customer's own does not charge the printed rate. Check that this is the right agency.`;
+  return flagPosting(change, row, 'tax', message);
+}
+
 async function planAdd(context: PlanContext, document: SalesDocument, expected: Expected): Promise<Plan> {
   const { change, row, work, setup, setting } = context;
   const { type, customerRef } = expected;
@@ -118,8 +128,12 @@ async function planAdd(context: PlanContext, document: SalesDocument, expected: 
   const links = order && (await orderLinksOf(context, document, order, itemRefs, customerRef));
 
   const customer = await loadListed(change.db, 'customers', customerRef ?? '');
+  const ownTaxItemRef = setup.salesTax && (customer?.taxItemRef || setup.salesTax.itemRef);
   const taxed = document.taxRates.length > 0;
   const taxItemRef = taxed ? taxItemCharging(setup, document.taxRates, customer?.taxItemRef) : undefined;
+  if (taxItemRef && ownTaxItemRef && taxItemRef !== ownTaxItemRef && document.taxCents > 0 && type !== 'SalesOrder') {
+    await flagTaxItem(context, expected, taxItemRef);
+  }
   // With no item at the printed rate, QuickBooks charges its own and the difference is flagged.
   const taxable = taxed && (taxItemRef !== undefined || document.taxCents > 0);
   const lines = document.lines.map((line) => ({
@@ -138,7 +152,7 @@ async function planAdd(context: PlanContext, document: SalesDocument, expected: 
     RefNumber: expected.refNumber,
     PONumber: fitText(document.poNumber, LIMITS.poNumber) || undefined,
     ...(type !== 'CreditMemo' && { TermsRef: ref(termsRefOf(setup, document.terms)), DueDate: document.dueDate }),
-    ItemSalesTaxRef: ref(taxItemRef ?? (setup.salesTax && (customer?.taxItemRef || setup.salesTax.itemRef))),
+    ItemSalesTaxRef: ref(taxItemRef ?? ownTaxItemRef),
     IsManuallyClosed: document.closedReason === null ? undefined : true,
     Memo: fitText([`Route Sales ${expected.title}`, document.note].filter(Boolean).join(': '), LIMITS.memo),
     IsToBePrinted: false,
@@ -173,7 +187,7 @@ export async function planDocument(context: PlanContext): Promise<Plan> {
   const expected = await loadExpected(context, document);
   const known = (await loadKnown(change.db, [row.id])).get(row.id);
   if (!known) {
-    const noOrders = type === 'order' && refused.SalesOrderQuery === STATUS.unavailable;
+    const noOrders = type === 'order' && meansUnavailable(refused.SalesOrderQuery);
     if (noOrders) return NEEDLESS;
     return status === 'voided' ? planUnsentVoid(context, expected) : planAdd(context, document, expected);
   }

@@ -55,7 +55,7 @@ export async function planUnsentVoid({ change, row }: PlanContext, expected: Exp
 
 export async function planVoid(context: PlanContext, known: TransactionRow, expected: Expected): Promise<Plan> {
   if (isGone(known) || context.work.done.includes('removed')) {
-    await clearFlags(context.change.db, [known.id], ['changed', 'total']);
+    await clearFlags(context.change.db, [known.id], ['changed', 'total', 'tax']);
     return POSTED;
   }
   // Without the answer to the add, a different total may as well be the office's edit as QuickBooks' tax.

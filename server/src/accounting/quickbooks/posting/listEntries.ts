@@ -9,7 +9,7 @@ import { readCustomer, readItem } from '../reading/listRecords';
 import { termsOf } from '../reading/masterRecords';
 import { externalGuid } from '../wire/ids';
 import { ref } from '../wire/qbxml';
-import { LIMITS, addressLines, fitName, fitText, nameSuffix } from '../wire/text';
+import { LIMITS, billingLines, fitName, fitText, nameSuffix } from '../wire/text';
 import type { XmlNode } from '../wire/xml';
 import { NEEDLESS, type Plan, type PlanContext, hold } from './plan';
 import { STATUS } from './refusals';
@@ -27,11 +27,12 @@ export async function planCustomer({ change: { db }, row, work, setup }: PlanCon
   const levelId = customer.priceLevelId ?? '';
   const level = (await loadMaster(db, 'priceLevels', [levelId])).get(levelId);
   const company = await db.selectFrom('company').select('taxRate').executeTakeFirst();
-  const address = Object.fromEntries(addressLines(customer.address).map((line, n) => [`Addr${n + 1}`, line]));
+  const Name = fitName(customer.name, LIMITS.customerName, work.plain ? nameSuffix(customer.id) : '');
+  const address = Object.fromEntries(billingLines(Name, customer.address).map((line, n) => [`Addr${n + 1}`, line]));
   const openingCents = customer.openingBalanceCents + (await carryHistory(db, customer.id));
   const owing = openingCents !== 0;
   const CustomerAdd = {
-    Name: fitName(customer.name, LIMITS.customerName, work.plain ? nameSuffix(customer.id) : ''),
+    Name,
     IsActive: customer.active,
     BillAddress: 'Addr1' in address ? address : undefined,
     Phone: fitText(customer.phone, LIMITS.phone) || undefined,

@@ -16,7 +16,7 @@ import { planDocument } from './documents';
 import { linkAdded, planCustomer, planItem } from './listEntries';
 import { planPayment } from './payments';
 import { type Effect, type Plan, type PlanContext, type Work, hold } from './plan';
-import { STATUS, describeRefusal, meansAbsent, natureOf } from './refusals';
+import { describeRefusal, meansAbsent, meansUnavailable, natureOf } from './refusals';
 import { readSnapshots } from './snapshots';
 
 const TRIES = 5;
@@ -134,7 +134,7 @@ async function noteRefusal(context: PlanContext, posting: Posting, effect: Effec
     return flagPosting(change, row, 'unapplied', `${effect.otherwise} QuickBooks said: ${reply.message}`);
   }
   if (effect && 'adds' in effect) {
-    if (effect.adds === 'SalesOrder' && reply.code === STATUS.unavailable) {
+    if (effect.adds === 'SalesOrder' && meansUnavailable(reply.code)) {
       return leave(change, posting, row, { state: 'needless' });
     }
     if (!work.plain && effect.plainerOn?.includes(reply.code)) return void (work.plain = true);

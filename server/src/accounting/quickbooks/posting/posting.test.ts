@@ -1,4 +1,5 @@
 import { dueDateOf } from '@route-sales/core';
+import { rowsOf } from '@tests/company';
 import { refTo } from '@tests/quickbooks';
 import { linkedOffice } from '@tests/quickbooks/office';
 import { requestProcessor } from '@tests/quickbooks/processor';
@@ -135,4 +136,57 @@ test('a credit from before the link, which names no transaction, is flagged for 
   );
   await run();
   expect([await office.balance(), await flags()]).toEqual([580, [expect.stringContaining('Apply it in QuickBooks')]]);
+});
+
+const netting = (debt, credit, cents) =>
+  aPayment('credit', office.customer, 0, [
+    [debt, cents],
+    [credit, -cents],
+  ]);
+
+test.each(['return', 'overpayment'])('a %s is set against one invoice twice', async (kind) => {
+  const sale = invoice();
+  const credit =
+    kind === 'return'
+      ? aDocument('return', office.customer, office.item, '1')
+      : aPayment('cash', office.customer, 1_080);
+  await arrive(sale, credit, netting(sale, credit, 80), netting(sale, credit, 1_000));
+  await run();
+  expect([await account(), await flags()]).toEqual([[], []]);
+});
+
+test('a payment to which the office added a discount is flagged, and not reapplied', async () => {
+  const [paid, due] = [invoice(), invoice()];
+  const check = aPayment('check', office.customer, 1_500, [[paid, 1_080]]);
+  await arrive(paid, due, check);
+  await run();
+  office.file.links[0].DiscountAmount = '0.20';
+  const reversal = aPayment('check', office.customer, -1_500, [[paid, -1_080]], { reversesPaymentId: check.id });
+  await arrive(netting(due, check, 420), reversal);
+  expect((await run()).requests.join()).not.toContain('ReceivePaymentMod');
+  expect(await flags()).toHaveLength(2);
+});
+
+test('a second delivery of an order links to none of its lines', async () => {
+  const order = aDocument('order', office.customer, office.item, '1');
+  const deliveries = [1, 2].map(() => invoice('1', { sourceDocumentId: order.id }));
+  await arrive(order, ...deliveries);
+  await run();
+  expect(deliveries.map(({ number }) => 'LinkToTxn' in office.txn(number).lines[0])).toEqual([true, false]);
+});
+
+test('a sale that posts with another agency’s tax item, to keep its total, is flagged', async () => {
+  office.file.add('ItemSalesTax', 'Next county', { TaxRate: '8' });
+  office.file.touch(office.file.find('State tax'), { TaxRate: '8.25' });
+  await arrive(invoice());
+  await run();
+  expect([posted(), await flags()]).toEqual([['Invoice 1080'], [expect.stringContaining('tax item Next county')]]);
+});
+
+test('a new customer’s name heads its address in QuickBooks only', async () => {
+  const customer = aCustomer('Deli', { address: '1 Main St\nŁódź' });
+  await office.server.save('customers', [customer]);
+  await run();
+  expect(office.file.find('Deli').BillAddress).toEqual({ Addr1: 'Deli', Addr2: '1 Main St', Addr3: 'Lódz' });
+  expect(await rowsOf(office.server, 'customers', 'address')).toContainEqual({ address: customer.address });
 });

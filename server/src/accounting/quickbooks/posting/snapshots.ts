@@ -11,6 +11,8 @@ export interface Snapshot {
   openCents: number;
   /** For a credit memo or a payment: what it is applied to, by TxnID. */
   applied: Record<string, number>;
+  /** For a payment: the office has given a discount with it. */
+  discounted: boolean;
   /** For an order: closed by hand, or invoiced in full. */
   closed: boolean;
   /** For an order: invoiced, in full or in part. */
@@ -54,6 +56,7 @@ export function readSnapshots(replies: readonly Reply[]): Snapshots {
         receivablesRef: refAt(node, 'ARAccountRef'),
         openCents: ledger?.open ? centsAt(node, ledger.open) : 0,
         applied: Object.fromEntries(links.map((link) => [textAt(link, 'TxnID'), Math.abs(centsAt(link, 'Amount'))])),
+        discounted: links.some((link) => centsAt(link, 'DiscountAmount') !== 0),
         closed: textAt(node, 'IsManuallyClosed') === 'true' || fullyInvoiced,
         invoiced: fullyInvoiced || lines.some((line) => decimalAt(line, 'Invoiced') !== '0'),
         lines: lines.map((line) => ({

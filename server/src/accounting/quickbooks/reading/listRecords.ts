@@ -110,6 +110,9 @@ export function readSetup(replies: readonly Reply[]): CompanySetup {
   }));
   const codeThatIs = (taxable: boolean): string =>
     taxCodes.find((code) => code.active && code.taxable === taxable)?.listId ?? '';
+  const taxItems = readTaxItems(replies);
+  // A file keeps its tax items when sales tax is switched off, so only its preferences can say that it is.
+  const chargesTax = preferences ? tax !== undefined : taxItems.length > 0;
   const levels = child(preferences, 'SalesAndCustomersPreferences', 'PriceLevels');
   return {
     accounts: returned(replies, 'Account').map((node) => ({
@@ -133,9 +136,8 @@ export function readSetup(replies: readonly Reply[]): CompanySetup {
       })),
     ],
     taxCodes,
-    // A file keeps its tax items when sales tax is switched off, and refuses any request that names one.
-    taxItems: tax ? readTaxItems(replies) : [],
-    salesTax: tax
+    taxItems: chargesTax ? taxItems : [],
+    salesTax: chargesTax
       ? {
           itemRef: refAt(tax, 'DefaultItemSalesTaxRef'),
           taxableRef: refAt(tax, 'DefaultTaxableSalesTaxCodeRef') || codeThatIs(true),

@@ -1,6 +1,6 @@
-import { refTo } from '@tests/quickbooks';
+import { Refused, refTo } from '@tests/quickbooks';
 import { linkedOffice } from '@tests/quickbooks/office';
-import { aCustomer, anItem } from '@tests/quickbooks/sales';
+import { aCustomer, aDocument, anItem } from '@tests/quickbooks/sales';
 import { expect, test } from 'vitest';
 
 const office = linkedOffice({ empty: true });
@@ -60,4 +60,16 @@ test('with sales tax and price levels switched off, phones apply neither and sal
   expect((await run()).error).toBeNull();
   expect([posted(), await office.flags()]).toEqual([['Invoice 1000'], [expect.stringContaining('printed as $10.80')]]);
   expect([await rows('customers'), await rows('priceLevels')]).toMatchObject([[{ taxRates: [] }], [{ active: false }]]);
+});
+
+test.each([1030, 3250])('an edition that answers %i for its preferences and orders still taxes sales', async (code) => {
+  office.file.intercept = (name) => {
+    if (/^(Preferences|SalesOrder)/.test(name)) throw new Refused(code, 'Not supported.');
+  };
+  await office.server.save('customers', [office.customer]);
+  await office.server.save('items', [office.item]);
+  const order = aDocument('order', office.customer, office.item, '1');
+  await office.arrive(order, office.invoice('1', { sourceDocumentId: order.id }));
+  await run();
+  expect([posted(), await rows('customers')]).toMatchObject([['Invoice 1080'], [{ taxRates: ['0.08'] }]]);
 });

@@ -59,10 +59,9 @@ function taxRatesOf(setup: CompanySetup, taxItemRef: string): string[] | null {
 /** The app's own details stay where QuickBooks has never had any, or has them as they were shortened for it. */
 function contactChanges({ name, address, phone, email }: ListedCustomer, ours?: Customer): Partial<Customer> {
   const changes: Partial<Customer> = {};
-  if (address !== null && address !== addressLines(ours?.address ?? '').join('\n')) {
-    // QuickBooks starts an address with the customer's name, which the paper prints already.
-    changes.address = cut(address.startsWith(`${name}\n`) ? address.slice(name.length + 1) : address, 'address');
-  }
+  // QuickBooks starts an address with the customer's name, which the paper prints already.
+  const place = address?.startsWith(`${name}\n`) ? address.slice(name.length + 1) : address;
+  if (place !== null && place !== addressLines(ours?.address ?? '').join('\n')) changes.address = cut(place, 'address');
   if (phone !== null && phone !== fitText(ours?.phone ?? '', LIMITS.phone)) changes.phone = cut(phone, 'code') || null;
   if (email !== null) changes.email = cut(email, 'name') || null;
   return changes;

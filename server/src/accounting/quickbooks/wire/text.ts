@@ -41,6 +41,12 @@ export function nameSuffix(id: string): string {
   return ` #${id.slice(-6).toUpperCase()}`;
 }
 
+/** QuickBooks prints only the address on an invoice or a statement, so its first line is the name if there is room. */
+export function billingLines(name: string, address: string): string[] {
+  const lines = addressLines(address);
+  return lines.length > 0 && lines.length < ADDRESS_LINES ? [name, ...lines] : lines;
+}
+
 export function addressLines(address: string): string[] {
   const wrap = new RegExp(`\\S.{0,${LIMITS.addressLine - 1}}(?=\\s|$)|\\S{${LIMITS.addressLine}}`, 'g');
   const lines = address.split('\n').flatMap((line) => latin1(line).match(wrap) ?? []);
