@@ -37,6 +37,14 @@ function onInvoiceAdd(answer) {
   };
 }
 
+test('a Web Connector that has never called, or has gone quiet, is pointed out', async () => {
+  expect((await ask()).link.warnings).toEqual([expect.stringContaining('Update Selected')]);
+  await run();
+  expect((await ask()).link.warnings).toEqual([]);
+  await server.store.db.updateTable('accountingLink').set({ lastRunAt: '2001-01-01T00:00:00.000Z' }).execute();
+  expect((await ask()).link.warnings).toEqual([expect.stringContaining('Auto-Run')]);
+});
+
 test('only an admin sees the link, and payments go to the account that the office chose', async () => {
   expect(await (await apiAs(DRIVER))()).toMatchObject({ code: 'forbidden' });
   await run();

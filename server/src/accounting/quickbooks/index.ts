@@ -1,11 +1,12 @@
 import { countOf } from '@route-sales/core';
 import type { Command } from 'commander';
+import { subDays } from 'date-fns';
 import { access, constants, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { WithStore } from '../../cli/withStore';
 import type { Db } from '../../database/store';
-import { loadChoices } from '../link';
+import { loadChoices, loadLink } from '../link';
 import type { AccountingSystem, SystemDetails } from '../system';
 import { SYSTEM_ID, connect, expectMove } from './connect';
 import { connectorEndpoint } from './endpoint';
@@ -42,6 +43,16 @@ function commands(parent: Command, withStore: WithStore): void {
     });
 }
 
+/** The Web Connector calls the server, so when it is closed nothing fails: it only goes quiet. */
+async function silenceWarning(db: Db, now: Date): Promise<string | null> {
+  const link = await loadLink(db);
+  if (link?.lastError) return null;
+  if (!link?.lastRunAt) return `Add ${QWC_FILE} in the Web Connector, enter its password and choose Update Selected.`;
+  return link.lastRunAt < subDays(now, 1).toISOString()
+    ? 'No run has finished for over a day. Check that the Web Connector is open, with Auto-Run ticked.'
+    : null;
+}
+
 async function describe(db: Db, now: Date): Promise<SystemDetails> {
   const link = await db.selectFrom('quickbooksLink').select('companyName').executeTakeFirst();
   const setup = await loadSetup(db);
@@ -53,6 +64,7 @@ async function describe(db: Db, now: Date): Promise<SystemDetails> {
     .where('percentAdjust', '!=', '0');
   const rounded = setup?.roundsPricesUp && (await byPercent.execute()).some(({ active }) => active);
   const warnings = [
+    await silenceWarning(db, now),
     rounded && 'QuickBooks is set to round level prices up. Phones charge the exact percentage.',
     awaited > 0 &&
       `QuickBooks has ${countOf(awaited, 'transaction')} that this server lost in a restore. Sync every phone.`,

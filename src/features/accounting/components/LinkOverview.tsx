@@ -31,19 +31,19 @@ export function LinkOverview({ link, actions }: { link: AccountingLink; actions:
   );
   return (
     <>
+      {link.lastError && <Notice tone="danger" title="The last run stopped" message={link.lastError} />}
+      {link.warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
       <Panel>
         <Typography variant="overline">{systemName}</Typography>
-        <Typography variant="title">{link.companyName || 'Waiting for the first run'}</Typography>
+        <Typography variant="heading">{link.companyName || 'Waiting for the first run'}</Typography>
         <FigureRow label="Last run" value={link.lastRunAt ? formatInstant(link.lastRunAt) : 'Never'} />
         <FigureRow label="Posts from" value={(startsFrom.includes('T') ? formatInstant : formatDate)(startsFrom)} />
         <FigureRow label="Posted" value={String(counts.posted)} />
         <FigureRow label="Waiting" value={String(counts.waiting)} />
         <FigureRow label="Held" value={String(counts.held)} color={counts.held > 0 ? 'danger' : undefined} />
       </Panel>
-      {link.lastError && <Notice tone="danger" title="The last run stopped" message={link.lastError} />}
-      {link.warnings.map((warning) => (
-        <Notice key={warning} tone="warning" message={warning} />
-      ))}
       {link.lastRunAt && counts.held + counts.waiting === 0 && (
         <Notice tone="success" message="Nothing is waiting to be posted." />
       )}

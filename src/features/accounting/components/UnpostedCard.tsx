@@ -27,7 +27,7 @@ export function UnpostedCard({ record, systemName, onRetry, onMarkEntered }: Unp
           </Typography>
         )}
       </Row>
-      {date && <Typography variant="caption">{`${customerName} · ${formatDate(date)}`}</Typography>}
+      {date && <Typography variant="caption">{`${formatDate(date)} · ${customerName}`}</Typography>}
       {problem && <Notice tone={onRetry ? 'warning' : 'neutral'} message={problem} />}
       <Row wrap>
         {onRetry && (
