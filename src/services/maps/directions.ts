@@ -1,11 +1,14 @@
 import { type Customer, RuleError } from '@route-sales/core';
 import { Linking, Platform } from 'react-native';
 
+import { coordinatesOf } from './mapPins';
+
 type Destination = Pick<Customer, 'address' | 'lat' | 'lng'>;
 
 /** The map app finds the starting point itself, so this app needs no location permission. */
-export async function openDirections({ address, lat, lng }: Destination): Promise<void> {
-  const place = lat !== null && lng !== null ? `${lat},${lng}` : address.trim().replace(/\s*\n\s*/g, ', ');
+export async function openDirections({ address, ...stored }: Destination): Promise<void> {
+  const point = coordinatesOf(stored);
+  const place = point ? `${point.latitude},${point.longitude}` : address.trim().replace(/\s*\n\s*/g, ', ');
   if (place === '') throw new RuleError('This customer has no address. Add one, then try again.');
   const destination = encodeURIComponent(place);
   const url =

@@ -1,10 +1,20 @@
-export interface MapPin {
+import type { Customer } from '@route-sales/core';
+
+interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+/** Other systems export "not known" as 0, 0, which is in the ocean. */
+export function coordinatesOf({ lat, lng }: Pick<Customer, 'lat' | 'lng'>): Coordinates | null {
+  return lat === null || lng === null || (lat === 0 && lng === 0) ? null : { latitude: lat, longitude: lng };
+}
+
+export interface MapPin extends Coordinates {
   id: string;
   title: string;
   /** Drawn in another colour, so that what is left of the route stands out. */
   done: boolean;
-  latitude: number;
-  longitude: number;
 }
 
 export interface PinMapProps {

@@ -16,7 +16,8 @@ async function openMap(hasGoogleMapsKey) {
   const phone = await freshPhone();
   await setUpStandalone(phone, { name: 'Test Distributing', taxRate: '0', prefix: 'R07' });
   const { id: routeId } = await addMaster(phone, 'routes', { id: randomUUID(), name: 'North', active: true });
-  await addCustomer(phone, { routeId, stopOrder: 1, name: 'Deli', address: '5th & Main #2\nSpringfield' });
+  const unknown = { lat: 0, lng: 0 };
+  await addCustomer(phone, { routeId, stopOrder: 1, name: 'Deli', address: '5th & Main #2\nSpringfield', ...unknown });
   await addCustomer(phone, { routeId, stopOrder: 2, name: 'Market', address: '1 Elm St', lat: 39.8, lng: -89.65 });
   await addCustomer(phone, { routeId, stopOrder: 3, name: 'Kiosk' });
   renderScreens(phone, { RouteMap: RouteMapScreen });

@@ -6,7 +6,7 @@ import { CardList, Page } from '@/components/layout';
 import { ActionButton, BlankState, Emblem, EntryRow, Loaded, Notice } from '@/components/ui';
 import { reportFailure } from '@/hooks/useAction';
 import type { ScreenProps } from '@/navigation/types';
-import { type MapPin, PinMap, openDirections, whyNoMap } from '@/services/maps';
+import { type MapPin, PinMap, coordinatesOf, openDirections, whyNoMap } from '@/services/maps';
 
 import type { MapStop } from '../data/mapStops';
 import { useMapStops } from '../hooks/useMapStops';
@@ -16,9 +16,10 @@ const MOST_PINS = 300;
 
 function pinsOf(stops: readonly MapStop[]): MapPin[] {
   return stops
-    .flatMap(({ id, name, position, status, lat: latitude, lng: longitude }) => {
-      if (latitude === null || longitude === null) return [];
-      return [{ id, title: position ? `${position}. ${name}` : name, done: status !== 'pending', latitude, longitude }];
+    .flatMap(({ id, name, position, status, ...stored }) => {
+      const point = coordinatesOf(stored);
+      if (!point) return [];
+      return [{ id, title: position ? `${position}. ${name}` : name, done: status !== 'pending', ...point }];
     })
     .slice(0, MOST_PINS);
 }
