@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Emblem, EntryRow, StatusTag } from '@/components/ui';
 
-import { useOfficeDevices } from '../hooks/useOffice';
+import { DEVICE_LIST } from '../hooks/useOffice';
 import { PagedRows } from './PagedRows';
 
 export function DeviceRows(): ReactElement {
   return (
-    <PagedRows from={useOfficeDevices()} emptyTitle="No devices yet" emptyMessage="A device shows here once it joins.">
+    <PagedRows list={DEVICE_LIST} emptyTitle="No devices yet" emptyMessage="A device shows here once it joins.">
       {({ prefix, user, lastSyncAt, active }) => (
         <EntryRow
           key={prefix}

@@ -5,7 +5,7 @@ import { EntryRow, PickField } from '@/components/ui';
 import { DayStatusTag } from '@/features/reports/components/DayStatusTag';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-import { useOfficeDays, useOfficeRoutes } from '../hooks/useOffice';
+import { dayList, useOfficeRoutes } from '../hooks/useOffice';
 import { PagedRows } from './PagedRows';
 
 export function OfficeDayList(): ReactElement {
@@ -23,7 +23,7 @@ export function OfficeDayList(): ReactElement {
         />
       )}
       <PagedRows
-        from={useOfficeDays(routeId)}
+        list={dayList(routeId)}
         emptyTitle="No route days yet"
         emptyMessage="A day shows here once its device has synced."
       >
@@ -31,7 +31,7 @@ export function OfficeDayList(): ReactElement {
           <EntryRow
             key={id}
             variant="grouped"
-            title={`${routeLabel(routeName)}\n${formatDate(localDate)}`}
+            title={`${formatDate(localDate)}\n${routeLabel(routeName)}`}
             subtitle={`Sales ${formatCents(totals.netSalesCents)}\nCollected ${formatCents(totals.collectedCents)}`}
             status={<DayStatusTag settlement={settlement} />}
             onPress={() => navigation.navigate('OfficeDay', { routeDayId: id })}

@@ -6,7 +6,7 @@ import { EntryRow, Typography } from '@/components/ui';
 import { space } from '@/config/tokens';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-import { useReviewList } from '../hooks/useOffice';
+import { reviewList } from '../hooks/useOffice';
 import { PagedRows } from './PagedRows';
 
 const WHEN_EMPTY: Record<ReviewList, { emptyTitle: string; emptyMessage: string }> = {
@@ -25,7 +25,7 @@ const WHEN_EMPTY: Record<ReviewList, { emptyTitle: string; emptyMessage: string 
 export function ReviewRows({ list }: { list: ReviewList }): ReactElement {
   const navigation = useRootNavigation();
   return (
-    <PagedRows from={useReviewList(list)} {...WHEN_EMPTY[list]}>
+    <PagedRows list={reviewList(list)} {...WHEN_EMPTY[list]}>
       {({ key, title, detail, at, documentId }) => (
         <View key={key}>
           <EntryRow

@@ -9,7 +9,7 @@ import { SettlementPanel } from '@/features/settlement/components/SettlementPane
 import type { ScreenProps } from '@/navigation/types';
 
 import { PagedRows } from '../components/PagedRows';
-import { useOfficeDay } from '../hooks/useOffice';
+import { documentList, useOfficeDay } from '../hooks/useOffice';
 
 function DocumentTags({ status, unpaidCents, overridden }: OfficeDocument): ReactElement {
   if (status === 'voided') return <StatusTag label="Void" tone="danger" />;
@@ -23,7 +23,7 @@ function DocumentTags({ status, unpaidCents, overridden }: OfficeDocument): Reac
 
 export function OfficeDayScreen({ route, navigation }: ScreenProps<'OfficeDay'>): ReactElement {
   const { routeDayId } = route.params;
-  const { day, documents } = useOfficeDay(routeDayId);
+  const day = useOfficeDay(routeDayId);
   return (
     <Page>
       <Loaded from={day}>
@@ -34,7 +34,12 @@ export function OfficeDayScreen({ route, navigation }: ScreenProps<'OfficeDay'>)
             {settlement && <SettlementPanel openingCashCents={openingCashCents} settlement={settlement} />}
             <DayTotalsPanels totals={totals} />
             <Section title="Documents">
-              <PagedRows from={documents} emptyTitle="No documents" emptyMessage="None has synced for this day.">
+              <PagedRows
+                list={documentList(routeDayId)}
+                onRefresh={day.reload}
+                emptyTitle="No documents"
+                emptyMessage="None has synced for this day."
+              >
                 {(document) => (
                   <EntryRow
                     key={document.id}

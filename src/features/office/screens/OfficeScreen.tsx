@@ -28,7 +28,7 @@ export function OfficeScreen(): ReactElement {
       </Row>
       {shown === 'days' && <OfficeDayList />}
       {shown === 'devices' && <DeviceRows />}
-      {shown !== 'days' && shown !== 'devices' && <ReviewRows key={shown} list={shown} />}
+      {shown !== 'days' && shown !== 'devices' && <ReviewRows list={shown} />}
     </Page>
   );
 }
