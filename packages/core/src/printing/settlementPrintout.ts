@@ -30,7 +30,7 @@ function countGroups(openingCashCents: number, settlement: Settlement): PrintedF
       amount('Counted checks', settlement.countedChecksCents),
       amount('Check variance', variances.checksCents),
     ],
-    [{ label: 'Variance', value: describeVariance(variances.totalCents), emphasized: true }],
+    [{ label: 'Variance', value: describeVariance(variances), emphasized: true }],
   ];
 }
 

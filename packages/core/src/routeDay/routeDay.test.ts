@@ -52,7 +52,17 @@ test('a check counted as cash balances in sum, and shows in both parts', () => {
     checksCents: -4000,
     totalCents: 0,
   });
-  expect([-200, 0, 5].map(describeVariance)).toEqual(['$2.00 short', 'Balanced', '$0.05 over']);
+});
+
+test.each([
+  [15000, 4000, 'Balanced'],
+  [14800, 4000, '$2.00 short'],
+  [15000, 4005, '$0.05 over'],
+  [19000, 0, 'Checks $40.00 short'],
+  [14000, 5000, 'Cash $10.00 short'],
+])('%i in cash and %i in checks, against 15000 and 4000, reads "%s"', (countedCashCents, countedChecksCents, words) => {
+  const expected = { expectedCashCents: 15000, expectedChecksCents: 4000 };
+  expect(describeVariance(variancesOf({ ...expected, countedCashCents, countedChecksCents }))).toBe(words);
 });
 
 test.each([

@@ -32,7 +32,14 @@ export function settlementOf(expected: Expected, counts: Counts, settledAt: Date
   return { ...figures, settledAt: settledAt.toISOString(), varianceCents: variancesOf(figures).totalCents };
 }
 
-/** -200 → "$2.00 short" */
-export function describeVariance(cents: number): string {
-  return cents === 0 ? 'Balanced' : `${formatCents(Math.abs(cents))} ${cents < 0 ? 'short' : 'over'}`;
+export function isBalanced({ cashCents, checksCents }: Variances): boolean {
+  return cashCents === 0 && checksCents === 0;
+}
+
+/** "$2.00 short". When cash and checks cancel out it names the one that is short, so that neither hides the other. */
+export function describeVariance(variances: Variances): string {
+  if (isBalanced(variances)) return 'Balanced';
+  const { cashCents, totalCents } = variances;
+  if (totalCents === 0) return `${cashCents < 0 ? 'Cash' : 'Checks'} ${formatCents(Math.abs(cashCents))} short`;
+  return `${formatCents(Math.abs(totalCents))} ${totalCents < 0 ? 'short' : 'over'}`;
 }

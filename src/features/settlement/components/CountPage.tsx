@@ -1,4 +1,4 @@
-import { describeVariance, formatCents } from '@route-sales/core';
+import { describeVariance, formatCents, isBalanced } from '@route-sales/core';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Page, Section } from '@/components/layout';
@@ -24,8 +24,8 @@ export function CountPage({ report: { day, totals }, heading }: CountPageProps):
         <>
           <FormFailure control={control} />
           {variances && (
-            <Typography variant="label" color={variances.totalCents === 0 ? 'action' : 'danger'} centered>
-              {describeVariance(variances.totalCents)}
+            <Typography variant="label" color={isBalanced(variances) ? 'action' : 'danger'} centered>
+              {describeVariance(variances)}
             </Typography>
           )}
           <ActionButton label="Settle day" onPress={submit} busy={submitting} />

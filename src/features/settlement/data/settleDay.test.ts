@@ -159,10 +159,11 @@ test('a sale and a check that the office dismissed count once when they are ente
   await syncEach(phone);
   for (const { id } of damaged) await server.store.write((change) => decideQuarantined(change, id, 'dismissed'));
   await syncEach(phone);
-  const [, check] = await enter();
+  const [invoice, check] = await enter();
 
   const dayId = await openDayId(phone);
   const { totals } = await phone.database.read((db) => dayReport(db, dayId));
   expect(totals).toMatchObject({ netSalesCents: 1080, expectedChecksCents: 400 });
   expect(await phone.database.read((db) => checksOfDay(db, dayId))).toMatchObject([{ id: check.id }]);
+  expect(await phone.database.read((db) => listUnpaidInvoices(db, dayId))).toMatchObject([{ id: invoice.id }]);
 });

@@ -31,11 +31,10 @@ export function useCountForm(routeDayId: string, expected: Expected): CountForm 
   const context = useDataContext();
   const { syncInBackground } = useSync();
   const form = useEntryForm(countsEntry, { countedCashCents: '', countedChecksCents: '' }, async (counts) => {
-    const { totalCents } = variancesOf({ ...expected, ...counts });
-    const count = totalCents === 0 ? 'The count balances.' : `The count is ${describeVariance(totalCents)}.`;
+    const count = describeVariance(variancesOf({ ...expected, ...counts }));
     const confirmed = await askToConfirm({
       title: 'Close this day?',
-      message: `${count} A settled day takes no more sales, payments or voids, and cannot be reopened.`,
+      message: `${count}. A settled day takes no more sales, payments or voids, and cannot be reopened.`,
       confirmLabel: 'Close the day',
       cancelLabel: 'Count again',
     });
