@@ -6,5 +6,7 @@ import { StatusTag } from '@/components/ui';
 export function DayStatusTag({ settlement }: Pick<RouteDay, 'settlement'>): ReactElement {
   if (!settlement) return <StatusTag label="Open" tone="info" />;
   const variances = variancesOf(settlement);
-  return <StatusTag label={describeVariance(variances)} tone={isBalanced(variances) ? 'success' : 'warning'} />;
+  if (isBalanced(variances)) return <StatusTag label={describeVariance(variances)} tone="success" />;
+  // A row has no room to say how cash and checks cancel out.
+  return <StatusTag label={variances.totalCents === 0 ? 'Unbalanced' : describeVariance(variances)} tone="warning" />;
 }
