@@ -33,22 +33,24 @@ function HandoverPage({ id, handover }: { id: string; handover: Handover }): Rea
   return (
     <Page
       footer={
-        <DoubleTapShield>
-          <Row>
-            <ActionButton label="Done" variant="secondary" grow onPress={() => navigation.popTo('Tabs')} />
-            <ActionButton
-              label="Print"
-              icon="print-outline"
-              grow
-              onPress={() => print.run(printer, handover.printout)}
-              busy={print.busy}
-              disabled={!paired}
-            />
-          </Row>
-        </DoubleTapShield>
+        <>
+          <PrintStatus job={print}>{emailButton}</PrintStatus>
+          <DoubleTapShield>
+            <Row>
+              <ActionButton label="Done" variant="secondary" grow onPress={() => navigation.popTo('Tabs')} />
+              <ActionButton
+                label="Print"
+                icon="print-outline"
+                grow
+                onPress={() => print.run(printer, handover.printout)}
+                busy={print.busy}
+                disabled={!paired}
+              />
+            </Row>
+          </DoubleTapShield>
+        </>
       }
     >
-      <PrintStatus job={print}>{emailButton}</PrintStatus>
       <HandoverSummary handover={handover} />
       {printer && (
         <PickField
