@@ -67,7 +67,10 @@ async function storeWorkOf(phone, customer) {
     ]);
     const device = { id: DEVICE_ID, installationId: 'secret', prefix: 'R07', registeredAt: AT, lastSyncAt: AT };
     await upsertRows(change.db, 'devices', ['id'], [{ ...device, userId: server.driver.id }]);
-    const rejected = { kind: 'payments', revision: 1, deviceId: DEVICE_ID, sent: '{}', receivedAt: AT };
+    const sent = JSON.stringify({
+      record: { method: 'cash', amountCents: 500, checkNo: null, reversesPaymentId: null },
+    });
+    const rejected = { kind: 'payments', revision: 1, deviceId: DEVICE_ID, sent, receivedAt: AT };
     const quarantine = ['held', 'dismissed'].map((state) => ({ ...rejected, id: randomUUID(), reason: state, state }));
     await upsertRows(change.db, 'quarantine', ['id', 'deviceId'], quarantine);
   });
@@ -118,7 +121,7 @@ test('a day opens to its documents, which show overrides and what is neither pai
 test.each([
   ['overrides', 'Invoice R07-1 · Corner Market', 'Cola at $9.00, usually $10.00'],
   ['flagged', 'Invoice R07-1 · Corner Market', 'Over the limit'],
-  ['quarantined', 'Payment from device R07', expect.stringMatching(/^held\n.*quarantine accept.* [\da-f-]{36}$/)],
+  ['quarantined', 'Cash · $5.00 from device R07', expect.stringMatching(/^held\n.*quarantine accept.* [\da-f-]{36}$/)],
 ])('the %s list names its record', async (list, title, detail) => {
   expect((await read(`/office/review/${list}`, officeReviewSchema)).rows).toMatchObject([{ title, detail }]);
 });

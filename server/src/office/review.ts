@@ -14,6 +14,7 @@ import { isAmong } from '@route-sales/sql';
 import { type SqlBool, sql } from 'kysely';
 
 import type { Db } from '../database/store';
+import { describeSent } from '../sync/describeSent';
 import { mapPage, readPage } from './paging';
 
 type ReviewQuery = (db: Db, page: number) => Promise<OfficePage<ReviewEntry>>;
@@ -64,13 +65,13 @@ const quarantined: ReviewQuery = async (db, page) => {
   const held = db
     .selectFrom('quarantine')
     .innerJoin('devices', 'devices.id', 'quarantine.deviceId')
-    .select(['quarantine.id', 'kind', 'reason', 'receivedAt', 'prefix'])
+    .select(['quarantine.id', 'kind', 'sent', 'reason', 'receivedAt', 'prefix'])
     .where('state', '=', 'held')
     .orderBy('receivedAt', 'desc')
     .orderBy('quarantine.id');
-  return mapPage(await readPage(held, page), ({ id, kind, reason, receivedAt, prefix }) => ({
+  return mapPage(await readPage(held, page), ({ id, kind, sent, reason, receivedAt, prefix }) => ({
     key: `${id}:${prefix}`,
-    title: `${RECORD_KIND_LABELS[kind]} from device ${prefix}`,
+    title: `${describeSent({ kind, sent })} from device ${prefix}`,
     detail: `${reason}\nDecide on the server with "route-sales quarantine accept" or "dismiss" and the id ${id}`,
     at: receivedAt,
     documentId: null,
