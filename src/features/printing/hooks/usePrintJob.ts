@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Printer, Printout } from '@route-sales/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type Action, useAction } from '@/hooks/useAction';
 import { PrinterUnreachable } from '@/services/printer/port';
@@ -17,6 +17,8 @@ export function usePrintJob(onSent?: () => Promise<void>): PrintJob {
   const screen = useNavigation();
   const [percentSent, setPercentSent] = useState(0);
   const [problem, setProblem] = useState<string | null>(null);
+  // The driver leaves to put the problem right, such as by pairing a printer.
+  useEffect(() => screen.addListener('blur', () => setProblem(null)), [screen]);
   const action = useAction('Could not print', async (printer: Printer | undefined, printout: Printout) => {
     setPercentSent(0);
     if (!printer) return setProblem(printers.unsupported ?? 'No printer is paired with this device.');

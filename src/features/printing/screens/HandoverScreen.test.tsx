@@ -153,6 +153,7 @@ test('a printer is found, paired, set up, tested and forgotten', async () => {
   await press('Print');
   expect(await screen.findByText('No printer is paired with this device.')).toBeOnTheScreen();
   await press('Pair a printer');
+  expect(screen.queryByText(/No printer is paired/, { includeHiddenElements: true })).toBeNull();
   resetRadio({ state: 'PoweredOff' });
   await press('Search for printers');
   expect(await screen.findByText(/Bluetooth is off/)).toBeOnTheScreen();
