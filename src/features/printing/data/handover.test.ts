@@ -1,4 +1,4 @@
-import { documentPrintout, settlementOf } from '@route-sales/core';
+import { settlementOf } from '@route-sales/core';
 import { aCompany, syncEach } from '@tests/company';
 import { markSynced, pay as payInvoice } from '@tests/paying';
 import { addCustomer, addItem, addMaster, sellingPhone } from '@tests/phone';
@@ -16,7 +16,7 @@ import { requireOpenDay } from '@/features/route/data/openDay';
 import { runSync } from '@/features/sync/data/runSync';
 
 import { rememberEmail } from './customerEmail';
-import { getHandover, letterhead, markHandedOver } from './handover';
+import { getHandover, markHandedOver } from './handover';
 
 const worded = (figures) => figures.map(({ label, value }) => `${label} ${value}`);
 
@@ -75,12 +75,9 @@ test('a check for more than the invoice prints whole, with the credit that it le
 });
 
 test('the part of a payment that went to older debts is not called credit', async () => {
-  const { phone, invoice, pay } = await aSale();
-  const check = await pay({ method: 'check', checkNo: '1042', amountCents: 5000 });
-  const allocations = [...check.allocations, { ...check.allocations[0], id: phone.newId(), cents: 1000 }];
-  const standing = { payments: [{ ...check, allocations }], dueCents: 0, source: null };
-  const { figureGroups } = documentPrintout(invoice, standing, await phone.database.read(letterhead));
-  expect(worded(figureGroups[1]).slice(2)).toEqual(['Paid on earlier balance $10.00', 'Account credit $4.36']);
+  const { figures, pay } = await aSale({ openingBalanceCents: 1000 });
+  await pay({ method: 'check', checkNo: '1042', amountCents: 5000 });
+  expect((await figures())[1].slice(2)).toEqual(['Paid on earlier balance $10.00', 'Account credit $4.36']);
 });
 
 test('cash that was reversed and taken again gives its change once, and its first receipt says so', async () => {
