@@ -243,7 +243,7 @@ test.each([
   ['creditLimit', '-5', /credit limit must be 0 or more/],
   ['creditLimit', '1.500', /two ways/],
   ['stop order', '1.5', /whole number/],
-  ['lat', '91', /between −90 and 90/],
+  ['lat', '91', /from −90 to 90/],
 ])('a customer’s bad %s is reported', (column, value, reason) => {
   expect(customers(`name,${column}\nA,${value}`).errors).toEqual([{ row: 1, reason: expect.stringMatching(reason) }]);
 });

@@ -19,7 +19,7 @@ function degreesEntry(label: string, limit: number): z.ZodType<number, string> {
   return z
     .string()
     .transform((typed) => Number(typed.replace(',', '.').replace('−', '-')))
-    .refine((value) => Math.abs(value) <= limit, `${label} must be a number between −${limit} and ${limit}`);
+    .refine((value) => Math.abs(value) <= limit, `${label} must be a number from −${limit} to ${limit}`);
 }
 
 export const latitudeEntry = degreesEntry('Latitude', 90);
