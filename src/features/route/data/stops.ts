@@ -80,6 +80,10 @@ export async function getRoutePlan(db: Db): Promise<RoutePlan> {
   return { day, route: route ?? null, stops };
 }
 
+export function nextStopOf({ stops }: RoutePlan): Stop | undefined {
+  return stops.find((stop) => stop.status === 'pending');
+}
+
 /** Records that a stop was skipped, or visited without a sale. "pending" takes either back. */
 export function markStop(
   { database }: DataContext,

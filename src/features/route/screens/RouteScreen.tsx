@@ -11,8 +11,9 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { DayCard } from '../components/DayCard';
 import { StopEntry } from '../components/StopEntry';
-import type { RoutePlan } from '../data/stops';
+import { type RoutePlan, nextStopOf } from '../data/stops';
 import { useCustomerLink } from '../hooks/useCustomerLink';
+import { useNextStop } from '../hooks/useNextStop';
 import { useRoutePlan } from '../hooks/useStops';
 
 function NoStops({ route }: Pick<RoutePlan, 'route'>): ReactElement {
@@ -37,10 +38,12 @@ function NoStops({ route }: Pick<RoutePlan, 'route'>): ReactElement {
   );
 }
 
-function DayActions({ plan: { day, stops }, leftOpen }: { plan: RoutePlan; leftOpen: boolean }): ReactElement {
+function DayActions({ plan, leftOpen }: { plan: RoutePlan; leftOpen: boolean }): ReactElement {
   const navigation = useRootNavigation();
+  const nextStop = useNextStop();
+  const { day } = plan;
   if (!day) return <ActionButton label="Start day" icon="play" onPress={() => navigation.navigate('StartDay')} />;
-  const next = leftOpen ? undefined : stops.find((stop) => stop.status === 'pending');
+  const next = leftOpen ? undefined : nextStopOf(plan);
   return (
     <Row>
       <ActionButton
@@ -49,13 +52,7 @@ function DayActions({ plan: { day, stops }, leftOpen }: { plan: RoutePlan; leftO
         grow
         onPress={() => navigation.navigate('Settlement', { routeDayId: day.id })}
       />
-      {next && (
-        <ActionButton
-          label="Next stop"
-          grow
-          onPress={() => navigation.navigate('CustomerDetail', { customerId: next.id })}
-        />
-      )}
+      {next && <ActionButton label="Next stop" grow onPress={nextStop.run} />}
     </Row>
   );
 }
