@@ -82,3 +82,8 @@ export function shareOf(payment: Payment, documentId: string): number {
   if (payment.method === 'account') return payment.documentId === documentId ? payment.amountCents : 0;
   return balanceOf(payment.allocations.filter((allocation) => allocation.id === documentId));
 }
+
+/** Only such a payment can be undone along with the document. Of any other, the document's share goes back in cash. */
+export function isWhollyFor(payment: Payment, documentId: string): boolean {
+  return shareOf(payment, documentId) === wholeCentsOf(payment);
+}

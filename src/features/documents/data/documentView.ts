@@ -1,4 +1,13 @@
-import { type OrderState, isMoney, linesStillOut, orderState, shareOf, sumCents } from '@route-sales/core';
+import {
+  type OrderState,
+  type Payment,
+  isMoney,
+  isWhollyFor,
+  linesStillOut,
+  orderState,
+  shareOf,
+  sumCents,
+} from '@route-sales/core';
 
 import { paymentsOfDocument } from '@/features/payments/data/documentPayments';
 import { type SyncStatus, syncStatusOf } from '@/features/records/data/outbox';
@@ -21,7 +30,10 @@ export interface DocumentView {
   takesReturns: boolean;
   /** Money taken for an invoice, or refunded for a return. */
   moneyCents: number;
-  paidByCard: boolean;
+  /** The part of it that a void would put back on a card. */
+  toCardCents: number;
+  /** The part of it that came from a larger check or card payment, which a void would hand back in cash. */
+  toCashCents: number;
 }
 
 export async function documentView(db: Db, id: string): Promise<DocumentView> {
@@ -36,6 +48,8 @@ export async function documentView(db: Db, id: string): Promise<DocumentView> {
   const stands = status === 'finalized' && !dismissed;
   const followed = followers.some((follower) => follower.status === 'finalized' && !follower.dismissed);
   const money = (await paymentsOfDocument(db, id)).filter((paid) => paid.status === 'approved' && isMoney(paid.method));
+  const centsOf = (counts: (paid: Payment) => boolean): number =>
+    sumCents(money.filter(counts), (paid) => shareOf(paid, id));
   return {
     document,
     sync,
@@ -45,7 +59,8 @@ export async function documentView(db: Db, id: string): Promise<DocumentView> {
     orderState: type === 'order' && !dismissed ? orderState(document, followed) : null,
     canVoid: stands && (await voidRefusal(db, document)) === null,
     takesReturns: stands && type === 'invoice' && linesStillOut(await returnableOn(db, document)).length > 0,
-    moneyCents: Math.abs(sumCents(money, (payment) => shareOf(payment, id))),
-    paidByCard: money.some(({ method }) => method === 'card'),
+    moneyCents: Math.abs(centsOf(() => true)),
+    toCardCents: centsOf((paid) => paid.method === 'card' && isWhollyFor(paid, id)),
+    toCashCents: centsOf((paid) => paid.method !== 'cash' && !isWhollyFor(paid, id)),
   };
 }

@@ -15,10 +15,11 @@ import { useOpenEditor } from './useOpenEditor';
 export type DocumentActions = Record<'deliver' | 'takeBack' | 'correct' | 'makeVoid', Action<[]>>;
 
 /** Resolves to whether the money went back, or to null when the driver keeps the document. */
-async function askAboutVoid({ document, moneyCents, paidByCard, followers }: DocumentView): Promise<boolean | null> {
+async function askAboutVoid(view: DocumentView): Promise<boolean | null> {
+  const { document, moneyCents, toCardCents, toCashCents, followers } = view;
   const title = `Void ${documentTitle(document)}?`;
   const returnsStand = followers.some(({ status }) => status === 'finalized') ? ' Its returns still stand.' : '';
-  const effect = `It keeps its number, and this cannot be undone.${returnsStand}`;
+  const effect = `The ${document.type} keeps its number, and this cannot be undone.${returnsStand}`;
   if (moneyCents === 0) {
     const question = { title, message: effect, confirmLabel: 'Void', cancelLabel: 'Keep it', destructive: true };
     return (await askToConfirm(question)) ? false : null;
@@ -26,9 +27,11 @@ async function askAboutVoid({ document, moneyCents, paidByCard, followers }: Doc
   const refunded = document.type === 'return';
   const money = formatCents(moneyCents);
   const asked = refunded ? `Did the ${money} refund come back?` : `Did the ${money} go back to the customer?`;
+  const toCard = toCardCents > 0 && `Refund ${formatCents(toCardCents)} on the card terminal.`;
+  const toCash = toCashCents > 0 && `${formatCents(toCashCents)} was part of a larger payment and goes back in cash.`;
   const answer = await ask({
     title,
-    message: [asked, paidByCard && 'A card must be refunded on the terminal.', effect].filter(Boolean).join(' '),
+    message: [asked, toCard, toCash, effect].filter(Boolean).join(' '),
     choices: [
       { value: 'back', label: refunded ? 'Yes, it came back' : 'Yes, handed back', variant: 'danger' },
       { value: 'kept', label: refunded ? 'No, they owe it' : 'No, keep as credit', variant: 'danger' },

@@ -2,6 +2,7 @@ import { balance, markSynced, pay, requestFor, sellFor, storedPayments } from '@
 import { addCustomer, faultyFile, sellingPhone } from '@tests/phone';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { documentView } from '@/features/documents/data/documentView';
 import { voidDocument } from '@/features/documents/data/undoDocument';
 import { accountOf } from '@/features/records/data/accounts';
 import { startDay } from '@/features/route/data/openDay';
@@ -73,6 +74,8 @@ describe('voiding a paid invoice', () => {
   test('refunds only its share of a check that paid two', async () => {
     await sellFor(phone, customer, '20');
     await pay(phone, customer, 'check', 3500);
+    const view = await phone.database.read((db) => documentView(db, invoice.id));
+    expect(view).toMatchObject({ moneyCents: 1500, toCashCents: 1500, toCardCents: 0 });
     await voidDocument(phone, invoice.id, true);
     expect(await summary()).toEqual(['check 3500 approved', 'cash -1500 approved']);
     expect(await open()).toEqual([]);

@@ -1,4 +1,4 @@
-import { RuleError, isMoney, negated, shareOf, wholeCentsOf } from '@route-sales/core';
+import { RuleError, isMoney, isWhollyFor, negated, shareOf } from '@route-sales/core';
 
 import { wasDismissed } from '@/features/documents/data/dismissed';
 import { reviseActivity } from '@/features/records/data/activityRecords';
@@ -73,7 +73,7 @@ export async function releasePayments(
     if (share === 0 || payment.reversesPaymentId || (isMoney(payment.method) && !moneyWentBack)) continue;
     const way = await undoWayOf(tx, payment);
     if (!way) continue;
-    if (share === wholeCentsOf(payment) || (payment.method === 'credit' && share < 0)) {
+    if (isWhollyFor(payment, documentId) || (payment.method === 'credit' && share < 0)) {
       await undo(tx, context, payment, way);
     } else if (isMoney(payment.method)) {
       await addPayment(tx, context, {
