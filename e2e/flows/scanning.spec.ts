@@ -24,6 +24,16 @@ test('a hardware scanner loses no scan and presses no button, and a code can be 
   await expect(button(page, /^Quantity of Chips: 11\b/)).toBeVisible();
 });
 
+test('scans into the search field count, whether they are text or follow what was typed', async ({ page }) => {
+  await arriveAtStop(page, 'BIN-7,,Bolts,1', `COLA,${COLA},Cola,1`);
+  await startDocument(page);
+  await field(page, 'Search items').pressSequentially(`BIN-7\nBIN-7\nBIN-7\nlemon${COLA}\n`);
+  await expect(button(page, 'Quantity of Bolts: 3')).toBeVisible();
+  await expect(button(page, 'Quantity of Cola: 1')).toBeVisible();
+  await field(page, 'Search items').pressSequentially('BIN-8\n');
+  await expect(text(page, 'No item has the code BIN-8.')).toBeVisible();
+});
+
 test('an unknown code comes back as a new line, and the item list and form take scans too', async ({ page }) => {
   await arriveAtStop(page, 'CHIPS,049000006582,Chips,2');
   await startDocument(page);

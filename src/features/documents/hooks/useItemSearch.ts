@@ -23,7 +23,10 @@ export interface ItemSearch {
   submit: (text: string) => void;
 }
 
-const BARCODE = /^\d{8,}$/;
+/** A barcode, or a label's code such as BIN-7. A search that is typed has small letters. */
+const SCANNED = /^(\d{8,}|(?=.*[A-Z])(?=.*\d)[^a-z\s]+)$/;
+/** A scan that has landed after what was being typed. */
+const TRAILING_BARCODE = /\d{8,}$/;
 
 export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promise<unknown>): ItemSearch {
   const { database } = useDataContext();
@@ -50,6 +53,8 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
   const addOnlyMatch = useAction('Could not add that', async (typed: string) => {
     if ((await database.read((db) => itemsForCode(db, typed))).length > 0) return takeAsScan(typed);
     const [match, another] = await database.read((db) => searchQuotes(db, { customerId, text: typed }));
+    const [trailing] = TRAILING_BARCODE.exec(typed) ?? [];
+    if (!match && trailing) return takeAsScan(trailing);
     if (!match || another) return;
     clearText();
     await addOne(match.itemId);
@@ -57,8 +62,8 @@ export function useItemSearch(editor: Editor, addOne: (itemId: string) => Promis
 
   const submit = useSteady((typed: string) => {
     const code = typed.trim();
-    // A barcode clears the field at once, before the next scan can run into it.
-    if (BARCODE.test(plainBarcode(code))) takeAsScan(code);
+    // A scan clears the field at once, before the next scan can run into it.
+    if (SCANNED.test(plainBarcode(code))) takeAsScan(code);
     else if (code !== '') addOnlyMatch.run(code);
   });
 
