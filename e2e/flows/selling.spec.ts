@@ -57,6 +57,20 @@ test('a repeat cash sale takes at most 7 taps from the Route tab to paid', async
   await expectTotals(page, { Total: '$119.70' });
 });
 
+test('Next stop, straight after a sale, goes on to the next customer', async ({ page }) => {
+  await importCsv(page, 'customers', 'name,route,stop order\nCorner Market,North,1\nDepot Diner,North,2');
+  await openStop(page, 'Corner Market');
+  await writeDocument(page, { [BREAD]: 1 });
+  await payCash(page);
+  // The tap comes in the frame that uncovers the Route tab, before its stops have been read again.
+  await button(page, 'Done').evaluate(async (done: HTMLElement) => {
+    done.click();
+    await new Promise(requestAnimationFrame);
+    document.querySelector<HTMLElement>('[aria-label="Next stop"]').click();
+  });
+  await expect(page.getByRole('heading', { name: 'Depot Diner' })).toBeVisible();
+});
+
 test('bad input, a slip, a double tap and a restart cost no line and no number', async ({ page }) => {
   await startDocument(page);
   await screenshot(page, 'editor-empty');
@@ -151,6 +165,11 @@ test('double taps and Back in mid-payment add no line and take no second payment
   await doubleTap(`Remove ${BREAD}`);
   await button(page, 'One more Rye rolls').click();
   await expectTotals(page, { Total: '$1.70' });
+  // Finalize lies under the scanner's Done.
+  await tap(page, 'Scan barcode');
+  await doubleTap('Done');
+  await button(page, 'One more Rye rolls').click();
+  await expectTotals(page, { Total: '$2.55' });
 });
 
 test('an order is delivered short, partly returned, and its invoice voided', async ({ page }) => {
@@ -159,8 +178,8 @@ test('an order is delivered short, partly returned, and its invoice voided', asy
   await screenshot(page, 'detail-order');
   await goBack(page);
   await screenshot(page, 'open-work');
-  await tap(page, /^Order R07-1/);
-  await tap(page, 'Convert to invoice');
+  await tap(page, 'New invoice');
+  await tap(page, 'Deliver Order R07-1');
   await changeLine(page, BREAD, { Quantity: '20' });
   await expect(page.getByTestId(`line-${BREAD}`)).toContainText('Ordered 24');
   await screenshot(page, 'editor-delivery');

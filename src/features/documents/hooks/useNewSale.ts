@@ -8,7 +8,7 @@ import { ask } from '@/store/feedback';
 import { startDraft } from '../data/drafts';
 import { editorSetting } from '../data/editorView';
 import { startDelivery } from '../data/fromDocument';
-import type { OpenWorkList } from '../data/openWork';
+import { type OpenWorkList, openWorkOf } from '../data/openWork';
 import { useOpenEditor } from './useOpenEditor';
 
 const SEPARATE = 'separate';
@@ -34,13 +34,12 @@ export interface SaleLink {
  * Gives the props of a button that starts a sale, whose usual items are read while the finger is still down. A new
  * invoice first offers the orders that wait, so that none is billed twice.
  */
-export function useNewSale(
-  customerId: string,
-  { drafts, orders }: OpenWorkList,
-): (type: 'order' | 'invoice') => SaleLink {
+export function useNewSale(customerId: string): (type: 'order' | 'invoice') => SaleLink {
   const context = useDataContext();
   const openEditor = useOpenEditor();
   const { run } = useAction('Could not open the editor', async (type: 'order' | 'invoice') => {
+    // The screen's own list is out of date for a moment after an order has been written.
+    const { drafts, orders } = await context.database.read((db) => openWorkOf(db, customerId));
     const resumes = drafts.some((draft) => draft.type === type && draft.sourceDocumentId === null);
     const choice = type === 'invoice' && orders.length > 0 && !resumes ? await askWhichOrder(orders) : SEPARATE;
     if (choice === null) return;

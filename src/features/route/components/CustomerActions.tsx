@@ -10,12 +10,12 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { CustomerStanding } from '../data/customerStanding';
 import { useEnsureDay } from '../hooks/useEnsureDay';
 
-interface NewSaleProps extends Pick<CustomerStanding, 'defaultDocType' | 'openWork'> {
+interface NewSaleProps extends Pick<CustomerStanding, 'defaultDocType'> {
   customerId: string;
 }
 
-export function NewSaleButtons({ customerId, defaultDocType, openWork }: NewSaleProps): ReactElement {
-  const saleLink = useNewSale(customerId, openWork);
+export function NewSaleButtons({ customerId, defaultDocType }: NewSaleProps): ReactElement {
+  const saleLink = useNewSale(customerId);
   const otherType = defaultDocType === 'invoice' ? 'order' : 'invoice';
   return (
     <Row>

@@ -31,6 +31,8 @@ export interface RoutePlan {
   /** Null lists the customers that have no route. */
   route: { id: string; name: string } | null;
   stops: Stop[];
+  /** The first that is pending. */
+  next: Stop | undefined;
 }
 
 async function servedOn(db: Db, routeDayId: string): Promise<string[]> {
@@ -77,11 +79,7 @@ export async function getRoutePlan(db: Db): Promise<RoutePlan> {
     hasDraft: drafting.has(customer.id),
     hasUnpaid: owing.has(customer.id),
   }));
-  return { day, route: route ?? null, stops };
-}
-
-export function nextStopOf({ stops }: RoutePlan): Stop | undefined {
-  return stops.find((stop) => stop.status === 'pending');
+  return { day, route: route ?? null, stops, next: stops.find(({ status }) => status === 'pending') };
 }
 
 /** Records that a stop was skipped, or visited without a sale. "pending" takes either back. */

@@ -21,7 +21,7 @@ function CustomerPage({ standing }: { standing: CustomerStanding }): ReactElemen
   // The card is drawn first, and what lies under it in the next frame.
   const whole = useDeferredValue(true, false);
   return (
-    <Page footer={<NewSaleButtons {...{ customerId, defaultDocType, openWork }} />}>
+    <Page footer={<NewSaleButtons {...{ customerId, defaultDocType }} />}>
       <CustomerCard standing={standing} />
       <PendingCards customerId={customerId} />
       {unpaid.map((invoice) => (

@@ -1,5 +1,6 @@
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CardList, Page, Row } from '@/components/layout';
 import { ActionButton, BlankState, Loaded, Notice } from '@/components/ui';
@@ -11,7 +12,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { DayCard } from '../components/DayCard';
 import { StopEntry } from '../components/StopEntry';
-import { type RoutePlan, nextStopOf } from '../data/stops';
+import type { RoutePlan } from '../data/stops';
 import { useCustomerLink } from '../hooks/useCustomerLink';
 import { useNextStop } from '../hooks/useNextStop';
 import { useRoutePlan } from '../hooks/useStops';
@@ -43,7 +44,7 @@ function DayActions({ plan, leftOpen }: { plan: RoutePlan; leftOpen: boolean }):
   const nextStop = useNextStop();
   const { day } = plan;
   if (!day) return <ActionButton label="Start day" icon="play" onPress={() => navigation.navigate('StartDay')} />;
-  const next = leftOpen ? undefined : nextStopOf(plan);
+  const next = leftOpen ? undefined : plan.next;
   return (
     <Row>
       <ActionButton
@@ -80,7 +81,11 @@ function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
             <SyncStatusBar />
             <PendingCards />
             <DayCard {...{ plan, today }} />
-            {day && <DayFigures routeDayId={day.id} />}
+            {day && (
+              <View style={styles.figures}>
+                <DayFigures routeDayId={day.id} />
+              </View>
+            )}
           </>
         }
         ListEmptyComponent={<NoStops route={route} />}
@@ -92,3 +97,6 @@ function RoutePage({ plan }: { plan: RoutePlan }): ReactElement {
 export function RouteScreen(): ReactElement {
   return <Loaded from={useRoutePlan()}>{(plan) => <RoutePage plan={plan} />}</Loaded>;
 }
+
+// The figures load after the stops. Their room is kept, so that they do not move a stop from under the thumb.
+const styles = StyleSheet.create({ figures: { minHeight: 72 } });
