@@ -15,7 +15,8 @@ import { addMarks, clearMarks } from '../../marks';
 import { reopenDeliveredOrder } from '../../queue';
 import { loadDocuments, resolveAliases } from '../../records';
 import type { Expected } from '../expected';
-import { loadList, loadListed } from '../lists';
+import { loadList } from '../lists';
+import { loadWithParents } from '../reading/jobs';
 import type { TransactionRow } from '../tables';
 import { isGone, loadKnown } from '../transactions';
 import { externalGuid } from '../wire/ids';
@@ -127,7 +128,7 @@ async function planAdd(context: PlanContext, document: SalesDocument, expected: 
   }
   const links = order && (await orderLinksOf(context, document, order, itemRefs, customerRef));
 
-  const customer = await loadListed(change.db, 'customers', customerRef ?? '');
+  const customer = await loadWithParents(change.db, customerRef ?? '');
   const ownTaxItemRef = setup.salesTax && (customer?.taxItemRef || setup.salesTax.itemRef);
   const taxed = document.taxRates.length > 0;
   const taxItemRef = taxed ? taxItemCharging(setup, document.taxRates, customer?.taxItemRef) : undefined;

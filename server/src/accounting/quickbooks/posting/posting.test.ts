@@ -183,6 +183,16 @@ test('a sale that posts with another agency’s tax item, to keep its total, is 
   expect([posted(), await flags()]).toEqual([['Invoice 1080'], [expect.stringContaining('tax item Next county')]]);
 });
 
+test('a job’s sale posts with its customer’s tax item', async () => {
+  const { file } = office;
+  const county = file.add('ItemSalesTax', 'County', { TaxRate: '8' });
+  file.touch(office.shop, { ParentRef: refTo(file.add('Customer', 'Chain', { ItemSalesTaxRef: refTo(county) })) });
+  const sale = invoice();
+  await arrive(sale);
+  await run();
+  expect([office.txn(sale.number).ItemSalesTaxRef.ListID, await flags()]).toEqual([county.ListID, []]);
+});
+
 test('a new customer’s name heads its address in QuickBooks only', async () => {
   const customer = aCustomer('Deli', { address: '1 Main St\nŁódź' });
   await office.server.save('customers', [customer]);

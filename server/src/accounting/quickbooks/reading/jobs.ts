@@ -1,4 +1,5 @@
-import type { ListedCustomer } from '../lists';
+import type { Db } from '../../../database/store';
+import { type ListedCustomer, loadListed } from '../lists';
 
 type Customers = ReadonlyMap<string, ListedCustomer>;
 
@@ -25,6 +26,18 @@ function underParent(parent: ListedCustomer, job: ListedCustomer): ListedCustome
     taxItemRef: job.taxItemRef || parent.taxItemRef,
     creditLimitCents: job.creditLimitCents || parent.creditLimitCents,
   };
+}
+
+/** One customer, or one job with what it takes from its customer. */
+export async function loadWithParents(
+  db: Db,
+  listId: string,
+  levels = MOST_LEVELS,
+): Promise<ListedCustomer | undefined> {
+  const entry = await loadListed(db, 'customers', listId);
+  if (!entry?.parentRef || levels === 1) return entry;
+  const parent = await loadWithParents(db, entry.parentRef, levels - 1);
+  return parent ? underParent(parent, entry) : entry;
 }
 
 /**
