@@ -11,7 +11,7 @@ export const mail: MailPort = {
       return true;
     }
     const attachments = [await writePdfFile(attachment)];
-    const { status } = await composeAsync({ recipients: [to], subject, body, attachments });
+    const { status } = await composeAsync({ recipients: to, subject, body, attachments });
     return status !== MailComposerStatus.CANCELLED;
   },
 };

@@ -9,13 +9,13 @@ export const mail: MailPort = {
     await pdf.open(attachment);
     const wantsDraft = await askToConfirm({
       title: 'Attach the PDF to an e-mail',
-      message: `Choose "Save as PDF" in the print dialog, then attach the file to a message to ${to}.`,
+      message: `Choose "Save as PDF" in the print dialog, then attach the file to a message to ${to.join(', ')}.`,
       confirmLabel: 'Open e-mail',
       cancelLabel: 'Close',
     });
     if (wantsDraft) {
-      const recipient = to.split('@').map(encodeURIComponent).join('@');
-      window.open(`mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`);
+      const recipients = to.map((address) => address.split('@').map(encodeURIComponent).join('@')).join();
+      window.open(`mailto:${recipients}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`);
     }
     return true;
   },

@@ -1,7 +1,7 @@
 import type { PdfPage } from '../pdf/port';
 
 export interface MailDraft {
-  to: string;
+  to: string[];
   subject: string;
   body: string;
   attachment: PdfPage;

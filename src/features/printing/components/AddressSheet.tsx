@@ -1,4 +1,4 @@
-import { emailEntry } from '@route-sales/core';
+import { emailListEntry } from '@route-sales/core';
 import { type ReactElement, useEffect } from 'react';
 import { z } from 'zod';
 
@@ -6,7 +6,7 @@ import { ActionButton, FormEntry, FormFailure, Sheet } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { guardedClose } from '@/hooks/useLeaveGuard';
 
-const schema = z.object({ email: emailEntry });
+const schema = z.object({ email: emailListEntry });
 
 interface AddressSheetProps {
   /** The address on file, which is missing or malformed. */

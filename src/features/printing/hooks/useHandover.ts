@@ -1,4 +1,4 @@
-import { emailEntry, letterPage } from '@route-sales/core';
+import { emailAddressesIn, emailListEntry, letterPage } from '@route-sales/core';
 import { useState } from 'react';
 
 import { type Action, useAction } from '@/hooks/useAction';
@@ -31,7 +31,8 @@ export function useHandoverActions(id: string, { printout, customerId, email }: 
   const [askingAddress, setAskingAddress] = useState(false);
   const page = (): PdfPage => ({ title: printout.title, html: letterPage(printout) });
 
-  async function compose(to: string): Promise<void> {
+  async function compose(addresses: string): Promise<void> {
+    const to = emailAddressesIn(addresses);
     const { title, companyName } = printout;
     const draft = { to, subject: `${title} from ${companyName}`, body: `${title} is attached.\n\n${companyName}` };
     if (await mail.compose({ ...draft, attachment: page() })) await commands.markHandedOver(id);
@@ -51,7 +52,7 @@ export function useHandoverActions(id: string, { printout, customerId, email }: 
       await commands.markHandedOver(id);
     }),
     email: useAction('Could not e-mail the PDF', async () => {
-      const address = emailEntry.safeParse(email ?? '');
+      const address = emailListEntry.safeParse(email ?? '');
       if (address.success) await compose(address.data);
       else setAskingAddress(true);
     }),

@@ -139,6 +139,14 @@ test('a bad address is corrected on the spot, and a cancelled message is not cou
   expect(screen.queryByText('COPY')).toBeNull();
 });
 
+test('a customer with several addresses is mailed at each', async () => {
+  composeAsync.mockResolvedValue({ status: 'sent' });
+  await openHandover({ email: 'buyer@example.com; books@example.com' });
+  await press('E-mail PDF');
+  const recipients = ['buyer@example.com', 'books@example.com'];
+  await waitFor(() => expect(composeAsync).toHaveBeenCalledWith(expect.objectContaining({ recipients })));
+});
+
 test('without a mail account, the file is shared', async () => {
   isAvailableAsync.mockResolvedValue(false);
   await openHandover();
