@@ -69,3 +69,9 @@ test.each(['name', 'code', 'price'])('pages by %s hold each item once, the exact
   expect(pages.flat()).toEqual(await find(search, { offset: 0, limit: 200 }));
   expect(new Set(pages.flat()).size).toBe(150);
 });
+
+test('a category is one, whatever its capitals', async () => {
+  const { phone, find } = await phoneWith([...SHELF, { name: 'Pretzels', category: 'SNACKS' }, { name: 'Ice' }]);
+  expect(await phone.database.read(listCategories)).toEqual(['Bakery', 'drinks', 'Snacks']);
+  expect(await find({ category: 'Snacks' })).toEqual(['Jalapeño Chips', 'Pretzels']);
+});

@@ -32,6 +32,13 @@ function namedBy(text: string): RawBuilder<unknown> {
     or "barcodeKey" in (${key}, ${otherKey}) or "barcodeAltKey" in (${key}, ${otherKey})`;
 }
 
+const SPELLINGS = sql`select distinct category from items`;
+
+/** "Snacks" and "SNACKS" are one category. Naming each spelling lets the index find its items. */
+function spellingsOf(category: string): RawBuilder<unknown> {
+  return sql`select category from (${SPELLINGS}) where category = ${category} collate nocase`;
+}
+
 /**
  * Selects one page of the items that hold every word. An item whose code or barcode is the whole text comes first.
  * The editor runs this on each keystroke, so it is a single statement.
@@ -39,7 +46,7 @@ function namedBy(text: string): RawBuilder<unknown> {
 export function itemsFound(search: ItemSearch, slice: Slice = FIRST_SLICE): RawBuilder<ListedItem> {
   const { text, category, inactive = false, sort = 'name' } = search;
   const { offset, limit } = slice;
-  const filters = sql`active = ${!inactive} ${category ? sql`and category = ${category}` : sql``}`;
+  const filters = sql`active = ${!inactive} ${category ? sql`and category in (${spellingsOf(category)})` : sql``}`;
   // Few rows may match, and then reading the table straight through beats looking each row up from an index.
   // The name index is spared that, since it holds the text itself.
   const readThrough = !category && (inactive || (sort !== 'name' && text.trim() !== ''));
@@ -60,9 +67,7 @@ export async function searchItems(db: Db, search: ItemSearch, slice?: Slice): Pr
 }
 
 export async function listCategories(db: Db): Promise<string[]> {
-  const rows = await db.selectFrom('items').select('category').distinct().execute();
-  return inNameOrder(
-    rows.flatMap(({ category }) => category || []),
-    (category) => category,
-  );
+  const { rows } = await sql<{ name: string }>`select max(category) as name from (${SPELLINGS})
+    where category != '' group by category collate nocase`.execute(db);
+  return inNameOrder(rows, ({ name }) => name).map(({ name }) => name);
 }
