@@ -10,6 +10,7 @@ import { subDays } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Db } from '../database/store';
+import { withCopies } from './devices';
 
 type Sql = RawBuilder<unknown>;
 
@@ -79,11 +80,18 @@ function historyFilter(db: Db, name: DownloadSource, deviceId: string, query: Do
     or ${onRoutes(query.newRoutes)} and (${isRecent} ${isDocument ? sql`or ${followsRecent} or ${STILL_OPEN}` : sql``}))`;
 }
 
-export function changeSources(db: Db, deviceId: string, query: DownloadQuery, now: Date): ChangeSource[] {
+export async function changeSources(
+  db: Db,
+  deviceId: string,
+  query: DownloadQuery,
+  now: Date,
+): Promise<ChangeSource[]> {
   const { since, newRoutes, after = 0 } = query;
+  // A copy may have uploaded a sale that this device has yet to, and the account already counts it.
+  const senders = sql.join(await withCopies(db, deviceId));
   const later = sql`changed.stamp > ${Math.max(since, after)}`;
   function filterOf(name: DownloadSource): Sql {
-    if (name === 'receipts') return sql`changed."deviceId" = ${deviceId} and ${later}`;
+    if (name === 'receipts') return sql`changed."deviceId" in (${senders}) and ${later}`;
     if (name !== 'documents' && name !== 'payments') return later;
     return sql`${newRoutes ? sql`changed.stamp > ${after}` : later} and ${historyFilter(db, name, deviceId, query, now)}`;
   }

@@ -118,3 +118,9 @@ export async function copiedDevices(db: Db, of: readonly { deviceId: string }[])
     .execute();
   return new Set(copied.map(({ id }) => id));
 }
+
+/** This device and every other that holds a copy of its database. */
+export async function withCopies(db: Db, deviceId: string): Promise<string[]> {
+  const origin = db.selectFrom('devices').select('originId').where('id', '=', deviceId);
+  return (await db.selectFrom('devices').select('id').where('originId', '=', origin).execute()).map(({ id }) => id);
+}

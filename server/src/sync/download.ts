@@ -64,7 +64,7 @@ export async function readPage(
   { now, pageBytes }: { now: Date; pageBytes: number },
 ): Promise<Page> {
   const { stamp: latest } = await db.selectFrom('host').select('stamp').executeTakeFirstOrThrow();
-  const everySource = changeSources(db, deviceId, query, now);
+  const everySource = await changeSources(db, deviceId, query, now);
   const history = everySource.filter(isHistory);
   const others = await withRows(
     db,

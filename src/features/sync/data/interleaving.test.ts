@@ -177,3 +177,14 @@ test('a phone hears of changes to an order that it delivered, wherever the custo
   await syncEach(driver, phone, driver);
   expect(await rowsOf(driver, 'documents', 'closedReason')).toContainEqual({ closedReason: 'Shut' });
 });
+
+test('a sale that a copy of the phone uploads first counts once on the original', async () => {
+  const { server, customer, phone, sellOn } = await aCompany();
+  async function download(...request) {
+    await sellOn(phone);
+    await runSync(await copyOf(phone, server));
+    return phone.host.download(...request);
+  }
+  await runSync({ ...phone, host: { ...phone.host, download } });
+  expect(await balance(phone, customer)).toBe(1080);
+});
