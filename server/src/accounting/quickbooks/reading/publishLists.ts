@@ -22,7 +22,8 @@ import { withTheirJobs } from './jobs';
 import { isUsablePrice } from './listRecords';
 import { type Target, customerOf, itemOf, levelOf } from './masterRecords';
 
-const SAVED_AT_ONCE = 1_000;
+/** Few enough that a batch's garbage is collected young, which keeps down the peak memory of a first pull. */
+const SAVED_AT_ONCE = 200;
 
 const CUSTOMER_RULES: MatchRule<Customer, ListedCustomer>[] = [
   // Jobs may share their customer's account number, so the customer itself has the first claim to it.

@@ -2,7 +2,7 @@ import type { Change } from '../../../database/store';
 import type { Reply, Requests } from '../wire/qbxml';
 
 /** A larger page saves few round trips, and its parsed XML raises the peak memory of a first pull. */
-export const PAGE = 200;
+export const PAGE = 100;
 export const ALL = { ActiveStatus: 'All' };
 
 /** One message of queries. A query with `MaxReturned` is paged, and `take` is called for each page. */
