@@ -1,4 +1,4 @@
-import { button, expect, field, goBack, screenshot, setUpStandalone, tap, test, text } from '../support/app';
+import { button, expect, field, goBack, openTab, screenshot, setUpStandalone, tap, test, text } from '../support/app';
 import { chooseFile } from '../support/files';
 import { addCustomer, addItem, addPriceLevel, addRoute, fillForm, openSetting, saveForm } from '../support/tables';
 
@@ -64,4 +64,14 @@ test('a counter is raised but not lowered, and only a readable picture becomes t
   await fillForm(page, { 'Next invoice': '499' });
   await tap(page, 'Save company');
   await expect(text(page, 'Numbers can be raised, never lowered. Enter 500 or more.')).toBeVisible();
+});
+
+test('on a small screen, the error of a field just above the footer comes into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 533 });
+  await setUpStandalone(page);
+  await openTab(page, 'Customers');
+  await tap(page, 'Add customer');
+  await fillForm(page, { 'E-mail': 'corner', Name: 'Corner Market' });
+  await tap(page, 'Save customer');
+  await expect(text(page, /^Enter an e-mail address/)).toBeInViewport({ ratio: 1 });
 });

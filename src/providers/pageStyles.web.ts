@@ -1,1 +1,2 @@
 import './coveredScreens.css';
+import './fieldMessages.css';
