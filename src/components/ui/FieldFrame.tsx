@@ -21,10 +21,11 @@ interface FieldFrameProps extends FieldChrome {
 
 /** The label, box and message that every field has. */
 export function FieldFrame({ label, error, hint, grow, readOnly, focused, children }: FieldFrameProps): ReactElement {
+  const ring = error ? styles.focusedInvalid : styles.focused;
   return (
     <View style={[styles.field, grow && styles.grow]}>
       <Typography variant="label">{label}</Typography>
-      <View style={[styles.box, readOnly && styles.readOnly, focused && styles.focused, !!error && styles.invalid]}>
+      <View style={[styles.box, readOnly && styles.readOnly, focused && ring, !!error && styles.invalid]}>
         {children}
       </View>
       {error ? (
@@ -52,5 +53,6 @@ const styles = StyleSheet.create({
   },
   readOnly: { backgroundColor: palette.page, borderColor: palette.border },
   focused: { borderColor: palette.action, boxShadow: `0 0 0 1px ${palette.action}` },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${palette.danger}` },
   invalid: { borderColor: palette.danger },
 });

@@ -48,6 +48,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     padding: space.xs,
     borderRadius: corner.card,
+    // Sets it off from the sign-in and set-up banner, which has the same colour.
+    borderWidth: 1,
+    borderColor: palette.onDark,
     backgroundColor: palette.title,
     boxShadow: RAISED_SHADOW,
   },
