@@ -37,7 +37,7 @@ export const CustomerLinks = memo(function CustomerLinks({ customerId }: { custo
     ['Return', 'arrow-undo-outline', () => startDocument('return', customerId)],
     ['Sales history', 'time-outline', () => navigation.navigate('SalesHistory', { customerId })],
     ['Payments and refunds', 'wallet-outline', () => navigation.navigate('CustomerPayments', { customerId })],
-    ['Special prices', 'pricetag-outline', () => navigation.navigate('CustomerPrices', { customerId })],
+    ['Customer prices', 'pricetag-outline', () => navigation.navigate('CustomerPrices', { customerId })],
     ['Edit customer', 'create-outline', () => navigation.navigate('CustomerEdit', { customerId })],
   ];
   return (
