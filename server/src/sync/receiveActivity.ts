@@ -81,6 +81,19 @@ async function issueReceipts(
   await upsertRows(db, 'receipts', ['id', 'deviceId'], [...receipts.values()]);
 }
 
+/** After a restore an order can arrive later than its delivery, which devices may have been spared as too old. */
+async function republishDeliveries({ db, nextStamp }: Change, stored: readonly Held[]): Promise<void> {
+  const orderIds = stored.filter((row) => 'type' in row && row.type === 'order').map(({ id }) => id);
+  if (orderIds.length === 0) return;
+  const deliveries = db
+    .selectFrom('documents')
+    .select('id')
+    .where(isAmong(db, 'sourceDocumentId', orderIds));
+  for (const { id } of await deliveries.execute()) {
+    await db.updateTable('documents').set({ stamp: nextStamp() }).where('id', '=', id).execute();
+  }
+}
+
 /** Stores each new record or revision once, with its customer's account and what that account counts for it. */
 export async function receiveActivity(
   change: Change,
@@ -141,6 +154,7 @@ export async function receiveActivity(
       arrivals.push({ record: row, counted: before && 'customerId' in before ? postingsOf(before) : [] });
   }
 
+  await republishDeliveries(change, [...rows.values()]);
   await upsertRows(db, kind, ['id'], [...rows.values()]);
   await issueReceipts(
     change,

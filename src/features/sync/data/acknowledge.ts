@@ -1,8 +1,16 @@
-import { MASTER_SCHEMAS, type UploadEntry, type UploadReply, isMasterKind, masterKeyColumns } from '@route-sales/core';
+import {
+  type Customer,
+  MASTER_SCHEMAS,
+  type UploadEntry,
+  type UploadReply,
+  customerSchema,
+  isMasterKind,
+  masterKeyColumns,
+} from '@route-sales/core';
 import { deleteRows } from '@route-sales/sql';
 import { sql } from 'kysely';
 
-import { updateDevice } from '@/features/records/data/device';
+import { getDevice, updateDevice } from '@/features/records/data/device';
 import { storeMaster } from '@/features/records/data/masterRecords';
 import type { Db } from '@/services/database/database';
 
@@ -10,6 +18,16 @@ export interface UploadTally {
   sales: number;
   rejected: number;
   notes: Set<string>;
+}
+
+/**
+ * A restored server has a linked customer back from the books, with the opening balance moved to its account. The
+ * download from the start brings both, and until then the opening balance here stands.
+ */
+async function replaceCustomer(tx: Db, customer: Customer): Promise<void> {
+  const awaitsAccount = customer.externalRef !== null && (await getDevice(tx)).downloadCursor?.since === 0;
+  const here = tx.selectFrom('customers').select('openingBalanceCents').where('id', '=', customer.id);
+  await storeMaster(tx, 'customers', [{ ...customer, ...(awaitsAccount && (await here.executeTakeFirst())) }]);
 }
 
 /** An answer clears only the revision that was sent: a record changed meanwhile stays pending. */
@@ -45,8 +63,9 @@ export async function acknowledge(tx: Db, batch: UploadEntry[], reply: UploadRep
       await tx.deleteFrom('ledger').where('id', '=', id).execute();
     } else if (status === 'replaced' && isMasterKind(kind)) {
       if (message) tally.notes.add(`The server’s version replaced an edit made here. ${message}.`);
-      if (current) await storeMaster(tx, kind, [MASTER_SCHEMAS[kind].parse(current)]);
-      else await deleteRows(tx, kind, masterKeyColumns(kind), [id]);
+      if (!current) await deleteRows(tx, kind, masterKeyColumns(kind), [id]);
+      else if (kind === 'customers') await replaceCustomer(tx, customerSchema.parse(current));
+      else await storeMaster(tx, kind, [MASTER_SCHEMAS[kind].parse(current)]);
     }
   }
   await updateDevice(tx, { syncToken: reply.syncToken });

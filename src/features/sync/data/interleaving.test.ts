@@ -1,7 +1,8 @@
+import { openingPostings } from '@route-sales/core';
 import { openSqliteFile } from '@route-sales/sql/node';
 import { aCompany, rowsOf, syncEach } from '@tests/company';
 import { balance, pay } from '@tests/paying';
-import { addMaster, anItem, freshPhone } from '@tests/phone';
+import { addCustomer, addMaster, anItem, freshPhone } from '@tests/phone';
 import { fillDraft } from '@tests/selling';
 import { ADMIN, DRIVER, PASSWORD } from '@tests/server';
 import { syncedPhone } from '@tests/syncedPhone';
@@ -24,6 +25,7 @@ import { settleDay } from '@/features/settlement/data/settleDay';
 
 import { changeUser } from '../../../../server/src/auth/users';
 import { restoreBackup, writeBackup } from '../../../../server/src/backup/backup';
+import { replaceAccounts } from '../../../../server/src/records/accounts';
 import { runSync } from './runSync';
 
 const lastYear = (phone) => ({ ...phone, now: () => subDays(new Date(), 365) });
@@ -187,4 +189,37 @@ test('a sale that a copy of the phone uploads first counts once on the original'
   }
   await runSync({ ...phone, host: { ...phone.host, download } });
   expect(await balance(phone, customer)).toBe(1080);
+});
+
+test('an old order that reaches a restored server after its delivery does not wait again', async () => {
+  const { server, phone, sellOn } = await aCompany();
+  const truck = await syncedPhone(server);
+  const restore = await backedUp(server);
+  const order = await sellOn(lastYear(phone), 'order');
+  await syncEach(phone, truck);
+  const invoice = await finalizeDraft(lastYear(truck), await startDelivery(truck, order.id));
+  await pay(lastYear(truck), invoice, 'cash', invoice.totalCents);
+  await restore();
+  await runSync(truck);
+  const onlooker = await syncedPhone(server);
+  await syncEach(phone, onlooker);
+  expect(await waitingOrders(onlooker)).toBe(0);
+});
+
+test('a customer whom the books gave back to a restored server keeps its balance until the download', async () => {
+  const { server, phone } = await aCompany();
+  const restore = await backedUp(server);
+  const customer = await addCustomer(phone, { name: 'Deli', openingBalanceCents: 700 });
+  await runSync(phone);
+  await restore();
+  await server.save('customers', [{ ...customer, externalRef: '80000001', openingBalanceCents: 0 }]);
+  const entries = openingPostings(customer);
+  await server.store.write((change) => replaceAccounts(change, new Map([[customer.id, entries]])));
+
+  const download = (...request) => phone.host.download(...request).then(() => Promise.reject(new Error('cut')));
+  await expect(runSync({ ...phone, host: { ...phone.host, download } })).rejects.toThrow('cut');
+  expect(await balance(phone, customer)).toBe(700);
+  await runSync(phone);
+  expect(await balance(phone, customer)).toBe(700);
+  expect(await rowsOf(phone, 'customers', 'openingBalanceCents')).toEqual(Array(2).fill({ openingBalanceCents: 0 }));
 });
