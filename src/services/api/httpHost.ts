@@ -3,7 +3,6 @@ import {
   PROTOCOL_HEADER,
   PROTOCOL_VERSION,
   SYNC_TOKEN_HEADER,
-  downloadReplySchema,
   hostInfoSchema,
   loginReplySchema,
   refusalSchema,
@@ -17,6 +16,7 @@ import { gzip } from '../compression/gzip';
 import type { PackedBody } from '../compression/port';
 import { type Credentials, type Host, HostError } from './host';
 import { packUpload } from './packUpload';
+import { readPage } from './readPage';
 
 const client = create({
   timeout: 20_000,
@@ -25,14 +25,21 @@ const client = create({
   transformRequest: [],
   headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION },
 });
-const pageSchema = z.compile(downloadReplySchema);
-const answersSchema = z.compile(uploadReplySchema);
+
+/** Gives nothing for a reply of another form. */
+type Reader<Reply> = (data: unknown) => Reply | undefined | Promise<Reply | undefined>;
+
+const readerOf =
+  <Reply>(schema: z.ZodType<Reply>): Reader<Reply> =>
+  (data) =>
+    schema.safeParse(data).data;
+const readAnswers = readerOf(z.compile(uploadReplySchema));
 /** What a proxy answers when the server behind it does not. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
 async function callPacked<Reply>(
   url: string,
-  schema: z.ZodType<Reply>,
+  read: Reader<Reply>,
   credentials: Partial<Credentials>,
   body?: PackedBody,
   adapter?: AxiosAdapter,
@@ -48,8 +55,8 @@ async function callPacked<Reply>(
   const { status, data } = await sent.catch(() => {
     throw new HostError('unreachable', 'The host did not answer. Check the signal and the host URL.');
   });
-  const reply = status === 200 ? schema.safeParse(data) : null;
-  if (reply?.success) return reply.data;
+  const reply = status === 200 ? await read(data) : undefined;
+  if (reply !== undefined) return reply;
   const refusal = refusalSchema.safeParse(data).data;
   if (refusal) throw new HostError(refusal.code, refusal.message);
   throw new HostError(
@@ -69,7 +76,7 @@ export async function callHost<Reply>(
   adapter?: AxiosAdapter,
 ): Promise<Reply> {
   const packed = body === undefined ? undefined : await gzip(JSON.stringify(body));
-  return callPacked(url, schema, credentials, packed, adapter);
+  return callPacked(url, readerOf(schema), credentials, packed, adapter);
 }
 
 function searchOf(query: object): URLSearchParams {
@@ -85,7 +92,8 @@ export function httpHost(hostUrl: string, adapter?: AxiosAdapter): Host {
     login: (request) => call('/auth/login', loginReplySchema, {}, request),
     register: (credentials, request) => call('/sync/register', registerReplySchema, credentials, request),
     upload: async (credentials, records, packed) =>
-      callPacked(`${hostUrl}/sync/upload`, answersSchema, credentials, packed ?? (await packUpload(records)), adapter),
-    download: (credentials, query) => call(`/sync/download?${searchOf(query)}`, pageSchema, credentials),
+      callPacked(`${hostUrl}/sync/upload`, readAnswers, credentials, packed ?? (await packUpload(records)), adapter),
+    download: (credentials, query) =>
+      callPacked(`${hostUrl}/sync/download?${searchOf(query)}`, readPage, credentials, undefined, adapter),
   };
 }

@@ -2,6 +2,7 @@ import { RECORD_COLUMNS, type SqliteFile, decodeColumnsPlugin, migrate, sqliteDi
 import { Mutex } from 'async-mutex';
 import { Kysely, sql } from 'kysely';
 
+import { nextTurn } from '../nextTurn';
 import { firstRelease } from './migrations/001-first-release';
 import { sharedHistory } from './migrations/002-shared-history';
 import { openWork } from './migrations/003-open-work';
@@ -103,7 +104,7 @@ export async function openDatabase(opened: SqliteFile): Promise<Database> {
     async idle() {
       do {
         await queue.waitForUnlock();
-        await new Promise((resume) => setTimeout(resume));
+        await nextTurn();
       } while (queue.isLocked());
     },
     close: () => queue.runExclusive(() => db.destroy()),

@@ -7,8 +7,8 @@ export function rowCount(columns: object): number {
   return (Object.values(columns)[0] as unknown[]).length;
 }
 
-export function columnsFrom<Row>(rows: readonly Row[], fields: readonly (keyof Row)[]): Columns<Row> {
-  return Object.fromEntries(fields.map((field) => [field, rows.map((row) => row[field])])) as Columns<Row>;
+export function isOfOneLength(columns: Record<string, unknown[]>): boolean {
+  return Object.values(columns).every(({ length }) => length === rowCount(columns));
 }
 
 export function rowsFrom<Row>(columns: Columns<Row>): Row[] {
@@ -22,7 +22,5 @@ export function rowsFrom<Row>(columns: Columns<Row>): Row[] {
 
 export function columnsSchema({ shape }: z.ZodObject): z.ZodType {
   const columns = Object.entries(shape).map(([field, schema]) => [field, z.array(schema)] as const);
-  return z
-    .object(Object.fromEntries(columns))
-    .refine((read) => Object.values(read).every(({ length }) => length === rowCount(read)), 'must be of one length');
+  return z.object(Object.fromEntries(columns)).refine(isOfOneLength, 'must be of one length');
 }

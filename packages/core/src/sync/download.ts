@@ -60,12 +60,8 @@ export const DOWNLOAD_SOURCES = Object.keys(DOWNLOAD_ROWS) as DownloadSource[];
 
 export type Changes = { [Source in DownloadSource]?: Columns<DownloadRows[Source]> };
 
-/** Most pages have a few of the tables, so each one's check is compiled when it is first needed. */
-const tableSchema = (source: DownloadSource): z.ZodType =>
-  z.lazy(() => z.compile(columnsSchema(DOWNLOAD_ROWS[source]))).optional();
-
 const changesSchema = z.object(
-  Object.fromEntries(DOWNLOAD_SOURCES.map((source) => [source, tableSchema(source)])),
+  Object.fromEntries(DOWNLOAD_SOURCES.map((source) => [source, columnsSchema(DOWNLOAD_ROWS[source]).optional()])),
 ) as z.ZodType<Changes>;
 
 export const downloadReplySchema = z.object({

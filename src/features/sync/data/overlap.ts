@@ -1,5 +1,4 @@
-/** Lets a request leave, and the screen draw, before more work holds the thread. */
-export const nextTurn = (): Promise<void> => new Promise((resume) => setTimeout(resume));
+import { nextTurn } from '@/services/nextTurn';
 
 /** Does `work` while a request is on its way. Both have ended by the time that either one's failure is thrown. */
 export async function whileAwaiting<Reply>(request: Promise<Reply>, work: () => Promise<void>): Promise<Reply> {

@@ -3,9 +3,10 @@ import { type UploadEntry, type UploadReply, sendInBatches } from '@route-sales/
 import type { Credentials } from '@/services/api/host';
 import { packUpload } from '@/services/api/packUpload';
 import type { PackedBody } from '@/services/compression/port';
+import { nextTurn } from '@/services/nextTurn';
 
 import type { Backlog } from './backlog';
-import { nextTurn, whileAwaiting } from './overlap';
+import { whileAwaiting } from './overlap';
 import type { SyncContext } from './registration';
 
 /** A batch whose reply has come, and has yet to be stored. */

@@ -1,7 +1,8 @@
 import { type Changes, DOWNLOAD_SOURCES, type DownloadSource, rowCount } from '@route-sales/core';
 
+import { nextTurn } from '@/services/nextTurn';
+
 import { isBulk, prepareBulk } from './bulkChanges';
-import { nextTurn } from './overlap';
 
 export interface Piece {
   source: DownloadSource;
