@@ -11,11 +11,15 @@ import { z } from 'zod';
 import { nextTurn } from '../nextTurn';
 
 const LONGEST_TURN_MS = 15;
-const FEW_ROWS = 50;
-const outlineSchema = downloadReplySchema.extend({ changes: z.record(z.string(), z.record(z.string(), z.unknown())) });
+const [FEW_ROWS, MANY_ROWS] = [50, 500];
+const outlineSchema = downloadReplySchema.extend({
+  changes: z.record(z.string(), z.record(z.string(), z.custom<unknown[]>(Array.isArray))),
+});
 const columnSchemas = new Map<z.ZodType, z.ZodType<unknown[]>>();
 
-function columnSchema(field: z.ZodType): z.ZodType<unknown[]> {
+/** Compiling costs more than it saves on the short pages of a usual sync. */
+function columnSchema(field: z.ZodType, isLong: boolean): z.ZodType<unknown[]> {
+  if (!isLong) return z.array(field);
   const schema = columnSchemas.get(field) ?? z.compile(z.array(field));
   columnSchemas.set(field, schema);
   return schema;
@@ -30,7 +34,8 @@ export async function readPage(data: unknown): Promise<DownloadReply | undefined
   for (const source of DOWNLOAD_SOURCES.filter((name) => name in page.changes)) {
     const columns: Record<string, unknown[]> = {};
     for (const [name, field] of Object.entries<z.ZodType>(DOWNLOAD_ROWS[source].shape)) {
-      const column = columnSchema(field).safeParse(page.changes[source]?.[name]).data;
+      const given = page.changes[source]?.[name];
+      const column = columnSchema(field, (given?.length ?? 0) > MANY_ROWS).safeParse(given).data;
       if (!column) return undefined;
       columns[name] = column;
       if (column.length > FEW_ROWS && performance.now() - turnBegan > LONGEST_TURN_MS) {
