@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { type ComponentType, type ReactElement, startTransition, useEffect, useState } from 'react';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph } from '@/components/ui';
@@ -24,7 +24,22 @@ const TABS = [
   { name: 'Settings', icon: 'settings', screen: SettingsScreen },
 ] as const satisfies { name: keyof TabParams; icon: string; screen: ComponentType }[];
 
+const LISTS: (keyof TabParams)[] = ['Customers', 'Items'];
+/** Long enough for the Route tab to be drawn, and shorter than it takes to read. */
+const LISTS_DELAY_MS = 500;
+
+/** The lists are drawn unseen soon after the start, so that their first opening is as quick as any other. */
+function useListsDue(): boolean {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setDue(true)), LISTS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return due;
+}
+
 export function MainTabs(): ReactElement {
+  const listsDue = useListsDue();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -44,14 +59,16 @@ export function MainTabs(): ReactElement {
           key={name}
           name={name}
           component={screen}
-          options={{
+          options={({ navigation }) => ({
+            lazy: !(listsDue && LISTS.includes(name)),
+            sceneStyle: navigation.isFocused() ? undefined : styles.behind,
             tabBarAccessibilityLabel: name,
             // Five equal tabs would cut "Customers" short on a 320-point screen.
             tabBarItemStyle: { flex: name.length + 4 },
             tabBarIcon: ({ focused, color }) => (
               <Glyph name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),
-          }}
+          })}
         />
       ))}
     </Tabs.Navigator>
@@ -59,5 +76,7 @@ export function MainTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // A browser only stacks the other tabs behind this one, where the keyboard could still reach them.
+  behind: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
   label: { fontFamily: typeface.semibold, fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: 120 },
 });
