@@ -20,7 +20,7 @@ export function setUpFirstRun(store: Store): Promise<string[]> {
     const lines: string[] = [];
     if (!(await db.selectFrom('company').select('id').executeTakeFirst())) {
       await saveMaster(change, 'company', [newCompany({ name: UNNAMED_COMPANY })]);
-      lines.push('Company:        My Company (set its name and tax rate in the app, under Settings)');
+      lines.push('Company:        My Company (the app asks for its name and tax rate when you sign in)');
     }
     const admins = db
       .selectFrom('users')
