@@ -54,14 +54,14 @@ export function MainTabs(): ReactElement {
         tabBarHideOnKeyboard: Platform.OS === 'android',
       }}
     >
-      {TABS.map(({ name, icon, screen }) => (
+      {TABS.map(({ name, icon, screen }, place) => (
         <Tabs.Screen
           key={name}
           name={name}
           component={screen}
           options={({ navigation }) => ({
             lazy: !(listsDue && LISTS.includes(name)),
-            sceneStyle: navigation.isFocused() ? undefined : styles.behind,
+            sceneStyle: navigation.getState().index === place ? undefined : styles.behind,
             tabBarAccessibilityLabel: name,
             // Five equal tabs would cut "Customers" short on a 320-point screen.
             tabBarItemStyle: { flex: name.length + 4 },
