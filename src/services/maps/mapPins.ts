@@ -1,13 +1,12 @@
-import type { Customer } from '@route-sales/core';
+import { type Customer, meansNoPosition } from '@route-sales/core';
 
 interface Coordinates {
   latitude: number;
   longitude: number;
 }
 
-/** Other systems export "not known" as 0, 0, which is in the ocean. */
 export function coordinatesOf({ lat, lng }: Pick<Customer, 'lat' | 'lng'>): Coordinates | null {
-  return lat === null || lng === null || (lat === 0 && lng === 0) ? null : { latitude: lat, longitude: lng };
+  return lat === null || lng === null || meansNoPosition(lat, lng) ? null : { latitude: lat, longitude: lng };
 }
 
 export interface MapPin extends Coordinates {

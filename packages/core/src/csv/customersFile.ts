@@ -1,5 +1,6 @@
 import { RuleError } from '../errors';
 import { amountEntry } from '../money/entry';
+import { meansNoPosition } from '../records/position';
 import { emailListEntry, latitudeEntry, longitudeEntry, stopOrderEntry } from '../text/entries';
 import { readAddress } from './addressCells';
 import { quoted } from './cellText';
@@ -49,11 +50,10 @@ function readPhone(cells: Cells): Cell<string> {
   return listed ? listed.trim() : cells.code('phone');
 }
 
-/** Other programs write 0, 0 for no position, and directions to it would lead out to sea. */
 function readPosition(cells: Cells): Pick<CustomerCsvRow, 'lat' | 'lng'> {
   const lat = cells.number('lat', 'coordinate', latitudeEntry);
   const lng = cells.number('lng', 'coordinate', longitudeEntry);
-  return lat === 0 && lng === 0 ? { lat: null, lng: null } : { lat, lng };
+  return meansNoPosition(lat, lng) ? { lat: null, lng: null } : { lat, lng };
 }
 
 function readCustomer(cells: Cells, readTerms: (text: string) => string): Omit<CustomerCsvRow, 'row'> {

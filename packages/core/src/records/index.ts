@@ -6,6 +6,7 @@ export * from './ledgerEntry';
 export * from './master';
 export * from './payment';
 export * from './permissions';
+export * from './position';
 export * from './routeDay';
 export * from './terms';
 export * from './user';
