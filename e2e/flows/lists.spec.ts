@@ -1,4 +1,4 @@
-import { button, expect, field, goBack, openTab, screenshot, setUpStandalone, tap, test, text } from '../support/app';
+import { button, expect, goBack, openTab, screenshot, search, setUpStandalone, tap, test, text } from '../support/app';
 import { importCsv } from '../support/files';
 import { fillForm, openSetting, saveForm } from '../support/tables';
 
@@ -54,6 +54,6 @@ test('an imported list is scrolled, filtered and sorted, and a customer is edite
 
   await openTab(page, 'Customers');
   await tap(page, 'Show all customers');
-  await field(page, 'Search customers').fill('road MILL');
+  await search(page, 'Search customers', 'road MILL');
   await expect(button(page, /^Shop 259.*North · Stop 159/)).toBeVisible();
 });

@@ -6,6 +6,7 @@ import {
   fill,
   goBack,
   screenshot,
+  search,
   setUpStandalone,
   tap,
   test,
@@ -77,7 +78,7 @@ test('bad input, a slip, a double tap and a restart cost no line and no number',
   await tap(page, 'Finalize');
   await expect(text(page, 'Add at least one item first')).toBeVisible();
   await tap(page, 'OK');
-  await fill(page, { 'Search items': 'r' });
+  await search(page, 'Search items', 'r');
   await expect(button(page, /^Add Rye rolls/)).toBeVisible();
   await screenshot(page, 'editor-search');
   await addLine(page, BREAD);

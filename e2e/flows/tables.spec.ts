@@ -1,4 +1,16 @@
-import { button, expect, field, goBack, openTab, screenshot, setUpStandalone, tap, test, text } from '../support/app';
+import {
+  button,
+  expect,
+  field,
+  goBack,
+  openTab,
+  screenshot,
+  search,
+  setUpStandalone,
+  tap,
+  test,
+  text,
+} from '../support/app';
 import { chooseFile } from '../support/files';
 import { addCustomer, addItem, addPriceLevel, addRoute, fillForm, openSetting, saveForm } from '../support/tables';
 
@@ -9,7 +21,7 @@ test('a route, a level, customers, an item and a special price are entered, foun
   await addCustomer(page, { Name: 'Café Olé', Route: 'North', 'Price level': 'Retail +10%', 'Opening balance': '90' });
   await addCustomer(page, { Name: 'Corner Market', Address: '4 Mill Road', Route: 'North', Terms: 'Net 30' });
   await screenshot(page, 'customers');
-  await field(page, 'Search customers').fill('OLE cafe');
+  await search(page, 'Search customers', 'OLE cafe');
   await expect(button(page, /^Corner Market/)).toBeHidden();
   await expect(button(page, /^Café Olé.*\$90\.00/)).toBeVisible();
 

@@ -5,6 +5,17 @@ import { startServer } from '../../tests/server';
 
 export { expect };
 
+/** Runs in the page. Holds each message to the database's worker for a while, and keeps them in order. */
+function slowDatabase(mostMs) {
+  const post = Worker.prototype.postMessage;
+  let sent = Promise.resolve();
+  Worker.prototype.postMessage = function (...message) {
+    sent = sent
+      .then(() => new Promise((resume) => setTimeout(resume, Math.random() * mostMs)))
+      .then(() => post.apply(this, message));
+  };
+}
+
 /** Each test gets its own real server, and `page` opens on a fresh install. An uncaught error fails the test. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -16,6 +27,7 @@ export const test = base.extend({
   page: async ({ page, server }, provide) => {
     const uncaught = [];
     page.on('pageerror', (error) => uncaught.push(error.stack ?? error.message));
+    if (process.env.SLOW_DATABASE) await page.addInitScript(slowDatabase, Number(process.env.SLOW_DATABASE));
     await page.goto(server.url);
     await provide(page);
     expect(uncaught).toEqual([]);
@@ -33,6 +45,15 @@ export const goBack = (page) => page.getByLabel(/back$/i).filter({ visible: true
 
 export async function fill(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+/** Waits for the answer, since rows are rewritten in place: one found before it may then be hidden or another record. */
+export async function search(page, label, words) {
+  const answered = button(page, 'Clear search');
+  await field(page, label).clear();
+  await expect(answered).toBeHidden();
+  await field(page, label).fill(words);
+  await expect(answered).toBeVisible();
 }
 
 /** Goes back to the tabs first, if a screen is over them. */

@@ -1,11 +1,11 @@
-import { button, expect, field, figure, fill, openTab, tap } from './app';
+import { button, expect, figure, fill, openTab, search, tap } from './app';
 
 const startingWith = (words) => new RegExp(`^${words.replace(/[^\w\s]/g, '\\$&')}`);
 
 /** Opens a customer from the Customers tab. */
 export async function openCustomer(page, name) {
   await openTab(page, 'Customers');
-  await fill(page, { 'Search customers': name });
+  await search(page, 'Search customers', name);
   await tap(page, new RegExp(startingWith(name).source.slice(1)));
 }
 
@@ -25,9 +25,7 @@ export async function changeLine(page, itemName, values) {
 
 /** In the editor: finds an item by its full name and adds it. */
 export async function addLine(page, itemName, qty = '1') {
-  await field(page, 'Search items').fill(itemName);
-  // Until the answer comes, the item may show among the usual ones.
-  await expect(button(page, 'Clear search')).toBeVisible();
+  await search(page, 'Search items', itemName);
   await tap(page, startingWith(`Add ${itemName},`));
   await expect(button(page, startingWith(`Quantity of ${itemName}:`))).toBeVisible();
   if (String(qty) !== '1') await changeLine(page, itemName, { Quantity: String(qty) });
