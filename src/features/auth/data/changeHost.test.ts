@@ -1,6 +1,6 @@
 import { startRelay } from '@tests/relay';
 import { ADMIN, DRIVER, PASSWORD, startServer } from '@tests/server';
-import { addCustomer } from '@tests/phone';
+import { addCustomer, addMaster } from '@tests/phone';
 import { syncedPhone } from '@tests/syncedPhone';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -108,6 +108,26 @@ test('a lapsed license keeps no user out, and after its renewal only the new wor
   for (let attempt = 1; attempt <= 2; attempt++) {
     await expect(signInWith(server.licenseKey)).rejects.toMatchObject({ field: 'licenseKey' });
   }
+});
+
+test('once an admin’s session has ended, a driver cannot sign in over the edits that wait', async () => {
+  const { server, phone, settings, device } = await aPhone();
+  const signInAs = (email) => signInAt(phone, { ...settings, email, password: PASSWORD }, vi.fn());
+  const customer = await addCustomer(phone);
+  await runSync(phone);
+  await addMaster(phone, 'customers', { ...customer, creditLimitCents: 50_000 });
+  await server.store.db.deleteFrom('sessions').execute();
+  await expect(signInAs(DRIVER)).rejects.toMatchObject({ field: 'email', message: expect.stringContaining('admin') });
+  expect((await device()).user).toMatchObject({ email: ADMIN });
+
+  await signInAs(ADMIN);
+  await runSync(phone);
+  // A driver may add a customer, so this one keeps nobody out.
+  await addCustomer(phone, { name: 'Depot Diner', creditLimitCents: 100 });
+  await signInAs(DRIVER);
+  await runSync(phone);
+  const held = server.store.db.selectFrom('customers').select('creditLimitCents').orderBy('creditLimitCents');
+  expect(await held.execute()).toEqual([{ creditLimitCents: 100 }, { creditLimitCents: 50_000 }]);
 });
 
 test('another company’s host gets no password until the user agrees to the change', async () => {

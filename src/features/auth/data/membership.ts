@@ -1,7 +1,7 @@
 import { MASTER_KINDS, RuleError, UPLOAD_ORDER, type User, mayCreate } from '@route-sales/core';
 
 import { listDrafts } from '@/features/documents/data/openWork';
-import { updateDevice } from '@/features/records/data/device';
+import { getDevice, updateDevice } from '@/features/records/data/device';
 import { UNSENT_STATES } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
 
@@ -27,6 +27,29 @@ export async function checkMayJoin(db: Db, { role }: User): Promise<void> {
       );
     }
   }
+}
+
+/** The host judges an edit by who sends it. These are the admin's unsent edits that it might not take from a driver. */
+export async function adminEditCount(db: Db): Promise<number> {
+  if ((await getDevice(db)).user?.role !== 'admin') return 0;
+  const { count } = await db
+    .selectFrom('outbox')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('state', 'in', UNSENT_STATES)
+    .where('kind', 'in', MASTER_KINDS)
+    .where((eb) =>
+      eb.or([
+        eb(
+          'kind',
+          'not in',
+          MASTER_KINDS.filter((kind) => mayCreate('driver', kind)),
+        ),
+        eb('reachedHost', '=', true),
+        eb('id', 'in', eb.selectFrom('serials').select('serials.id')),
+      ]),
+    )
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 export async function checkMayLeave(db: Db): Promise<void> {

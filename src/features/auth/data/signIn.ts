@@ -4,12 +4,15 @@ import { getDevice, updateDevice } from '@/features/records/data/device';
 import { type SyncContext, identify, adoptRegistration } from '@/features/sync/data/registration';
 import { HostError, isRefusal } from '@/services/api/host';
 
-import { checkMayJoin, checkMayLeave, leaveCompany } from './membership';
+import { adminEditCount, checkMayJoin, checkMayLeave, leaveCompany } from './membership';
 
 export interface SignInDetails extends LoginRequest {
   hostUrl: string;
   licenseKey: string;
 }
+
+/** Sending them as a driver would undo them. Signing out gives them up, and says so first. */
+const ADMIN_FIRST = 'An admin’s edits have not been sent yet. Sign in as an admin first, or sign out in Settings.';
 
 function blame(field: keyof SignInDetails, code?: HostError['code'], message?: string): (error: unknown) => never {
   return (error) => {
@@ -33,6 +36,7 @@ export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...log
   if (changesCompany) await database.read(checkMayLeave);
   const { token, user } = await host.login(login).catch(blame('password', 'wrong_password'));
   if (mode !== 'synced') await database.read((db) => checkMayJoin(db, user));
+  if (user.role !== 'admin' && (await database.read(adminEditCount)) > 0) throw new RuleError(ADMIN_FIRST, 'email');
   const identity = await identify(context);
   // A lapsed license stops sync, not selling, so a device that has its prefix lets the user in and registers later.
   const canWait = mode === 'synced' && !changesCompany && identity.prefix !== undefined && licenseKey === savedKey;

@@ -2,23 +2,18 @@ import { countOf } from '@route-sales/core';
 import { z } from 'zod';
 
 import { getDevice } from '@/features/records/data/device';
-import { unsentEditCount, unsyncedCount } from '@/features/records/data/outbox';
+import { unsyncedCount } from '@/features/records/data/outbox';
 import { addressForSession } from '@/features/sync/data/chooseHost';
 import { useSyncStatus } from '@/features/sync/hooks/syncStatus';
 import { useSync } from '@/features/sync/hooks/useSync';
 import { type Action, useAction } from '@/hooks/useAction';
 import { callHost } from '@/services/api/httpHost';
-import type { Db } from '@/services/database/database';
 import { askToConfirm } from '@/store/feedback';
 
 import type { HostContext } from '../data/changeHost';
+import { adminEditCount } from '../data/membership';
 import { signOut } from '../data/signOut';
 import { useHostContext } from './useHostContext';
-
-/** The host judges an edit by who sends it, so the next user may not be able to send these. */
-async function adminEditCount(db: Db): Promise<number> {
-  return (await getDevice(db)).user?.role === 'admin' ? unsentEditCount(db) : 0;
-}
 
 function askToSignOut(unsynced: number, adminEdits: number): Promise<boolean> {
   const { online, failure } = useSyncStatus.getState();
