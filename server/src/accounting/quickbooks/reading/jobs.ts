@@ -29,15 +29,16 @@ function underParent(parent: ListedCustomer, job: ListedCustomer): ListedCustome
 }
 
 /** One customer, or one job with what it takes from its customer. */
-export async function loadWithParents(
-  db: Db,
-  listId: string,
-  levels = MOST_LEVELS,
-): Promise<ListedCustomer | undefined> {
-  const entry = await loadListed(db, 'customers', listId);
-  if (!entry?.parentRef || levels === 1) return entry;
-  const parent = await loadWithParents(db, entry.parentRef, levels - 1);
-  return parent ? underParent(parent, entry) : entry;
+export async function loadWithParents(db: Db, listId: string): Promise<ListedCustomer | undefined> {
+  const related = new Map<string, ListedCustomer>();
+  for (let id = listId; id && !related.has(id);) {
+    const found = await loadListed(db, 'customers', id);
+    if (!found) break;
+    related.set(id, found);
+    id = found.parentRef;
+  }
+  const entry = related.get(listId);
+  return entry && lineageOf(entry, related).reduceRight(underParent);
 }
 
 /**
