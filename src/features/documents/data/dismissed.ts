@@ -9,9 +9,9 @@ export function wasDismissed({ state, error }: SyncStatus): boolean {
   return state === 'synced' && error !== null;
 }
 
-/** The same test for a row of `documents`, under the name that the query gives that table. */
-export function notDismissed(table: string): RawBuilder<SqlBool> {
-  return sql`not exists (select 1 from outbox where outbox.kind = 'documents' and outbox.id = ${sql.id(table)}.id
+/** The same test for a row of a query, which may give the table another name. */
+export function notDismissed(kind: 'documents' | 'payments', table: string = kind): RawBuilder<SqlBool> {
+  return sql`not exists (select 1 from outbox where outbox.kind = ${sql.lit(kind)} and outbox.id = ${sql.id(table)}.id
     and outbox.state = 'synced' and outbox.error is not null)`;
 }
 

@@ -49,7 +49,7 @@ export function documentSummaries(db: Db): SelectQueryBuilder<Tables, 'documents
         .whereRef('delivery.sourceDocumentId', '=', 'documents.id')
         .where('delivery.type', '=', 'invoice')
         .where('delivery.status', '=', 'finalized')
-        .where(notDismissed('delivery'))
+        .where(notDismissed('documents', 'delivery'))
         .limit(1)
         .as('deliveredAs'),
       sql<number>`not ${notDismissed('documents')}`.as('dismissed'),

@@ -38,7 +38,7 @@ export async function listDrafts(db: Db, customerId?: string): Promise<DraftSumm
 const IS_WAITING_ORDER: RawBuilder<SqlBool> = sql`documents.type = 'order' and documents.status = 'finalized'
   and documents."closedReason" is null and ${notDismissed('documents')}
   and not exists (select 1 from documents as delivery
-    where delivery."sourceDocumentId" = documents.id and delivery.status = 'finalized' and ${notDismissed('delivery')})`;
+    where delivery."sourceDocumentId" = documents.id and delivery.status = 'finalized' and ${notDismissed('documents', 'delivery')})`;
 
 /** How many orders wait for delivery, by customer id. */
 export async function waitingOrderCounts(db: Db): Promise<Map<string, number>> {

@@ -18,7 +18,6 @@ import { accountOf } from '@/features/records/data/accounts';
 import { getCompany, getDevice } from '@/features/records/data/device';
 import { syncStatusOf } from '@/features/records/data/outbox';
 import { dayReport } from '@/features/reports/data/dayReport';
-import { withoutDismissed } from '@/features/reports/data/withoutDismissed';
 import { findOpenDay } from '@/features/route/data/openDay';
 import type { DataContext, Db } from '@/services/database/database';
 
@@ -73,7 +72,9 @@ async function documentHandover(db: Db, id: string): Promise<Handover> {
     .select(['type', 'number'])
     .where('id', '=', document.sourceDocumentId)
     .executeTakeFirst();
-  const payments = await withoutDismissed(db, 'payments', await paymentsOfDocument(db, id));
+  const payments = await Promise.all(
+    (await paymentsOfDocument(db, id)).map((paid) => voidIfDismissed(db, 'payments', paid)),
+  );
   const standing = { payments, dueCents: await amountDueCents(db, document), source: source ?? null };
   const takenForThis = payments.filter((payment) => payment.documentId === id && document.status === 'finalized');
   return {

@@ -1,9 +1,8 @@
 import { type DayTotals, type Payment, type RouteDay, RuleError, dayTotals } from '@route-sales/core';
 
+import { notDismissed } from '@/features/documents/data/dismissed';
 import type { StoredDay } from '@/features/route/data/openDay';
 import type { Db } from '@/services/database/database';
-
-import { withoutDismissed } from './withoutDismissed';
 
 export interface DayReport {
   day: StoredDay;
@@ -31,33 +30,30 @@ export async function dayReport(db: Db, routeDayId: string): Promise<DayReport> 
   const documents = await db
     .selectFrom('documents')
     .select(['id', 'type', 'status', 'totalCents'])
+    .where(notDismissed('documents'))
     .where('routeDayId', '=', routeDayId)
     .execute();
   const payments = await db
     .selectFrom('payments')
     .select(['id', 'method', 'status', 'amountCents'])
+    .where(notDismissed('payments'))
     .where('routeDayId', '=', routeDayId)
     .execute();
-  const totals = dayTotals(
-    day,
-    await withoutDismissed(db, 'documents', documents),
-    await withoutDismissed(db, 'payments', payments),
-  );
-  return { day, routeName, totals };
+  return { day, routeName, totals: dayTotals(day, documents, payments) };
 }
 
 /** In the order taken, which is how they lie in the bag. */
-export async function checksOfDay(db: Db, routeDayId: string): Promise<ListedCheck[]> {
-  const checks = await db
+export function checksOfDay(db: Db, routeDayId: string): Promise<ListedCheck[]> {
+  return db
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
     .select(['payments.id', 'method', 'checkNo', 'amountCents', 'reversesPaymentId', 'customers.name as customerName'])
     .where('routeDayId', '=', routeDayId)
     .where('method', '=', 'check')
     .where('status', '=', 'approved')
+    .where(notDismissed('payments'))
     .orderBy('createdAt')
     .execute();
-  return withoutDismissed(db, 'payments', checks);
 }
 
 /** Newest first. */
