@@ -1,16 +1,4 @@
-import {
-  button,
-  expect,
-  field,
-  goBack,
-  openTab,
-  screenshot,
-  search,
-  setUpStandalone,
-  tap,
-  test,
-  text,
-} from '../support/app';
+import { button, expect, goBack, openTab, screenshot, search, setUpStandalone, tap, test, text } from '../support/app';
 import { chooseFile } from '../support/files';
 import { addCustomer, addItem, addPriceLevel, addRoute, fillForm, openSetting, saveForm } from '../support/tables';
 

@@ -1,2 +1,1 @@
 import './coveredScreens.css';
-import './fieldMessages.css';

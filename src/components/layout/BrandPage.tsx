@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BrandMark from '@/../assets/mark.svg';
 import { RAISED_SHADOW, corner, palette, space } from '@/config/tokens';
 
+import { FieldScroll } from '../ui/FieldScroll';
 import { Typography } from '../ui/Typography';
 
 /** The deep-teal band with a form card over it, for the screens that come before the tabs. */
@@ -15,7 +16,7 @@ export function BrandPage({ tagline, children }: { tagline: string; children: Re
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <StatusBar style="light" />
       <View style={[styles.behindStatusBar, { height: top }]} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom + space.md }}>
+      <FieldScroll contentContainerStyle={{ paddingBottom: bottom + space.md }}>
         <View style={styles.band}>
           <View style={styles.glow} />
           <View style={styles.brand}>
@@ -29,7 +30,7 @@ export function BrandPage({ tagline, children }: { tagline: string; children: Re
           </Typography>
         </View>
         <View style={styles.card}>{children}</View>
-      </ScrollView>
+      </FieldScroll>
     </KeyboardAvoidingView>
   );
 }

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, space } from '@/config/tokens';
 
+import { FieldScroll } from '../ui/FieldScroll';
 import { Layer } from './Layer';
 
 interface PageProps {
@@ -30,9 +31,9 @@ export function Page({ children, toolbar, footer, list }: PageProps): ReactEleme
           <Layer>{children}</Layer>
         </View>
       ) : (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScroll tabIndex={0} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FieldScroll>
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
       {!aboveTabs && <View style={[{ height: bottom }, !!footer && styles.underFooter]} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET, corner, palette, space } from '@/config/tokens';
 
+import { useErrorInView } from './FieldScroll';
 import { Typography } from './Typography';
 
 export interface FieldChrome {
@@ -22,8 +23,9 @@ interface FieldFrameProps extends FieldChrome {
 /** The label, box and message that every field has. */
 export function FieldFrame({ label, error, hint, grow, readOnly, focused, children }: FieldFrameProps): ReactElement {
   const ring = error ? styles.focusedInvalid : styles.focused;
+  const frame = useErrorInView(focused ? error : undefined);
   return (
-    <View style={[styles.field, grow && styles.grow]}>
+    <View ref={frame} collapsable={false} style={[styles.field, grow && styles.grow]}>
       <Typography variant="label">{label}</Typography>
       <View style={[styles.box, readOnly && styles.readOnly, focused && ring, !!error && styles.invalid]}>
         {children}

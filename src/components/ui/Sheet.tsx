@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, corner, palette, space } from '@/config/tokens';
 
 import { ActionButton } from './ActionButton';
 import { FeedbackLayer } from './FeedbackLayer';
+import { FieldScroll } from './FieldScroll';
 import { Typography } from './Typography';
 
 interface SheetProps {
@@ -30,9 +31,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
             </Typography>
             <ActionButton label="Close" icon="close" iconOnly variant="plain" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <FieldScroll contentContainerStyle={styles.body}>{children}</FieldScroll>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
