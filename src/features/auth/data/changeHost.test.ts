@@ -110,24 +110,26 @@ test('a lapsed license keeps no user out, and after its renewal only the new wor
   }
 });
 
-test('once an admin’s session has ended, a driver cannot sign in over the edits that wait', async () => {
+test('a driver signs in over an admin’s unsent edits only by choice', async () => {
   const { server, phone, settings, device } = await aPhone();
-  const signInAs = (email) => signInAt(phone, { ...settings, email, password: PASSWORD }, vi.fn());
+  const ask = vi.fn().mockResolvedValue(false);
+  const signInAs = (email) => signInAt(phone, { ...settings, email, password: PASSWORD }, vi.fn(), ask);
   const customer = await addCustomer(phone);
   await runSync(phone);
   await addMaster(phone, 'customers', { ...customer, creditLimitCents: 50_000 });
   await server.store.db.deleteFrom('sessions').execute();
-  await expect(signInAs(DRIVER)).rejects.toMatchObject({ field: 'email', message: expect.stringContaining('admin') });
+  expect(await signInAs(DRIVER)).toBe(false);
   expect((await device()).user).toMatchObject({ email: ADMIN });
 
   await signInAs(ADMIN);
   await runSync(phone);
-  // A driver may add a customer, so this one keeps nobody out.
-  await addCustomer(phone, { name: 'Depot Diner', creditLimitCents: 100 });
-  await signInAs(DRIVER);
-  await runSync(phone);
-  const held = server.store.db.selectFrom('customers').select('creditLimitCents').orderBy('creditLimitCents');
-  expect(await held.execute()).toEqual([{ creditLimitCents: 100 }, { creditLimitCents: 50_000 }]);
+  const held = server.store.db.selectFrom('customers').select('creditLimitCents');
+  expect(await held.execute()).toEqual([{ creditLimitCents: 50_000 }]);
+
+  await addCustomer(phone, { name: 'Depot Diner' });
+  ask.mockResolvedValue(true);
+  expect(await signInAs(DRIVER)).toBe(true);
+  expect(ask.mock.calls).toEqual([[1], [1]]);
 });
 
 test('another company’s host gets no password until the user agrees to the change', async () => {

@@ -2,7 +2,7 @@ import { MASTER_KINDS, RuleError, UPLOAD_ORDER, type User, mayCreate } from '@ro
 
 import { listDrafts } from '@/features/documents/data/openWork';
 import { getDevice, updateDevice } from '@/features/records/data/device';
-import { UNSENT_STATES } from '@/features/records/data/outbox';
+import { UNSENT_STATES, unsentEditCount } from '@/features/records/data/outbox';
 import type { Db } from '@/services/database/database';
 
 const COMPANY_TABLES = [
@@ -29,27 +29,9 @@ export async function checkMayJoin(db: Db, { role }: User): Promise<void> {
   }
 }
 
-/** The host judges an edit by who sends it. These are the admin's unsent edits that it might not take from a driver. */
+/** The host judges an edit by who sends it, so the next user may not be able to send these. */
 export async function adminEditCount(db: Db): Promise<number> {
-  if ((await getDevice(db)).user?.role !== 'admin') return 0;
-  const { count } = await db
-    .selectFrom('outbox')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('state', 'in', UNSENT_STATES)
-    .where('kind', 'in', MASTER_KINDS)
-    .where((eb) =>
-      eb.or([
-        eb(
-          'kind',
-          'not in',
-          MASTER_KINDS.filter((kind) => mayCreate('driver', kind)),
-        ),
-        eb('reachedHost', '=', true),
-        eb('id', 'in', eb.selectFrom('serials').select('serials.id')),
-      ]),
-    )
-    .executeTakeFirstOrThrow();
-  return count;
+  return (await getDevice(db)).user?.role === 'admin' ? unsentEditCount(db) : 0;
 }
 
 export async function checkMayLeave(db: Db): Promise<void> {

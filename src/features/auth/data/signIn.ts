@@ -11,9 +11,6 @@ export interface SignInDetails extends LoginRequest {
   licenseKey: string;
 }
 
-/** Sending them as a driver would undo them. Signing out gives them up, and says so first. */
-const ADMIN_FIRST = 'An admin’s edits have not been sent yet. Sign in as an admin first, or sign out in Settings.';
-
 function blame(field: keyof SignInDetails, code?: HostError['code'], message?: string): (error: unknown) => never {
   return (error) => {
     const atFault = error instanceof HostError && (!code || error.code === code);
@@ -23,9 +20,14 @@ function blame(field: keyof SignInDetails, code?: HostError['code'], message?: s
 
 /**
  * Joins a host, signs in to it again, or moves to another company's, which clears the old company's data.
- * A refusal names the field at fault, and deletes nothing.
+ * A refusal names the field at fault, and deletes nothing. A driver takes over an admin's unsent edits only if
+ * `mayRiskEdits` says so. False when it did not.
  */
-export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...login }: SignInDetails): Promise<void> {
+export async function signIn(
+  context: SyncContext,
+  { hostUrl, licenseKey, ...login }: SignInDetails,
+  mayRiskEdits?: (count: number) => Promise<boolean>,
+): Promise<boolean> {
   const { database, host, secrets } = context;
   const { mode, hostCompanyId, licenseKey: savedKey } = await database.read(getDevice);
   const { companyId } = await host
@@ -36,7 +38,8 @@ export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...log
   if (changesCompany) await database.read(checkMayLeave);
   const { token, user } = await host.login(login).catch(blame('password', 'wrong_password'));
   if (mode !== 'synced') await database.read((db) => checkMayJoin(db, user));
-  if (user.role !== 'admin' && (await database.read(adminEditCount)) > 0) throw new RuleError(ADMIN_FIRST, 'email');
+  const editsAtRisk = user.role === 'admin' ? 0 : await database.read(adminEditCount);
+  if (editsAtRisk > 0 && !(await mayRiskEdits?.(editsAtRisk))) return false;
   const identity = await identify(context);
   // A lapsed license stops sync, not selling, so a device that has its prefix lets the user in and registers later.
   const canWait = mode === 'synced' && !changesCompany && identity.prefix !== undefined && licenseKey === savedKey;
@@ -51,4 +54,5 @@ export async function signIn(context: SyncContext, { hostUrl, licenseKey, ...log
     if (registration) await adoptRegistration(tx, registration, mode !== 'synced' || changesCompany);
     await updateDevice(tx, { mode: 'synced', hostUrl, licenseKey, user });
   });
+  return true;
 }

@@ -12,6 +12,7 @@ export async function signInAt(
   { connect, ...context }: HostContext,
   details: SignInDetails,
   mayChangeCompany: () => Promise<boolean>,
+  mayRiskEdits?: (count: number) => Promise<boolean>,
 ): Promise<boolean> {
   const { mode, hostUrl, cableUrl, hostCompanyId } = await context.database.read(getDevice);
   let url = details.hostUrl;
@@ -24,6 +25,5 @@ export async function signInAt(
       if (!(await mayChangeCompany())) return false;
     }
   }
-  await signIn({ ...context, host: connect(url) }, details);
-  return true;
+  return signIn({ ...context, host: connect(url) }, details, mayRiskEdits);
 }

@@ -1,4 +1,4 @@
-import { emailEntry } from '@route-sales/core';
+import { countOf, emailEntry } from '@route-sales/core';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
@@ -30,6 +30,15 @@ function askToChangeCompany(): Promise<boolean> {
   });
 }
 
+function askToRiskEdits(count: number): Promise<boolean> {
+  return askToConfirm({
+    title: 'An admin should sign in first',
+    message: `An admin left ${countOf(count, 'edit')} unsent. If a driver signs in now, admin-only edits will be undone.`,
+    confirmLabel: 'Sign in anyway',
+    destructive: true,
+  });
+}
+
 /** `device` is null when there is no host to remember. */
 export function useSignInForm(
   device: DeviceRow | null,
@@ -44,6 +53,6 @@ export function useSignInForm(
     email: device?.user?.email ?? '',
   };
   return useEntryForm(schema, { ...known, password: '' }, async (details) => {
-    if (await betweenSyncs(() => signInAt(context, details, askToChangeCompany))) onSignedIn?.();
+    if (await betweenSyncs(() => signInAt(context, details, askToChangeCompany, askToRiskEdits))) onSignedIn?.();
   });
 }
