@@ -1,6 +1,6 @@
 import { RuleError, isMoney, isWhollyFor, negated, shareOf } from '@route-sales/core';
 
-import { wasDismissed } from '@/features/documents/data/dismissed';
+import { notDismissed, wasDismissed } from '@/features/documents/data/dismissed';
 import { reviseActivity } from '@/features/records/data/activityRecords';
 import { findOpenDay } from '@/features/route/data/openDay';
 import type { DataContext, Db } from '@/services/database/database';
@@ -10,13 +10,14 @@ import { type StoredPayment, addPayment, getPayment } from './paymentRecords';
 
 export type UndoWay = 'void' | 'reverse';
 
-async function isReversed(db: Db, payment: StoredPayment): Promise<boolean> {
+export async function isReversed(db: Db, payment: StoredPayment): Promise<boolean> {
   const reversal = await db
     .selectFrom('payments')
     .select('id')
     .where('customerId', '=', payment.customerId)
     .where('reversesPaymentId', '=', payment.id)
     .where('status', '=', 'approved')
+    .where(notDismissed('payments'))
     .executeTakeFirst();
   return reversal !== undefined;
 }

@@ -150,6 +150,22 @@ test('an invoice that the office dismissed prints as void, and not as paid', asy
   expect([(await handover()).printout.marks, (await figures()).length]).toEqual([['VOID'], 1]);
 });
 
+test('a payment stands when the office dismisses its reversal, and can be reversed again', async () => {
+  const { phone, invoice } = await aSale();
+  const check = await payInvoice(phone, invoice, 'check', 500);
+  const marks = async () =>
+    (await phone.database.read((db) => getHandover(db, { kind: 'payment', id: check.id }))).printout.marks;
+  await markSynced(phone, check.id);
+  await undoPayment(phone, check.id);
+  expect(await marks()).toEqual(['REVERSED']);
+  await phone.database.write((tx) =>
+    tx.updateTable('outbox').set({ state: 'synced', error: 'Dismissed' }).where('state', '=', 'pending').execute(),
+  );
+  expect(await marks()).toEqual([]);
+  await undoPayment(phone, check.id);
+  expect(await marks()).toEqual(['REVERSED']);
+});
+
 test('a practice invoice says so', async () => {
   const { phone, invoice, handover } = await aSale();
   const practice = anInvoice(1, { number: 'R07-2', customerId: invoice.customerId, routeDayId: invoice.routeDayId });

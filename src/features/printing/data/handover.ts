@@ -14,6 +14,7 @@ import { getLogo } from '@/features/company/data/logo';
 import { wasDismissed } from '@/features/documents/data/dismissed';
 import { amountDueCents, paymentsOfDocument } from '@/features/payments/data/documentPayments';
 import { getPayment } from '@/features/payments/data/paymentRecords';
+import { isReversed } from '@/features/payments/data/undoPayment';
 import { accountOf } from '@/features/records/data/accounts';
 import { getCompany, getDevice } from '@/features/records/data/device';
 import { syncStatusOf } from '@/features/records/data/outbox';
@@ -72,9 +73,7 @@ async function documentHandover(db: Db, id: string): Promise<Handover> {
     .select(['type', 'number'])
     .where('id', '=', document.sourceDocumentId)
     .executeTakeFirst();
-  const payments = await Promise.all(
-    (await paymentsOfDocument(db, id)).map((paid) => voidIfDismissed(db, 'payments', paid)),
-  );
+  const payments = await paymentsOfDocument(db, id);
   const standing = { payments, dueCents: await amountDueCents(db, document), source: source ?? null };
   const takenForThis = payments.filter((payment) => payment.documentId === id && document.status === 'finalized');
   return {
@@ -95,12 +94,7 @@ async function paymentHandover(db: Db, id: string): Promise<Handover> {
     .where('id', '=', payment.customerId)
     .executeTakeFirstOrThrow();
   const balanceCents = balanceOf(await accountOf(db, customer.id));
-  const reversal = await db
-    .selectFrom('payments')
-    .select('id')
-    .where((eb) => eb.and({ customerId: customer.id, reversesPaymentId: id, status: 'approved' }))
-    .executeTakeFirst();
-  const reversed = reversal !== undefined;
+  const reversed = await isReversed(db, payment);
   return {
     printout: paymentPrintout({ ...payment, reversed }, { ...customer, balanceCents }, await settingFor(db, payment)),
     changeDueCents: reversed ? 0 : await changeDue(db, [payment]),
