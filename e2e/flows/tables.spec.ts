@@ -1,4 +1,16 @@
-import { button, expect, goBack, openTab, screenshot, search, setUpStandalone, tap, test, text } from '../support/app';
+import {
+  button,
+  expect,
+  field,
+  goBack,
+  openTab,
+  screenshot,
+  search,
+  setUpStandalone,
+  tap,
+  test,
+  text,
+} from '../support/app';
 import { chooseFile } from '../support/files';
 import { addCustomer, addItem, addPriceLevel, addRoute, fillForm, openSetting, saveForm } from '../support/tables';
 
@@ -73,5 +85,11 @@ test('on a small screen, the error of a field just above the footer comes into v
   await tap(page, 'Add customer');
   await fillForm(page, { 'E-mail': 'corner', Name: 'Corner Market' });
   await tap(page, 'Save customer');
+  await expect(text(page, /^Enter an e-mail address/)).toBeInViewport({ ratio: 1 });
+
+  // On a phone the field keeps the focus when Save is tapped again.
+  await field(page, 'Opening balance').scrollIntoViewIfNeeded();
+  await expect(text(page, /^Enter an e-mail address/)).not.toBeInViewport();
+  await button(page, 'Save customer').dispatchEvent('click');
   await expect(text(page, /^Enter an e-mail address/)).toBeInViewport({ ratio: 1 });
 });

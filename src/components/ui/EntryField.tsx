@@ -24,6 +24,7 @@ export interface EntryFieldProps extends FieldChrome, TextInputProps {
   keypad?: keyof typeof KEYPADS;
   /** A button inside the box, such as Scan. */
   trailing?: ReactNode;
+  submitCount?: number;
   ref?: Ref<TextInput>;
 }
 
@@ -34,11 +35,12 @@ export function EntryField({
   grow,
   keypad = 'text',
   trailing,
+  submitCount,
   ...input
 }: EntryFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
-    <FieldFrame {...{ label, error, hint, grow, focused }} readOnly={input.readOnly}>
+    <FieldFrame {...{ label, error, hint, grow, focused, submitCount }} readOnly={input.readOnly}>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.placeholder}

@@ -18,12 +18,14 @@ interface FieldFrameProps extends FieldChrome {
   children: ReactNode;
   readOnly?: boolean;
   focused?: boolean;
+  submitCount?: number;
 }
 
 /** The label, box and message that every field has. */
-export function FieldFrame({ label, error, hint, grow, readOnly, focused, children }: FieldFrameProps): ReactElement {
+export function FieldFrame(props: FieldFrameProps): ReactElement {
+  const { label, error, hint, grow, readOnly, focused, submitCount, children } = props;
   const ring = error ? styles.focusedInvalid : styles.focused;
-  const frame = useErrorInView(focused ? error : undefined);
+  const frame = useErrorInView(focused ? error : undefined, submitCount);
   return (
     <View ref={frame} collapsable={false} style={[styles.field, grow && styles.grow]}>
       <Typography variant="label">{label}</Typography>

@@ -5,15 +5,15 @@ import { space } from '@/config/tokens';
 
 const KeepInView = createContext<(field: View | null) => void>(() => undefined);
 
-/** Keeps all of a field in view while it is focused and has an error. */
-export function useErrorInView(focusedError: string | undefined): RefObject<View | null> {
+/** Keeps all of a field in view while it is focused and has an error, and brings it back at each submit. */
+export function useErrorInView(focusedError: string | undefined, submitCount = 0): RefObject<View | null> {
   const field = useRef<View>(null);
   const keepInView = use(KeepInView);
   useEffect(() => {
     if (!focusedError) return;
     keepInView(field.current);
     return () => keepInView(null);
-  }, [focusedError, keepInView]);
+  }, [focusedError, submitCount, keepInView]);
   return field;
 }
 
@@ -33,7 +33,8 @@ export function FieldScroll({ children, contentContainerStyle, ...props }: Scrol
     field.measureLayout(content.current, (_left, fieldTop, _width, fieldHeight) => {
       const { top, height } = port.current;
       const y = Math.min(fieldTop - space.sm, Math.max(top, fieldTop + fieldHeight + space.sm - height));
-      if (y !== top) scroll.current?.scrollTo({ y: Math.max(0, y), animated: false });
+      // Within one frame Android scrolls before it applies the layout, and would stop at the old end.
+      if (y !== top) requestAnimationFrame(() => scroll.current?.scrollTo({ y: Math.max(0, y), animated: false }));
     });
   }, []);
 

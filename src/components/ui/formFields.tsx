@@ -15,10 +15,16 @@ export function FormEntry<Values extends FieldValues, Output>(
   props: Bound<Values, Output> & EntryFieldProps,
 ): ReactElement {
   const { control, name, ...entry } = props;
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
-    <EntryField {...entry} {...{ ref, value, onBlur }} onChangeText={onChange} error={fieldState.error?.message} />
+    <EntryField
+      {...entry}
+      {...{ ref, value, onBlur }}
+      onChangeText={onChange}
+      submitCount={formState.submitCount}
+      error={fieldState.error?.message}
+    />
   );
 }
 
