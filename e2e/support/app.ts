@@ -2,19 +2,9 @@ import { test as base, expect } from '@playwright/test';
 import path from 'node:path';
 
 import { startServer } from '../../tests/server';
+import { slowDatabase } from './database';
 
 export { expect };
-
-/** Runs in the page. Holds each message to the database's worker for a while, and keeps them in order. */
-function slowDatabase(mostMs) {
-  const post = Worker.prototype.postMessage;
-  let sent = Promise.resolve();
-  Worker.prototype.postMessage = function (...message) {
-    sent = sent
-      .then(() => new Promise((resume) => setTimeout(resume, Math.random() * mostMs)))
-      .then(() => post.apply(this, message));
-  };
-}
 
 /** Each test gets its own real server, and `page` opens on a fresh install. An uncaught error fails the test. */
 export const test = base.extend({

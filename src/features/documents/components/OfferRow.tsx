@@ -1,4 +1,4 @@
-import { type ReactElement, memo } from 'react';
+import { type ReactElement, memo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/ui';
@@ -15,11 +15,18 @@ export const OFFER_HEIGHT = 57;
 
 /** An item that one tap adds. It is only an outline, which tells it from a line. */
 export const OfferRow = memo(function OfferRow({ name, detail, onAdd, ...adding }: OfferRowProps): ReactElement {
+  // A search's answer can rewrite the row under the finger, and the new item is not the one that was pressed.
+  const pressedId = useRef<string>(null);
+  function add(): void {
+    if ((pressedId.current ?? adding.itemId) === adding.itemId) onAdd(adding);
+    pressedId.current = null;
+  }
   return (
     <Pressable
       role="button"
       aria-label={`Add ${name}, ${detail}`}
-      onPress={() => onAdd(adding)}
+      onPressIn={() => (pressedId.current = adding.itemId)}
+      onPress={add}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.text}>

@@ -7,7 +7,7 @@ import { useDataContext } from '@/hooks/useDataContext';
 import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
 import { ask, askToConfirm, showToast } from '@/store/feedback';
 
-import type { DocumentView } from '../data/documentView';
+import { type DocumentView, documentView } from '../data/documentView';
 import { startDelivery, startReturn } from '../data/fromDocument';
 import { closeOrder, correctInvoice, voidDocument } from '../data/undoDocument';
 import { useOpenEditor } from './useOpenEditor';
@@ -62,7 +62,8 @@ export function useDocumentActions(view: DocumentView): DocumentActions {
       showToast(`${documentTitle(reversal)} cancels ${title}`);
     }),
     makeVoid: useAction('Could not void', async () => {
-      const moneyWentBack = await askAboutVoid(view);
+      // The screen's own view is out of date for a moment after a payment.
+      const moneyWentBack = await askAboutVoid(await context.database.read((db) => documentView(db, id)));
       if (moneyWentBack !== null) await voidDocument(context, id, moneyWentBack);
     }),
   };

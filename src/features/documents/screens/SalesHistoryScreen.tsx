@@ -9,6 +9,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { DocumentRow } from '../components/DocumentRow';
 import { useSalesHistory } from '../hooks/useDocumentLists';
+import { useNewSale } from '../hooks/useNewSale';
 import { useReorder } from '../hooks/useReorder';
 import { useStartDocument } from '../hooks/useStartDocument';
 
@@ -25,7 +26,9 @@ export function SalesHistoryScreen({ route }: ScreenProps<'SalesHistory'>): Reac
   const history = useSalesHistory(customerId);
   const reorder = useReorder();
   const startDocument = useStartDocument();
+  const saleLink = useNewSale(customerId);
   const type = shown ?? 'invoice';
+  const newLink = type === 'return' ? { onPress: () => startDocument(type, customerId) } : saleLink(type);
   const filters = (
     <ScrollView
       horizontal
@@ -67,7 +70,7 @@ export function SalesHistoryScreen({ route }: ScreenProps<'SalesHistory'>): Reac
                 title={shown ? `No ${shown}s yet` : 'No sales yet'}
                 message="What you finalize for this customer will be listed here."
               >
-                <ActionButton label={`New ${type}`} variant="tinted" onPress={() => startDocument(type, customerId)} />
+                <ActionButton label={`New ${type}`} variant="tinted" {...newLink} />
               </BlankState>
             }
           />

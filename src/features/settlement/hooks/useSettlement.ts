@@ -9,6 +9,7 @@ import {
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { dayReport } from '@/features/reports/data/dayReport';
 import { useSync } from '@/features/sync/hooks/useSync';
 import { useDataContext } from '@/hooks/useDataContext';
 import { type EntryForm, useEntryForm } from '@/hooks/useEntryForm';
@@ -31,7 +32,9 @@ export function useCountForm(routeDayId: string, expected: Expected): CountForm 
   const context = useDataContext();
   const { syncInBackground } = useSync();
   const form = useEntryForm(countsEntry, { countedCashCents: '', countedChecksCents: '' }, async (counts) => {
-    const count = describeVariance(variancesOf({ ...expected, ...counts }));
+    // The screen's own figures are out of date for a moment after a payment.
+    const { totals } = await context.database.read((db) => dayReport(db, routeDayId));
+    const count = describeVariance(variancesOf({ ...totals, ...counts }));
     const confirmed = await askToConfirm({
       title: 'Close this day?',
       message: `${count}. A settled day takes no more sales, payments or voids, and cannot be reopened.`,
