@@ -90,7 +90,9 @@ async function begin(world: World, phone: Phone): Promise<void> {
   phone.conversation = new Conversation();
   world.note(`${phone.name} begins a ${phone.errand} as ${phone.email}`);
   world.oracle.syncBegun(phone);
-  await phone.conversation.begin(phone.needsSignIn ? signIn(phone.context, details) : runSync(phone.context));
+  // A driver who is warned about an admin's unsent edits signs in anyway.
+  const agree = async (): Promise<boolean> => true;
+  await phone.conversation.begin(phone.needsSignIn ? signIn(phone.context, details, agree) : runSync(phone.context));
 }
 
 /** Starts a sign-in or a sync, or carries one request or one reply of it. */
