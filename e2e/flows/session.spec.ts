@@ -1,4 +1,4 @@
-import { DRIVER, PASSWORD } from '../../tests/server';
+import { ADMIN, DRIVER, PASSWORD } from '../../tests/server';
 import { button, expect, field, fill, openTab, screenshot, tap, test, text } from '../support/app';
 import { leaveUnpaid } from '../support/paying';
 import { addLine, finalize, openCustomer, startDocument } from '../support/selling';
@@ -48,6 +48,26 @@ test('an ended session waits for the sale in hand, and signing in sends it', asy
   await fill(page, { 'E-mail': DRIVER, Password: PASSWORD });
   await tap(page, 'Sign in');
   await expect(button(page, 'Settle day')).toBeVisible();
+});
+
+test('a driver who signs in after an admin’s session has ended is asked about the edits that wait', async ({
+  page,
+  server,
+}) => {
+  await joinHost(page, server);
+  await addRoute(page, 'North');
+  await openTab(page, 'Route');
+  await server.store.db.deleteFrom('sessions').execute();
+  await tap(page, 'Sync now');
+  await fill(page, { 'E-mail': DRIVER, Password: PASSWORD });
+  await tap(page, 'Sign in');
+  await expect(text(page, /^An admin left 1 edit unsent/)).toBeVisible();
+  await screenshot(page, 'sign-in-edits');
+  await tap(page, 'Cancel');
+
+  await fill(page, { 'E-mail': ADMIN });
+  await tap(page, 'Sign in');
+  await expect.poll(() => server.store.db.selectFrom('routes').select('name').execute()).toEqual([{ name: 'North' }]);
 });
 
 test('an admin’s edits go up at sign-out, since a driver could not send them', async ({ page, server }) => {

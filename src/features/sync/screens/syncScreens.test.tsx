@@ -39,7 +39,10 @@ async function openWithASale(device = {}) {
 beforeEach(() => {
   useSyncStatus.setState(useSyncStatus.getInitialState());
   runSync.mockReset().mockResolvedValue();
-  signIn.mockReset().mockImplementation(({ database }) => database.write((tx) => updateDevice(tx, { user: DRIVER })));
+  signIn.mockReset().mockImplementation(async ({ database }) => {
+    await database.write((tx) => updateDevice(tx, { user: DRIVER }));
+    return true;
+  });
 });
 
 test('with no signal the last user is admitted, sees what waits, and syncs when the network returns', async () => {
@@ -79,7 +82,7 @@ test('an ended session asks for a password once, and is not forgotten when the s
   await shows('1 unsynced');
   expect(screen.queryByText('Your session has ended')).toBeNull();
   const remembered = { hostUrl: JOINED.hostUrl, licenseKey: 'KEY', email: DRIVER.email, password: 'secret' };
-  expect(signIn).toHaveBeenCalledWith(expect.anything(), remembered);
+  expect(signIn).toHaveBeenCalledWith(expect.anything(), remembered, expect.any(Function));
 });
 
 test('Settings shows the host, the license and the user, and changing company asks first', async () => {
