@@ -1,4 +1,4 @@
-import { documentTitle } from '@route-sales/core';
+import { type DocumentType, documentTitle } from '@route-sales/core';
 
 import { useAction } from '@/hooks/useAction';
 import { useDataContext } from '@/hooks/useDataContext';
@@ -31,17 +31,20 @@ export interface SaleLink {
 }
 
 /**
- * Gives the props of a button that starts a sale, whose usual items are read while the finger is still down. A new
+ * Gives the props of a button that starts a sale or a return, whose usual items are read while the finger is still down. A new
  * invoice first offers the orders that wait, so that none is billed twice.
  */
-export function useNewSale(customerId: string): (type: 'order' | 'invoice') => SaleLink {
+export function useNewSale(customerId: string): (type: DocumentType) => SaleLink {
   const context = useDataContext();
   const openEditor = useOpenEditor();
-  const { run } = useAction('Could not open the editor', async (type: 'order' | 'invoice') => {
+  async function chooseOrder(): Promise<string | null> {
     // The screen's own list is out of date for a moment after an order has been written.
     const { drafts, orders } = await context.database.read((db) => openWorkOf(db, customerId));
-    const resumes = drafts.some((draft) => draft.type === type && draft.sourceDocumentId === null);
-    const choice = type === 'invoice' && orders.length > 0 && !resumes ? await askWhichOrder(orders) : SEPARATE;
+    const resumes = drafts.some((draft) => draft.type === 'invoice' && draft.sourceDocumentId === null);
+    return orders.length > 0 && !resumes ? askWhichOrder(orders) : SEPARATE;
+  }
+  const { run } = useAction('Could not open the editor', async (type: DocumentType) => {
+    const choice = type === 'invoice' ? await chooseOrder() : SEPARATE;
     if (choice === null) return;
     await openEditor(() =>
       choice === SEPARATE ? startDraft(context, type, customerId) : startDelivery(context, choice),

@@ -11,7 +11,6 @@ import { DocumentRow } from '../components/DocumentRow';
 import { useSalesHistory } from '../hooks/useDocumentLists';
 import { useNewSale } from '../hooks/useNewSale';
 import { useReorder } from '../hooks/useReorder';
-import { useStartDocument } from '../hooks/useStartDocument';
 
 const FILTERS: [DocumentType | null, string][] = [
   [null, 'All'],
@@ -25,10 +24,8 @@ export function SalesHistoryScreen({ route }: ScreenProps<'SalesHistory'>): Reac
   const [shown, setShown] = useState<DocumentType | null>(null);
   const history = useSalesHistory(customerId);
   const reorder = useReorder();
-  const startDocument = useStartDocument();
   const saleLink = useNewSale(customerId);
   const type = shown ?? 'invoice';
-  const newLink = type === 'return' ? { onPress: () => startDocument(type, customerId) } : saleLink(type);
   const filters = (
     <ScrollView
       horizontal
@@ -70,7 +67,7 @@ export function SalesHistoryScreen({ route }: ScreenProps<'SalesHistory'>): Reac
                 title={shown ? `No ${shown}s yet` : 'No sales yet'}
                 message="What you finalize for this customer will be listed here."
               >
-                <ActionButton label={`New ${type}`} variant="tinted" {...newLink} />
+                <ActionButton label={`New ${type}`} variant="tinted" {...saleLink(type)} />
               </BlankState>
             }
           />

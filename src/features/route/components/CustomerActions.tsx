@@ -3,7 +3,6 @@ import { type ReactElement, memo } from 'react';
 import { Row } from '@/components/layout';
 import { ActionButton, Emblem, EntryRow, type GlyphName, Panel } from '@/components/ui';
 import { useNewSale } from '@/features/documents/hooks/useNewSale';
-import { useStartDocument } from '@/features/documents/hooks/useStartDocument';
 import { useAction } from '@/hooks/useAction';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -27,14 +26,14 @@ export function NewSaleButtons({ customerId, defaultDocType }: NewSaleProps): Re
 
 export const CustomerLinks = memo(function CustomerLinks({ customerId }: { customerId: string }): ReactElement {
   const navigation = useRootNavigation();
-  const startDocument = useStartDocument();
+  const saleLink = useNewSale(customerId);
   const ensureDay = useEnsureDay();
   const collect = useAction('Could not open the payment', async () => {
     if (await ensureDay()) navigation.navigate('Payment', { customerId });
   });
   const links: [title: string, icon: GlyphName, onPress: () => void][] = [
     ['Collect payment', 'cash-outline', collect.run],
-    ['Return', 'arrow-undo-outline', () => startDocument('return', customerId)],
+    ['Return', 'arrow-undo-outline', saleLink('return').onPress],
     ['Sales history', 'time-outline', () => navigation.navigate('SalesHistory', { customerId })],
     ['Payments and refunds', 'wallet-outline', () => navigation.navigate('CustomerPayments', { customerId })],
     ['Customer prices', 'pricetag-outline', () => navigation.navigate('CustomerPrices', { customerId })],
