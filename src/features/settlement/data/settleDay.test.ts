@@ -71,6 +71,8 @@ test('a failure at any step leaves the day open and unqueued', async () => {
   const { phone, dayId, report, queued } = await workedDay({ file });
   let failures = 0;
   for (;;) {
+    // A rollback empties the remembered look-ups, so that each of them is a step that can fail too.
+    await phone.database.write(() => Promise.reject(new Error('rolled back'))).catch(() => undefined);
     failAt(failures + 1);
     const failed = await settleDay(phone, dayId, COUNTS).catch(() => true);
     failAt(Infinity);
@@ -78,7 +80,7 @@ test('a failure at any step leaves the day open and unqueued', async () => {
     failures += 1;
     expect([(await report()).day.status, (await queued()).revision]).toEqual(['open', 1]);
   }
-  expect(failures).toBeGreaterThanOrEqual(5);
+  expect(failures).toBeGreaterThan(5);
   expect((await report()).day.status).toBe('settled');
 });
 
