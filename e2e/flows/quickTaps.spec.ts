@@ -1,16 +1,15 @@
 import { button, expect, field, fill, goBack, search, tap, test, text } from '../support/app';
 import { beforeDatabaseAnswers } from '../support/database';
 import { arriveAtStop, openSettlement } from '../support/day';
-import { leaveUnpaid, payCash } from '../support/paying';
+import { payCash } from '../support/paying';
 import { addLine, startDocument, writeDocument } from '../support/selling';
+import { invoiceOnce } from '../support/sync';
 
 test.beforeEach(({ page }) => arriveAtStop(page, 'C1,,Cola,10', 'C2,,Cocoa,4'));
 
 /** Counts the opening 50.00, then takes 10.00 for an unpaid invoice. Ends with Settlement and the invoice covered. */
 async function payWhileSettling(page) {
-  await writeDocument(page, { Cola: 1 });
-  await leaveUnpaid(page);
-  await tap(page, 'Done');
+  await invoiceOnce(page, 'Corner Market', 'Cola');
   await openSettlement(page);
   await fill(page, { 'Counted cash': '50', 'Counted checks': '0' });
   await tap(page, /Invoice R07-1/);
